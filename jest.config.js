@@ -1,0 +1,38 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@noble',
+  'd3-',
+  'gifted-charts-core',
+  'internmap',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+};
+
+module.exports = {
+  // The first screen test of a run also transforms React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      setupFilesAfterEnv: ['./dev/testing/setup-node.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['./dev/testing/setup-screens.tsx', './dev/testing/setup-node.ts'],
+    },
+  ],
+};
