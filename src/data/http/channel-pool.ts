@@ -1,0 +1,81 @@
+import pLimit from 'p-limit';
+import { AppError } from '../../domain/errors';
+import { HttpChannel, type ChannelRequest, type Transport } from './http-channel';
+import type { HttpResponse } from './http-response';
+import type { PinnedEndpoint } from './tls';
+
+const MAX_CHANNEL_COUNT = 4;
+
+/** Spreads concurrent requests to one endpoint over a few channels. */
+export class ChannelPool {
+  private readonly limitConcurrency = pLimit(MAX_CHANNEL_COUNT);
+  private readonly channels: HttpChannel[] = [];
+  private readonly idleChannels: HttpChannel[] = [];
+  private firstLogin: Promise<unknown> | undefined;
+  /** Once set, every request fails with it and nothing more is sent. */
+  private terminalError: AppError | undefined;
+
+  constructor(
+    private readonly transport: Transport,
+    private readonly endpoint: PinnedEndpoint,
+  ) {}
+
+  async connect(): Promise<void> {
+    await this.runOnChannel(channel => channel.connect());
+  }
+
+  async send(request: ChannelRequest): Promise<HttpResponse> {
+    if (!request.credentials) {
+      return this.runOnChannel(channel => channel.send(request));
+    }
+    // Failed logins lock the account, so the first authenticated request runs alone.
+    if (this.firstLogin) {
+      await this.firstLogin;
+      return this.sendAuthenticated(request);
+    }
+    const response = this.sendAuthenticated(request);
+    this.firstLogin = Promise.allSettled([response]);
+    return response;
+  }
+
+  closeIdleSockets(): void {
+    this.idleChannels.forEach(channel => channel.closeSocket());
+  }
+
+  dispose(): void {
+    this.terminalError ??= new AppError('unreachable', 'Client is disposed');
+    this.channels.forEach(channel => channel.dispose());
+  }
+
+  private sendAuthenticated(request: ChannelRequest): Promise<HttpResponse> {
+    return this.runOnChannel(async channel => {
+      const response = await channel.send(request);
+      if (response.status === 401) {
+        this.terminalError = new AppError('loginFailed', 'Digest credentials were rejected');
+        throw this.terminalError;
+      }
+      return response;
+    });
+  }
+
+  private runOnChannel<T>(operation: (channel: HttpChannel) => Promise<T>): Promise<T> {
+    return this.limitConcurrency(async () => {
+      if (this.terminalError) {
+        throw this.terminalError;
+      }
+      // The most recently used channel is the most likely to have an open socket and a nonce.
+      const channel = this.idleChannels.pop() ?? this.addChannel();
+      try {
+        return await operation(channel);
+      } finally {
+        this.idleChannels.push(channel);
+      }
+    });
+  }
+
+  private addChannel(): HttpChannel {
+    const channel = new HttpChannel(this.transport, this.endpoint);
+    this.channels.push(channel);
+    return channel;
+  }
+}

@@ -1,0 +1,127 @@
+import type { CertificateIdentity } from './routers/certificate';
+import type { SocketAddress } from './platform/sockets';
+
+type CoreErrorCode =
+  | 'appAccessDisabled'
+  | 'callListDisabled'
+  | 'certificateMismatch'
+  | 'connectionLost'
+  | 'differentRouter'
+  | 'duplicateRouter'
+  | 'featureUnavailable'
+  | 'handshakeFailed'
+  | 'keychainUnavailable'
+  | 'localNetworkDenied'
+  | 'lockedOut'
+  | 'loginFailed'
+  | 'notARouter'
+  | 'outcomeUnknown'
+  | 'permissionDenied'
+  | 'replyTooLarge'
+  | 'routerRefused'
+  | 'routerRestarting'
+  | 'secondFactorBlocked'
+  | 'secondFactorBusy'
+  | 'secondFactorCancelled'
+  | 'secondFactorRequired'
+  | 'storageFailed'
+  | 'timeout'
+  | 'unexpectedReply'
+  | 'unreachable'
+  | 'unsupportedRouter'
+  | 'webUnreachable'
+  | 'writeNotApplied';
+
+/** Each code has a text for users under `errors` in the translations. */
+export type ErrorCode = CoreErrorCode;
+
+/** An expected failure. `message` is for developers and never holds a secret or a phone number. */
+export class AppError extends Error {
+  override name = 'AppError';
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    /** Values that the translated text interpolates. */
+    readonly details: Record<string, string | number> = {},
+  ) {
+    super(message);
+  }
+}
+
+export class CertificateMismatchError extends AppError {
+  constructor(
+    readonly address: SocketAddress,
+    readonly presented: CertificateIdentity,
+  ) {
+    super('certificateMismatch', `Certificate ${presented.fingerprint} is not approved`);
+  }
+}
+
+export class LockoutError extends AppError {
+  constructor(readonly durationSec: number) {
+    super('lockedOut', `Logins are blocked for ${durationSec} s`);
+  }
+}
+
+const ERROR_CODE_BY_FAULT: Record<number, ErrorCode> = {
+  401: 'featureUnavailable',
+  503: 'loginFailed',
+  606: 'permissionDenied',
+  866: 'secondFactorRequired',
+  867: 'secondFactorBlocked',
+  868: 'secondFactorBusy',
+};
+
+export class SoapFaultError extends AppError {
+  constructor(
+    readonly faultCode: number,
+    description: string,
+  ) {
+    super(
+      ERROR_CODE_BY_FAULT[faultCode] ?? 'routerRefused',
+      `SOAP fault ${faultCode}: ${description}`,
+      { reason: `${description}, ${faultCode}` },
+    );
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof AppError && codes.includes(error.code);
+}
+
+export function hasFaultCode(error: unknown, ...faultCodes: number[]): boolean {
+  return error instanceof SoapFaultError && faultCodes.includes(error.faultCode);
+}
+
+/** True when the peer sent no complete reply, as opposed to a refusal. */
+export function isNetworkError(error: unknown): boolean {
+  return hasErrorCode(
+    error,
+    'unreachable',
+    'handshakeFailed',
+    'timeout',
+    'connectionLost',
+    'outcomeUnknown',
+  );
+}
+
+/** True for the errors that also change the connection state, which has its own banner. */
+export function isConnectionError(error: unknown): boolean {
+  return (
+    isNetworkError(error) ||
+    hasErrorCode(error, 'certificateMismatch', 'loginFailed', 'lockedOut', 'routerRestarting')
+  );
+}
+
+/** Resolves to undefined when the router lacks the feature, or refuses it to this user. */
+export async function ignoreRefusal<T>(request: Promise<T>): Promise<T | undefined> {
+  try {
+    return await request;
+  } catch (error) {
+    if (hasErrorCode(error, 'featureUnavailable', 'permissionDenied', 'routerRefused')) {
+      return undefined;
+    }
+    throw error;
+  }
+}

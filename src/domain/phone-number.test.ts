@@ -1,0 +1,43 @@
+import fc from 'fast-check';
+import { formatPhoneNumber, normalizePhoneNumber } from './phone-number';
+
+const BERLIN = { countryCode: '49', areaCode: '030' };
+
+test.each([
+  '+49 30 23125-103',
+  '+49 (0)30 23125103',
+  '0049 30 23125103',
+  '030/23125103',
+  '(030) 23125 103',
+  '23125103',
+])('normalises %s to E.164', text => {
+  expect(normalizePhoneNumber(text, BERLIN)).toBe('+493023125103');
+});
+
+test.each(['112', '116117', '**610', ''])('leaves the code %j as it is', code => {
+  expect(normalizePhoneNumber(code, BERLIN)).toBe(code);
+});
+
+test('keeps the dialled digits when the country is unknown', () => {
+  expect(normalizePhoneNumber('030 23125103', {})).toBe('03023125103');
+});
+
+test('keeps the dialled digits when the router reports an unassigned country code', () => {
+  expect(normalizePhoneNumber('030 23125103', { countryCode: '99' })).toBe('03023125103');
+});
+
+test('formats a domestic number without the country code', () => {
+  expect(formatPhoneNumber('+494066969123', BERLIN)).toBe('040 66969123');
+});
+
+test('formats a foreign number with its country code', () => {
+  expect(formatPhoneNumber('00442079460123', BERLIN)).toBe('+44 20 7946 0123');
+});
+
+test('returns only dial characters for any input', () => {
+  fc.assert(
+    fc.property(fc.string(), text => {
+      expect(normalizePhoneNumber(text, BERLIN)).toMatch(/^\+?[\d*#]*$/);
+    }),
+  );
+});

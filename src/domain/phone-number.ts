@@ -1,0 +1,63 @@
+import {
+  getCountries,
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
+import type { Region } from './routers/region';
+
+// Emergency and service numbers (110, 116117, 11833) and router codes (**610) have no area code.
+const SUBSCRIBER_NUMBER = /^(?!11)[1-9]\d{2,8}$/;
+
+const CALLING_CODES = new Set<string | undefined>(
+  getCountries().map(country => getCountryCallingCode(country)),
+);
+
+/** Keeps only what is dialled: digits, `*`, `#` and a leading `+`. */
+export function stripFormatting(text: string): string {
+  return text
+    .replace(/(\d)\s*\(0\)/, '$1')
+    .replace(/[^\d*#+]/g, '')
+    .replace(/(?!^)\+/g, '');
+}
+
+function addAreaCode(number: string, { areaCode = '' }: Region): string {
+  return SUBSCRIBER_NUMBER.test(number) ? areaCode + number : number;
+}
+
+/** Returns undefined for short codes, router codes and numbers whose country is unknown. */
+export function parsePhoneNumber(text: string, region: Region): PhoneNumber | undefined {
+  const number = addAreaCode(stripFormatting(text), region).replace(/^00/, '+');
+  // The library throws for an unassigned calling code, and the router accepts any.
+  const defaultCallingCode = CALLING_CODES.has(region.countryCode) ? region.countryCode : undefined;
+  return /^[+0]\d+$/.test(number)
+    ? parsePhoneNumberFromString(number, { defaultCallingCode })
+    : undefined;
+}
+
+/** Returns one value for all spellings of a number: E.164 where possible, else the dialled digits. */
+export function normalizePhoneNumber(text: string, region: Region): string {
+  return parsePhoneNumber(text, region)?.number ?? stripFormatting(text);
+}
+
+export function formatPhoneNumber(text: string, region: Region): string {
+  const number = parsePhoneNumber(text, region);
+  if (!number?.isValid()) {
+    return text;
+  }
+  return number.countryCallingCode === region.countryCode
+    ? number.formatNational()
+    : number.formatInternational();
+}
+
+/** Rewrites a number or a part of one as it is dialled at home, for substring search. */
+export function toDomesticDigits(text: string, { countryCode }: Region): string {
+  const digits = stripFormatting(text).replace('+', '00');
+  const homePrefix = `00${countryCode}`;
+  return digits.startsWith(homePrefix) ? `0${digits.slice(homePrefix.length)}` : digits;
+}
+
+/** The digits of a stored number that a search looks in. */
+export function toSearchableDigits(number: string, region: Region): string {
+  return addAreaCode(toDomesticDigits(number, region), region);
+}

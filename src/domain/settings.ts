@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+/** Every field has a default, so a record from before the field existed still opens. */
+export const settingsSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  language: z.enum(['system', 'en', 'de']).default('system'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Language = Exclude<Settings['language'], 'system'>;
+
+export function resolveLanguage(setting: Settings['language'], deviceLocale: string): Language {
+  if (setting !== 'system') {
+    return setting;
+  }
+  return deviceLocale.toLowerCase().startsWith('de') ? 'de' : 'en';
+}
