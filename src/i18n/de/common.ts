@@ -1,0 +1,53 @@
+export const common = {
+  app: 'App',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  clearSearch: 'Suche leeren',
+  close: 'Schließen',
+  closeSearch: 'Suche schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  edit: 'Bearbeiten',
+  hidePassword: 'Kennwort verbergen',
+  hours: '{{hours}} Std.',
+  hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
+  loading: 'Wird geladen',
+  minutes: '{{minutes}} Min.',
+  more: 'Mehr',
+  moreActions: 'Weitere Aktionen',
+  needsConnection: 'Braucht eine Verbindung zum Router',
+  noResults: 'Nichts gefunden',
+  refresh: 'Aktualisieren',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  search: 'Suchen',
+  showPassword: 'Kennwort anzeigen',
+  today: 'Heute',
+  undo: 'Rückgängig',
+  yesterday: 'Gestern',
+  errorTitles: {
+    failed: 'Laden fehlgeschlagen',
+    missingRight: 'Keine Berechtigung',
+    offline: 'Keine Verbindung',
+    unavailable: 'Nicht verfügbar',
+  },
+  damagedData: {
+    title: 'Gespeicherte Daten waren nicht lesbar',
+    message:
+      'Boxline bewahrt eine Kopie auf diesem Telefon auf und arbeitet ohne sie weiter. Fehlt ein Router oder eine Einstellung, lege sie neu an.',
+  },
+};
+
+export const validation = {
+  address: 'Gib einen Namen wie fritz.box oder eine IP-Adresse ein.',
+  name: 'Gib einen Namen ein.',
+  password: 'Gib das Kennwort ein.',
+  port: 'Gib einen Port von 1 bis 65535 ein.',
+  tooLong: 'Die Eingabe ist zu lang.',
+};

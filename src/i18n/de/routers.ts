@@ -1,0 +1,41 @@
+export const routers = {
+  title: 'Router',
+  switcherTitle: 'Deine Router',
+  switchRouter: 'Router wechseln, zurzeit {{name}}',
+  firmware: 'FRITZ!OS {{version}}',
+  default: 'Standard',
+  add: 'Router hinzufügen',
+  actionsFor: 'Aktionen für {{name}}',
+  setDefault: 'Als Standard festlegen',
+  setDefaultHint: 'Boxline startet mit diesem Router',
+  delete: {
+    action: 'Router löschen',
+    title: '„{{name}}“ löschen?',
+    message:
+      'Kennwort, Anrufverlauf und Downloads werden von diesem Telefon entfernt. Am Router ändert sich nichts.',
+  },
+  route: { local: 'Heimnetz', remote: 'Fernzugang' },
+  edit: {
+    title: 'Router bearbeiten',
+    saved: 'Router gespeichert',
+    name: 'Name',
+    login: 'Anmeldung',
+    loginSaved: 'Angemeldet',
+    atHome: 'Zu Hause',
+    homeSsid: 'Name des Heim-WLANs',
+    homeSsidHint: 'In diesem WLAN nutzt Boxline die Adresse im Heimnetz.',
+    useCurrentSsid: 'Aktuelles WLAN übernehmen',
+    ssidUnavailable:
+      'Der WLAN-Name ist nicht lesbar. Verbinde dich und erlaube den Standortzugriff.',
+    localHost: 'Adresse im Heimnetz',
+    lanAddress: 'IP-Adresse',
+    lanAddressHint: 'Optional. Gilt, wo die Adresse im Heimnetz unbekannt ist, etwa über VPN.',
+    port: 'Port für Apps',
+    webPort: 'Port der Oberfläche',
+    away: 'Unterwegs',
+    remoteHost: 'Internetadresse',
+    remoteHostHint:
+      'Optional. Schalte zuerst auf der Router-Oberfläche unter Internet > MyFRITZ!-Konto den Internetzugriff ein.',
+    remotePort: 'Port im Internet',
+  },
+};

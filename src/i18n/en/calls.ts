@@ -1,0 +1,30 @@
+export const calls = {
+  title: 'Calls',
+  searchPlaceholder: 'Name or number',
+  withheld: 'Withheld number',
+  filters: {
+    all: 'All',
+    missed: 'Missed',
+    incoming: 'Incoming',
+    outgoing: 'Outgoing',
+    blocked: 'Blocked',
+  },
+  types: {
+    incoming: 'Incoming',
+    missed: 'Missed',
+    outgoing: 'Outgoing',
+    blocked: 'Blocked',
+    active: 'In progress',
+  },
+  deviceKinds: { answeringMachine: 'Answering machine', fax: 'Fax' },
+  ownNumber: { action: 'Filter by own number', all: 'All numbers', active: 'Only {{number}}' },
+  empty: { title: 'No calls yet', message: 'Calls to and from your landline appear here.' },
+  noMatches: { message: 'No call matches your search or filter.', action: 'Show all calls' },
+  hidden: 'Call removed from this phone. The router keeps it.',
+  clear: {
+    action: 'Clear call list',
+    title: 'Clear the call list?',
+    message: 'All calls are deleted from the router and from this phone. This cannot be undone.',
+    done: 'Call list cleared',
+  },
+};

@@ -1,0 +1,53 @@
+export const common = {
+  app: 'App',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  closeSearch: 'Close search',
+  continue: 'Continue',
+  delete: 'Delete',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  edit: 'Edit',
+  hidePassword: 'Hide password',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  loading: 'Loading',
+  minutes: '{{minutes}} min',
+  more: 'More',
+  moreActions: 'More actions',
+  needsConnection: 'Needs a connection to the router',
+  noResults: 'Nothing found',
+  refresh: 'Refresh',
+  retry: 'Try again',
+  save: 'Save',
+  search: 'Search',
+  showPassword: 'Show password',
+  today: 'Today',
+  undo: 'Undo',
+  yesterday: 'Yesterday',
+  errorTitles: {
+    failed: 'Could not load',
+    missingRight: 'Not allowed for this user',
+    offline: 'No connection',
+    unavailable: 'Not available',
+  },
+  damagedData: {
+    title: 'Some saved data could not be read',
+    message:
+      'Boxline keeps a copy of it on this phone and continues without it. If a router or a setting is missing, add it again.',
+  },
+};
+
+export const validation = {
+  address: 'Enter a name such as fritz.box, or an IP address.',
+  name: 'Enter a name.',
+  password: 'Enter the password.',
+  port: 'Enter a port from 1 to 65535.',
+  tooLong: 'This is too long.',
+};

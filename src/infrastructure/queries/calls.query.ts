@@ -1,0 +1,79 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { clearCallList, fetchCallList, fetchCallListUrl } from '../../data/router/calls.api';
+import type { RouterClient } from '../../data/router/router-client';
+import { getCallHistoryStore } from '../../data/store/call-history.store';
+import type { CallEntry } from '../../domain/calls/call';
+import {
+  coversAllChanges,
+  EMPTY_CALL_HISTORY,
+  mergeCalls,
+  type CallHistory,
+} from '../../domain/calls/call-history';
+import { AppError } from '../../domain/errors';
+import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterQuery } from './router-query';
+
+const NEWEST_CALL_COUNT = 5;
+
+// A refresh that overlapped with clearing the list would restore the cleared calls.
+const getHistoryLock = defineRouterSingleton(() => pLimit(1));
+
+async function fetchChangedCalls(client: RouterClient, history: CallHistory): Promise<CallEntry[]> {
+  const url = await fetchCallListUrl(client);
+  if (history.entries.length > 0) {
+    const newestCalls = await fetchCallList(client, url, NEWEST_CALL_COUNT);
+    if (newestCalls.length === 0 || coversAllChanges(history, newestCalls)) {
+      return newestCalls;
+    }
+  }
+  return fetchCallList(client, url);
+}
+
+function syncCallHistory(client: RouterClient, app: AppContext): Promise<null> {
+  const store = getCallHistoryStore(app.storage, client.routerId);
+  const runExclusively = getHistoryLock(app, client.routerId);
+  return runExclusively(async () => {
+    const calls = await fetchChangedCalls(client, store.getState());
+    // An unchanged history keeps its identity, so it is neither written nor rendered again.
+    await store.update(history => replaceEqualDeep(history, mergeCalls(history, calls)));
+    return null;
+  });
+}
+
+/** Brings the call history store up to date. The calls are in that store, not in the query. */
+export const callsQuery = defineRouterQuery({ name: 'calls', fetchData: syncCallHistory });
+
+/** The router cannot delete a single call, so it is hidden on this phone. */
+export function setCallHidden(
+  app: AppContext,
+  { id: callId, routerId }: CallEntry,
+  isHidden: boolean,
+): Promise<void> {
+  return getCallHistoryStore(app.storage, routerId).update(history => {
+    const otherIds = history.hiddenIds.filter(id => id !== callId);
+    return { ...history, hiddenIds: isHidden ? [...otherIds, callId] : otherIds };
+  });
+}
+
+/** Clears the router's list, and the phone's history once the router's list is confirmed as cleared. */
+export function clearCalls(app: AppContext, routerId: string): Promise<void> {
+  const store = getCallHistoryStore(app.storage, routerId);
+  const runExclusively = getHistoryLock(app, routerId);
+  return app.connections.run(routerId, client =>
+    runExclusively(async () => {
+      await clearCallList(client);
+      const remainingCalls = await fetchCallList(client, await fetchCallListUrl(client));
+      const finishedIds = new Set(
+        store
+          .getState()
+          .entries.filter(call => call.type !== 'active')
+          .map(call => call.id),
+      );
+      if (remainingCalls.some(call => finishedIds.has(call.id))) {
+        throw new AppError('writeNotApplied', 'Call list still has its entries after clearing');
+      }
+      await store.update(() => mergeCalls(EMPTY_CALL_HISTORY, remainingCalls));
+    }),
+  );
+}
