@@ -1,0 +1,92 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { groupListItems, type ListEntry } from './group-list-items';
+import { RowGroupSegment } from './RowGroup';
+import { SectionTitle } from './SectionTitle';
+
+interface GroupedListProps<T> {
+  items: T[];
+  /** Pass stable functions for `getKey`, `getSection` and `renderRow`, or every row renders again. */
+  getKey: (item: T) => string;
+  /** Consecutive items of one section share a card. Without it, all items share one untitled card. */
+  getSection?: (item: T) => string;
+  formatSection?: (section: string) => string;
+  renderRow: (item: T) => ReactElement;
+  header?: ReactNode;
+  /** Shown in place of the rows while `items` is empty. */
+  placeholder: ReactElement;
+  /** A change of this value, such as a new filter, scrolls back to the top. */
+  scrollResetKey?: unknown;
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A virtualised list of rows in cards. The number of mounted rows does not grow with `items`. */
+export function GroupedList<T>({
+  items,
+  getKey,
+  getSection,
+  formatSection = String,
+  renderRow,
+  header,
+  placeholder,
+  scrollResetKey,
+  onRefresh,
+}: GroupedListProps<T>) {
+  const listRef = useRef<FlashListRef<ListEntry<T>>>(null);
+  const entries = useMemo(
+    () => groupListItems(items, getKey, getSection),
+    [items, getKey, getSection],
+  );
+
+  useEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [scrollResetKey],
+  );
+
+  const renderEntry = useCallback(
+    ({ item: entry, index }: ListRenderItemInfo<ListEntry<T>>) =>
+      entry.kind === 'section' ? (
+        <View style={[styles.section, index > 0 && styles.laterSection]}>
+          <SectionTitle title={formatSection(entry.section)} />
+        </View>
+      ) : (
+        <RowGroupSegment isFirst={entry.isFirst} isLast={entry.isLast}>
+          {renderRow(entry.item)}
+        </RowGroupSegment>
+      ),
+    [formatSection, renderRow],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={entry => entry.key}
+      getItemType={entry => entry.kind}
+      // New items at the top must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={useRefreshControl(onRefresh)}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* An empty last child adds the gap only after a header that has content. */}
+          <View />
+        </View>
+      }
+      ListEmptyComponent={placeholder}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACING.md },
+  header: { gap: SPACING.gap },
+  section: { paddingBottom: SPACING.gap },
+  laterSection: { paddingTop: SPACING.gap },
+});

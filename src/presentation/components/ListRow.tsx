@@ -1,0 +1,127 @@
+import { useContext, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Pressable as GesturePressable } from 'react-native-gesture-handler';
+import { DISABLED_OPACITY, SPACING, type ForegroundColor } from '../constants/theme';
+import { createThemedStyles } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { StatusBadge } from './StatusBadge';
+import { SwipeAccessibilityContext } from './SwipeToDelete';
+
+export interface ListRowProps {
+  title: string;
+  titleColor?: ForegroundColor;
+  titleBadge?: string;
+  subtitle?: string;
+  subtitleColor?: ForegroundColor;
+  /** Truncates the title and the subtitle. Without it, they wrap. */
+  maxLineCount?: number;
+  leading?: ReactNode;
+  /** Static content at the end of the row, such as a time or a badge. */
+  trailing?: ReactNode;
+  /** A switch or a button. It stands outside the pressable area, so screen readers reach both. */
+  control?: ReactNode;
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  isChecked?: boolean;
+  accessibilityLabel?: string;
+  onPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps) {
+  const {
+    title,
+    titleColor,
+    subtitle,
+    subtitleColor = 'secondaryText',
+    maxLineCount,
+    control,
+    isDisabled,
+    onPress,
+  } = props;
+  const styles = useStyles();
+  const swipeAccessibility = useContext(SwipeAccessibilityContext);
+  // Only gesture-handler's Pressable gives way to a swipe gesture.
+  const RowPressable = swipeAccessibility ? GesturePressable : Pressable;
+  const accessibilityProps = { 'aria-label': props.accessibilityLabel, ...swipeAccessibility };
+  const bodyStyle = [
+    styles.body,
+    control ? styles.bodyBeforeControl : null,
+    isDisabled && styles.disabled,
+  ];
+
+  const body = (
+    <>
+      {props.leading}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="bodyMedium"
+            color={titleColor}
+            numberOfLines={maxLineCount}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {props.titleBadge ? <StatusBadge label={props.titleBadge} /> : null}
+        </View>
+        {subtitle ? (
+          <AppText variant="detail" color={subtitleColor} numberOfLines={maxLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {props.trailing}
+      {props.hasChevron && <Icon name="chevron-right" size={22} />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <RowPressable
+          {...accessibilityProps}
+          role={props.role ?? 'button'}
+          aria-checked={props.isChecked}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={({ pressed }) => [bodyStyle, pressed && styles.pressed]}
+        >
+          {body}
+        </RowPressable>
+      ) : (
+        <View
+          {...accessibilityProps}
+          accessible
+          role="group"
+          aria-disabled={isDisabled}
+          style={bodyStyle}
+        >
+          {body}
+        </View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    minHeight: 60,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+  },
+  bodyBeforeControl: { paddingRight: SPACING.sm },
+  texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  control: { paddingRight: SPACING.gap, flexDirection: 'row', alignItems: 'center' },
+  pressed: { backgroundColor: theme.pressedOverlay },
+  disabled: { opacity: DISABLED_OPACITY },
+}));

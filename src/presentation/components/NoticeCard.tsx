@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { describeError } from '../../i18n/describe-error';
+import { RADIUS, SPACING, type Tone } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { ActionButton, type LabeledAction } from './ActionButton';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface NoticeCardProps {
+  icon?: IconName;
+  tone?: Tone;
+  title?: string;
+  message: string;
+  action?: LabeledAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NoticeCard({
+  icon = 'info-outline',
+  tone = 'neutral',
+  title,
+  message,
+  action,
+  style,
+}: NoticeCardProps) {
+  const theme = useTheme();
+  const isAlert = tone === 'error' || tone === 'warning';
+  return (
+    <View style={[styles.notice, { backgroundColor: theme.tint[tone] }, style]}>
+      <Icon name={icon} color={tone} size={22} />
+      <View
+        accessible
+        role={isAlert ? 'alert' : undefined}
+        style={[styles.texts, !action && styles.textsAtEnd]}
+      >
+        {title ? (
+          <AppText variant="bodyMedium" color={tone}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant="detail" color={tone}>
+          {message}
+        </AppText>
+      </View>
+      {action && <ActionButton {...action} variant="text" tone={tone} style={styles.action} />}
+    </View>
+  );
+}
+
+/** Shows an error inside a screen or a sheet. Renders nothing without one. */
+export function ErrorNotice({ error, action }: { error: unknown; action?: LabeledAction }) {
+  const { t } = useTranslation();
+  return error ? (
+    <NoticeCard
+      icon="error-outline"
+      tone="error"
+      message={describeError(t, error)}
+      action={action}
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: 54,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  texts: { flex: 1, paddingLeft: SPACING.gap, paddingVertical: SPACING.sm },
+  textsAtEnd: { paddingRight: SPACING.md },
+  action: { maxWidth: '42%' },
+});

@@ -1,0 +1,21 @@
+import type { Tone } from '../constants/theme';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SettingsRowProps extends Omit<ListRowProps, 'leading'> {
+  icon: IconName;
+  tone?: Tone;
+  isDestructive?: boolean;
+}
+
+export function SettingsRow({ icon, tone, isDestructive, ...rowProps }: SettingsRowProps) {
+  return (
+    <ListRow
+      leading={<IconBadge name={icon} tone={isDestructive ? 'error' : tone} size={36} isSquare />}
+      titleColor={isDestructive ? 'error' : undefined}
+      hasChevron={rowProps.onPress !== undefined && !rowProps.control && !isDestructive}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useContext, useMemo } from 'react';
+import { CertificateWarning } from '../components/connection/CertificateWarning';
+import { SecondFactorSheet } from '../components/connection/SecondFactorSheet';
+import { DamagedDataSheet } from '../components/DamagedDataSheet';
+import { useTheme } from '../hooks/useTheme';
+import { ActiveRouterIdContext } from '../providers/contexts';
+import { MainTabs } from './MainTabs';
+import { SetupStack } from './stacks/SetupStack';
+
+export function RootNavigator() {
+  const { isDark, background, surface, text, border, primary, countBadge } = useTheme();
+  const hasRouter = useContext(ActiveRouterIdContext) !== undefined;
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { background, card: surface, text, border, primary, notification: countBadge },
+    }),
+    [isDark, background, surface, text, border, primary, countBadge],
+  );
+
+  return (
+    <NavigationContainer
+      key={hasRouter ? 'tabs' : 'setup'}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      {hasRouter ? <MainTabs /> : <SetupStack />}
+      {hasRouter && <CertificateWarning />}
+      <SecondFactorSheet />
+      <DamagedDataSheet />
+    </NavigationContainer>
+  );
+}

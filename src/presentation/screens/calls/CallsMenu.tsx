@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CallEntry } from '../../../domain/calls/call';
+import { listOwnNumbers } from '../../../domain/calls/call-filter';
+import { clearCalls } from '../../../infrastructure/queries/calls.query';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+import { MenuSheet } from '../../components/MenuSheet';
+import { OptionSheet } from '../../components/OptionSheet';
+import { useRouterMutation } from '../../hooks/useAppMutation';
+import { useIsOffline } from '../../hooks/useConnectionState';
+import { useFormat } from '../../hooks/useFormat';
+
+interface CallsMenuProps {
+  calls: CallEntry[];
+  ownNumber: string | undefined;
+  onSelectOwnNumber: (ownNumber: string | undefined) => void;
+  onRefresh: () => void;
+}
+
+export function CallsMenu({ calls, ownNumber, onSelectOwnNumber, onRefresh }: CallsMenuProps) {
+  const { t } = useTranslation();
+  const { formatPhoneNumber } = useFormat();
+  const isOffline = useIsOffline();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'ownNumber' | 'clear'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const clearing = useRouterMutation(clearCalls, { successMessage: t('calls.clear.done') });
+
+  return (
+    <>
+      <IconButton
+        icon="more-vert"
+        label={t('common.moreActions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <MenuSheet
+          title={t('calls.title')}
+          onClose={closeSheet}
+          items={[
+            { icon: 'refresh', label: t('common.refresh'), onPress: onRefresh },
+            {
+              icon: 'filter-list',
+              label: t('calls.ownNumber.action'),
+              onPress: () => setOpenSheet('ownNumber'),
+            },
+            {
+              icon: 'delete-sweep',
+              label: t('calls.clear.action'),
+              isDestructive: true,
+              disabledReason: isOffline ? t('common.needsConnection') : undefined,
+              onPress: () => setOpenSheet('clear'),
+            },
+          ]}
+        />
+      )}
+      {openSheet === 'ownNumber' && (
+        <OptionSheet
+          title={t('calls.ownNumber.action')}
+          options={[
+            { value: undefined, label: t('calls.ownNumber.all') },
+            ...listOwnNumbers(calls).map(value => ({ value, label: formatPhoneNumber(value) })),
+          ]}
+          selectedValue={ownNumber}
+          onSelect={onSelectOwnNumber}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'clear' && (
+        <ConfirmSheet
+          icon="delete-sweep"
+          title={t('calls.clear.title')}
+          message={t('calls.clear.message')}
+          confirmLabel={t('calls.clear.action')}
+          onConfirm={clearing.mutate}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

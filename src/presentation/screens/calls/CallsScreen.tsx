@@ -1,0 +1,129 @@
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CallEntry } from '../../../domain/calls/call';
+import {
+  CALL_TYPE_FILTERS,
+  createCallSearch,
+  NO_CALL_FILTER,
+  type CallFilter,
+} from '../../../domain/calls/call-filter';
+import { getCalendarDay } from '../../../domain/routers/router-time';
+import { callsQuery } from '../../../infrastructure/queries/calls.query';
+import { regionQuery } from '../../../infrastructure/queries/region.query';
+import { EmptyView } from '../../components/EmptyView';
+import { FilterTabs } from '../../components/FilterTabs';
+import { GroupedList } from '../../components/GroupedList';
+import { NoticeCard } from '../../components/NoticeCard';
+import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryContent';
+import { TabScreen } from '../../components/TabScreen';
+import { useCalls } from '../../hooks/useCalls';
+import { useIsOffline } from '../../hooks/useConnectionState';
+import { useFormat } from '../../hooks/useFormat';
+import { useRegion } from '../../hooks/useRegion';
+import { useRouterQuery } from '../../hooks/useRouterQuery';
+import { CallRow } from './CallRow';
+import { CallsMenu } from './CallsMenu';
+import { useCallDeletion } from './useCallDeletion';
+
+const POLL_INTERVAL_MS = 30_000;
+
+const getCallId = (call: CallEntry) => call.id;
+const getCallDay = (call: CallEntry) => getCalendarDay(call.date);
+
+export function CallsScreen() {
+  const { t } = useTranslation();
+  const { formatDay, formatPhoneNumber } = useFormat();
+  const calls = useCalls();
+  const region = useRegion();
+  const sync = useRouterQuery(callsQuery, { pollIntervalMs: POLL_INTERVAL_MS });
+  // The calls come first, and the region then reuses their socket.
+  useRouterQuery(regionQuery, { isEnabled: sync.isFetched });
+
+  const [filter, setFilter] = useState(NO_CALL_FILTER);
+  const updateFilter = (changes: Partial<CallFilter>) => setFilter({ ...filter, ...changes });
+  const appliedFilter = useDeferredValue(filter);
+  const searchCalls = useMemo(() => createCallSearch(calls ?? [], region), [calls, region]);
+  const matchingCalls = useMemo(() => searchCalls(appliedFilter), [searchCalls, appliedFilter]);
+
+  const isOffline = useIsOffline();
+  const deleteCall = useCallDeletion();
+  const renderRow = useCallback(
+    (call: CallEntry) => <CallRow call={call} onDelete={isOffline ? undefined : deleteCall} />,
+    [isOffline, deleteCall],
+  );
+
+  function renderPlaceholder() {
+    if (!calls) {
+      return <QueryPlaceholder query={sync} rowCount={8} />;
+    }
+    if (calls.length === 0) {
+      return (
+        <EmptyView icon="call" title={t('calls.empty.title')} message={t('calls.empty.message')} />
+      );
+    }
+    return (
+      <EmptyView
+        icon="search-off"
+        title={t('common.noResults')}
+        message={t('calls.noMatches.message')}
+        action={{ label: t('calls.noMatches.action'), onPress: () => setFilter(NO_CALL_FILTER) }}
+      />
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('calls.title')}
+      search={{
+        query: filter.query,
+        placeholder: t('calls.searchPlaceholder'),
+        onChange: query => updateFilter({ query }),
+      }}
+      actions={
+        <CallsMenu
+          calls={calls ?? []}
+          ownNumber={filter.ownNumber}
+          onSelectOwnNumber={ownNumber => updateFilter({ ownNumber })}
+          onRefresh={() => void sync.refetch()}
+        />
+      }
+      filters={
+        <FilterTabs
+          isInset
+          values={CALL_TYPE_FILTERS}
+          selectedValue={filter.type}
+          getLabel={type => t(`calls.filters.${type}`)}
+          onSelect={type => updateFilter({ type })}
+        />
+      }
+    >
+      <GroupedList
+        items={matchingCalls}
+        getKey={getCallId}
+        getSection={getCallDay}
+        formatSection={formatDay}
+        renderRow={renderRow}
+        placeholder={renderPlaceholder()}
+        scrollResetKey={appliedFilter}
+        onRefresh={sync.refetch}
+        header={
+          <>
+            {calls && <RefreshErrorNotice query={sync} />}
+            {filter.ownNumber !== undefined && (
+              <NoticeCard
+                icon="filter-list"
+                message={t('calls.ownNumber.active', {
+                  number: formatPhoneNumber(filter.ownNumber),
+                })}
+                action={{
+                  label: t('calls.ownNumber.all'),
+                  onPress: () => updateFilter({ ownNumber: undefined }),
+                }}
+              />
+            )}
+          </>
+        }
+      />
+    </TabScreen>
+  );
+}
