@@ -1,0 +1,107 @@
+import { useEffect, useRef, useState } from 'react';
+import { SAMPLE_LOGIN } from '../sample-login';
+import type { RouterPanelState } from '../server/preview-server';
+import type { PreviewHandle } from './preview-handle';
+
+const POLL_INTERVAL_MS = 700;
+
+function useRouterPanelState(): RouterPanelState {
+  const [state, setState] = useState<RouterPanelState>({
+    triggers: [],
+    requestCount: 0,
+    requests: [],
+  });
+  useEffect(() => {
+    const fetchState = async () =>
+      setState((await (await fetch('/control/state')).json()) as RouterPanelState);
+    const timer = setInterval(() => void fetchState(), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return state;
+}
+
+function TriggerButtons({
+  labels,
+  onTrigger,
+}: {
+  labels: string[];
+  onTrigger: (label: string) => Promise<unknown>;
+}) {
+  return labels.map(label => (
+    <button key={label} onClick={() => void onTrigger(label)}>
+      {label}
+    </button>
+  ));
+}
+
+function LogSection({ title, lines }: { title: string; lines: string[] }) {
+  return (
+    <section>
+      <h2>{title}</h2>
+      <pre>{lines.toReversed().join('\n') || 'Nothing yet'}</pre>
+    </section>
+  );
+}
+
+/** The app in a phone-sized frame, and beside it the control panel of the fakes. */
+export function Workbench({ query }: { query: URLSearchParams }) {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [phone, setPhone] = useState<PreviewHandle>();
+  const router = useRouterPanelState();
+  const activities = phone?.platform.activity.entries.getState() ?? [];
+
+  async function runPhoneTrigger(label: string) {
+    try {
+      await phone?.triggers[label]?.();
+    } catch (error) {
+      phone?.platform.activity.record('trigger failed', (error as Error).message);
+    }
+  }
+
+  async function resetPreview() {
+    frameRef.current?.remove();
+    await fetch('/control/reset', { method: 'POST' });
+    localStorage.clear();
+    window.location.reload();
+  }
+
+  return (
+    <div className="workbench">
+      <iframe
+        ref={frameRef}
+        className="phone"
+        title="Boxline"
+        src={`/?framed&${query}`}
+        onLoad={() => void frameRef.current?.contentWindow?.preview.then(setPhone)}
+      />
+      <aside className="panel">
+        <section>
+          <h2>Boxline preview</h2>
+          <p>
+            Test login: <code>{SAMPLE_LOGIN.username}</code> / <code>{SAMPLE_LOGIN.password}</code>
+          </p>
+          <p>
+            The fake router is <code>fritz.box</code>. An older model answers at{' '}
+            <code>192.168.178.2</code>, and a newer one at <code>192.168.178.3</code>.
+          </p>
+          <TriggerButtons labels={Object.keys(phone?.triggers ?? {})} onTrigger={runPhoneTrigger} />
+          <TriggerButtons labels={['Reset everything']} onTrigger={resetPreview} />
+        </section>
+        <section>
+          <h2>Fake router</h2>
+          <TriggerButtons
+            labels={router.triggers}
+            onTrigger={label =>
+              fetch(`/control/triggers/${encodeURIComponent(label)}`, { method: 'POST' })
+            }
+          />
+        </section>
+        <LogSection
+          title="What the phone did"
+          lines={activities.map(({ kind, text }) => `${kind}: ${text}`)}
+        />
+        <LogSection title={`Router requests (${router.requestCount})`} lines={router.requests} />
+      </aside>
+    </div>
+  );
+}

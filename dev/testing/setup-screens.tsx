@@ -1,0 +1,15 @@
+import { configure } from '@testing-library/react-native';
+
+// Screens talk to the fake router over real sockets.
+configure({ asyncUtilTimeout: 15_000 });
+
+// Router replies arrive outside act() at any time, as they do on a phone.
+beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
+// Jest has no layout, so FlashList is given the sizes of a phone screen and a row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/node/find-chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/build-bundle.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 15_000,
+    locale: 'en-GB',
+    viewport: { width: 390, height: 844 },
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.screens.ts', timeout: 300_000 },
+  ],
+});
