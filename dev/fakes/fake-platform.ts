@@ -8,6 +8,7 @@ import { FakeLifecycle, FakePermissions } from './fake-device';
 import { FakeDiscovery } from './fake-discovery';
 import { createFakeNetworkMonitor, type NetworkLocation } from './fake-network-monitor';
 import { FakeCredentialStore, FakeKeyValueStore } from './fake-storage';
+import { createFakeShareSheet, createFakeUrlOpener } from './fake-sharing';
 
 /** What differs between Node and the browser, and what outlives a relaunch of the app. */
 export interface FakePhone<Files extends FileStore = FileStore> {
@@ -35,6 +36,8 @@ export function createFakePlatform<Files extends FileStore>(phone: FakePhone<Fil
     lifecycle: new FakeLifecycle(),
     network: createFakeNetworkMonitor(location),
     permissions: new FakePermissions(openMap('permissions'), activity),
+    shareSheet: createFakeShareSheet(activity),
+    urlOpener: createFakeUrlOpener(activity),
   } satisfies Platform;
   return { ...platform, activity };
 }

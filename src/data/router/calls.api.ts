@@ -35,8 +35,9 @@ function parseCall(element: XmlElement, routerId: string): CallEntry | undefined
   const number = isOutgoing ? Called : Caller;
   const ownNumber = isOutgoing ? fields.CallerNumber || Caller : fields.CalledNumber || Called;
   const deviceKind = getDeviceKind(Number(fields.Port));
+  const id = `${Id}_${date}_${number}`;
   return {
-    id: `${Id}_${date}_${number}`,
+    id,
     routerId,
     // The router lists a call that the answering machine took as answered.
     type: type === 'incoming' && deviceKind === 'answeringMachine' ? 'missed' : type,
@@ -48,6 +49,7 @@ function parseCall(element: XmlElement, routerId: string): CallEntry | undefined
     date,
     durationSec: parseListDuration(fields.Duration ?? ''),
     ...(fields.Path && { downloadPath: fields.Path }),
+    ...(fields.Path && deviceKind === 'fax' && { faxId: id }),
   };
 }
 

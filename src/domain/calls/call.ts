@@ -18,6 +18,8 @@ export const callEntrySchema = z.object({
   durationSec: z.number(),
   /** The router's download path of the call's recording or fax. */
   downloadPath: z.string().optional(),
+  /** Present when the router stored a fax for this call. */
+  faxId: z.string().optional(),
 });
 
 export type CallEntry = z.infer<typeof callEntrySchema>;

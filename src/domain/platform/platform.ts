@@ -8,6 +8,7 @@ import type {
 import type { NetworkMonitor, ServiceDiscovery } from './network';
 import type { SocketFactory } from './sockets';
 import type { CredentialStore, FileStore, KeyValueStore } from './storage';
+import type { ShareSheet, UrlOpener } from './sharing';
 
 /** Every native capability of the app. An entry point creates it and hands it to `initializeApp`. */
 export interface Platform {
@@ -21,5 +22,7 @@ export interface Platform {
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
   permissions: PermissionManager;
+  shareSheet: ShareSheet;
   sockets: SocketFactory;
+  urlOpener: UrlOpener;
 }

@@ -14,7 +14,7 @@ function resolvePath(path: string): string {
   return `${DocumentDirectoryPath}/files/${path}`;
 }
 
-async function removeIfExists(absolutePath: string): Promise<void> {
+export async function removeIfExists(absolutePath: string): Promise<void> {
   if (await exists(absolutePath)) {
     await unlink(absolutePath);
   }

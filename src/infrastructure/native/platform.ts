@@ -8,6 +8,7 @@ import { nativeNetworkMonitor } from './network-monitor';
 import { nativePermissionManager } from './permission-manager';
 import { nativeServiceDiscovery } from './service-discovery';
 import { nativeSockets } from './sockets';
+import { nativeShareSheet, nativeUrlOpener } from './sharing';
 
 export const nativePlatform: Platform = {
   credentials: nativeCredentialStore,
@@ -20,5 +21,7 @@ export const nativePlatform: Platform = {
   lifecycle: nativeLifecycle,
   network: nativeNetworkMonitor,
   permissions: nativePermissionManager,
+  shareSheet: nativeShareSheet,
   sockets: nativeSockets,
+  urlOpener: nativeUrlOpener,
 };

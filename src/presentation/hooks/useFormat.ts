@@ -52,6 +52,11 @@ function createFormatters(t: TFunction, language: string, region: Region, today:
     /** Formats Unix time in milliseconds on the router's clock, like the times around it. */
     formatTimestamp: (timeMs: number) =>
       formatDateTime(toRouterDateTime(timeMs, region.utcOffsetMinutes)),
+    formatDecimal: (value: number, fractionDigits = 0) =>
+      value.toLocaleString(language, {
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      }),
     formatPhoneNumber: (number: string) =>
       number ? formatPhoneNumber(number, region) : t('calls.withheld'),
     formatDuration: (durationSec: number): string => {
