@@ -49,7 +49,18 @@ const propertiesMissingInHermes = [
 module.exports = [
   { ignores: ['android/', 'ios/', 'dist/', '.preview/', 'test-results/', 'coverage/'] },
   ...reactNative,
-  { rules: { 'no-void': 'off', 'no-bitwise': 'off' } },
+  {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': EXTENSIONS,
+      'import-x/resolver-next': [createNodeResolver({ extensions: EXTENSIONS })],
+    },
+    rules: {
+      'import-x/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'no-void': 'off',
+      'no-bitwise': 'off',
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
@@ -66,11 +77,6 @@ module.exports = [
   {
     files: SHIPPED_FILES,
     ignores: TEST_FILES,
-    plugins: { 'import-x': importX },
-    settings: {
-      'import-x/extensions': EXTENSIONS,
-      'import-x/resolver-next': [createNodeResolver({ extensions: EXTENSIONS })],
-    },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', { basePath: __dirname, zones: layerZones }],

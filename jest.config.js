@@ -7,10 +7,13 @@ const ES_MODULE_PACKAGES = [
   'd3-',
   'gifted-charts-core',
   'internmap',
+  'htmlparser2',
+  'dom(-serializer|elementtype|handler|utils)',
+  'entities',
 ];
 
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/agent'],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };

@@ -1,8 +1,8 @@
+import { createStore } from 'zustand/vanilla';
 import type { SocketAddress, SocketFactory } from '../src/domain/platform/sockets';
 import type { NetworkLocation } from './fakes/fake-network-monitor';
 import { LOOPBACK_HOST } from './node/loopback-listener';
 import { nodeSockets } from './node/node-transport';
-import { createStore } from 'zustand/vanilla';
 
 interface VirtualEndpoint {
   /** The names and addresses of the device. The first one is its IP address. */

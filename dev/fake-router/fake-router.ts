@@ -1,11 +1,22 @@
 import type { FakeNetwork } from '../fake-network';
 import { FakeCallList } from './call-list';
+import { installCallMonitor } from './call-monitor';
 import { installConnectionTriggers } from './connection-triggers';
 import { createTlsIdentity } from './core/certificates';
 import { RouterCore, type RouterOptions } from './core/router-core';
 import { installDevice } from './device';
+import { installDialing } from './dialing';
+import { installDiversions } from './diversions';
 import { installDownloads } from './downloads';
+import { installFax } from './fax';
+import { installHosts } from './hosts';
+import { installInternet } from './internet';
+import { installParentalControl } from './parental-control';
+import { installPhonebook } from './phonebook';
 import { ROUTER_PROFILES } from './profiles';
+import { installSmartHome } from './smart-home';
+import { installVoicemail } from './voicemail';
+import { installWifi } from './wifi';
 
 /** Starts a router with a sample household on loopback, reachable through `network`. */
 export async function startFakeRouter(network: FakeNetwork, options: Partial<RouterOptions> = {}) {
@@ -21,8 +32,24 @@ export async function startFakeRouter(network: FakeNetwork, options: Partial<Rou
   installConnectionTriggers(core);
   const calls = new FakeCallList(core);
   const downloads = installDownloads(core);
+  const hosts = installHosts(core);
+  const features = {
+    calls,
+    downloads,
+    hosts,
+    callMonitor: installCallMonitor(core, calls),
+    dialing: installDialing(core),
+    diversions: installDiversions(core),
+    fax: installFax(core, calls, downloads),
+    internet: installInternet(core, hosts),
+    parentalControl: installParentalControl(core, hosts),
+    phonebook: installPhonebook(core),
+    smartHome: installSmartHome(core),
+    voicemail: installVoicemail(core, calls, downloads),
+    wifi: installWifi(core),
+  };
   await core.start();
-  return Object.assign(core, { calls, downloads });
+  return Object.assign(core, features);
 }
 
 export type FakeRouter = Awaited<ReturnType<typeof startFakeRouter>>;

@@ -1,30 +1,28 @@
-import type { StoreApi } from 'zustand/vanilla';
-import type { CryptoProvider, DeviceInfo } from '../../src/domain/platform/device';
 import type { Platform } from '../../src/domain/platform/platform';
-import type { SocketFactory } from '../../src/domain/platform/sockets';
 import type { FileStore } from '../../src/domain/platform/storage';
 import { ActivityLog } from './activity-log';
+import { createFakeAudioPlatform } from './fake-audio-platform';
+import { createFakeBackgroundPlatform } from './fake-background-platform';
 import { FakeLifecycle, FakePermissions } from './fake-device';
 import { FakeDiscovery } from './fake-discovery';
-import { createFakeNetworkMonitor, type NetworkLocation } from './fake-network-monitor';
-import { FakeCredentialStore, FakeKeyValueStore } from './fake-storage';
+import { createFakeFaxPlatform } from './fake-fax-platform';
+import { createFakeNetworkMonitor } from './fake-network-monitor';
+import type { FakePhone } from './fake-phone';
 import { createFakeShareSheet, createFakeUrlOpener } from './fake-sharing';
-
-/** What differs between Node and the browser, and what outlives a relaunch of the app. */
-export interface FakePhone<Files extends FileStore = FileStore> {
-  sockets: SocketFactory;
-  crypto: CryptoProvider;
-  device: DeviceInfo;
-  location: StoreApi<NetworkLocation>;
-  files: Files;
-  /** Returns the same persistent map for the same name. */
-  openMap: (name: string) => Map<string, string>;
-}
+import { FakeCredentialStore, FakeKeyValueStore } from './fake-storage';
+import { createFakeViewCapturePlatform } from './fake-view-capture-platform';
+import { createFakeWidgetsPlatform } from './fake-widgets-platform';
 
 export function createFakePlatform<Files extends FileStore>(phone: FakePhone<Files>) {
   const { sockets, crypto, device, files, location, openMap } = phone;
   const activity = new ActivityLog();
+  const context = { ...phone, activity };
   const platform = {
+    ...createFakeAudioPlatform(context),
+    ...createFakeBackgroundPlatform(context),
+    ...createFakeFaxPlatform(context),
+    ...createFakeViewCapturePlatform(context),
+    ...createFakeWidgetsPlatform(context),
     sockets,
     crypto,
     device,

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CryptoProvider } from '../../src/domain/platform/device';
 import type { FileStore } from '../../src/domain/platform/storage';
 import type { NetworkLocation } from '../fakes/fake-network-monitor';
-import type { FakePhone } from '../fakes/fake-platform';
+import type { FakePhone } from '../fakes/fake-phone';
 import { relaySockets } from './relay-sockets';
 
 /** A map that mirrors its changes to localStorage. */

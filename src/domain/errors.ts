@@ -1,5 +1,14 @@
-import type { CertificateIdentity } from './routers/certificate';
+import type { ComputersErrorCode } from './computers/error-codes';
+import type { DialingErrorCode } from './dialing/error-codes';
+import type { DiversionsErrorCode } from './diversions/error-codes';
+import type { FaxErrorCode } from './fax/error-codes';
+import type { NetworkErrorCode } from './network/error-codes';
+import type { FamilyErrorCode } from './parental-control/error-codes';
+import type { PhonebookErrorCode } from './phonebook/error-codes';
 import type { SocketAddress } from './platform/sockets';
+import type { CertificateIdentity } from './routers/certificate';
+import type { SmartHomeErrorCode } from './smart-home/error-codes';
+import type { VoicemailErrorCode } from './voicemail/error-codes';
 
 type CoreErrorCode =
   | 'appAccessDisabled'
@@ -33,7 +42,17 @@ type CoreErrorCode =
   | 'writeNotApplied';
 
 /** Each code has a text for users under `errors` in the translations. */
-export type ErrorCode = CoreErrorCode;
+export type ErrorCode =
+  | CoreErrorCode
+  | ComputersErrorCode
+  | DialingErrorCode
+  | DiversionsErrorCode
+  | FamilyErrorCode
+  | FaxErrorCode
+  | NetworkErrorCode
+  | PhonebookErrorCode
+  | SmartHomeErrorCode
+  | VoicemailErrorCode;
 
 /** An expected failure. `message` is for developers and never holds a secret or a phone number. */
 export class AppError extends Error {

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 /** Every field has a default, so a record from before the field existed still opens. */
 export const settingsSchema = z.object({
+  voiceAnnounce: z.boolean().default(false),
+  lookupEnabled: z.boolean().default(true),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   language: z.enum(['system', 'en', 'de']).default('system'),
 });

@@ -1,5 +1,5 @@
-import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
 import type { Buffer } from 'buffer';
+import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
 import type { Credentials } from '../../domain/routers/router';
 import { ChannelPool } from './channel-pool';
 import type { ChannelRequest, Transport } from './http-channel';

@@ -1,6 +1,6 @@
+import { Buffer } from 'buffer';
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { Buffer } from 'buffer';
 import { AppError } from '../../domain/errors';
 import type { CryptoProvider } from '../../domain/platform/device';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { createParsedField, nameField, optionalTextField } from '../form-fields';
 import { parseHostAddress, parsePort } from './host-address';
 import { DEFAULT_HTTPS_PORT } from './router';
-import { createParsedField, nameField, optionalTextField } from '../form-fields';
 
 const MAX_SSID_LENGTH = 32;
 const MAX_CREDENTIAL_LENGTH = 128;

@@ -28,6 +28,7 @@ export const common = {
   save: 'Speichern',
   search: 'Suchen',
   showPassword: 'Kennwort anzeigen',
+  telephone: 'Telefon',
   today: 'Heute',
   undo: 'Rückgängig',
   yesterday: 'Gestern',

@@ -1,4 +1,23 @@
+import { computersErrors } from './computers';
+import { dialingErrors } from './dialing';
+import { diversionsErrors } from './diversions';
+import { familyErrors } from './family';
+import { faxErrors } from './fax';
+import { networkErrors } from './network';
+import { phonebookErrors } from './phonebook';
+import { smartHomeErrors } from './smart-home';
+import { voicemailErrors } from './voicemail';
+
 export const errors = {
+  ...computersErrors,
+  ...dialingErrors,
+  ...diversionsErrors,
+  ...familyErrors,
+  ...faxErrors,
+  ...networkErrors,
+  ...phonebookErrors,
+  ...smartHomeErrors,
+  ...voicemailErrors,
   appAccessDisabled:
     'Der Router erlaubt keinen Zugriff für Apps. Öffne auf seiner Oberfläche Heimnetz > Netzwerk > Netzwerkeinstellungen und schalte „Zugriff für Apps erlauben“ ein.',
   callListDisabled:

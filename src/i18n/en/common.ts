@@ -28,6 +28,7 @@ export const common = {
   save: 'Save',
   search: 'Search',
   showPassword: 'Show password',
+  telephone: 'Telephone',
   today: 'Today',
   undo: 'Undo',
   yesterday: 'Yesterday',

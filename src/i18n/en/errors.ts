@@ -1,4 +1,23 @@
+import { computersErrors } from './computers';
+import { dialingErrors } from './dialing';
+import { diversionsErrors } from './diversions';
+import { familyErrors } from './family';
+import { faxErrors } from './fax';
+import { networkErrors } from './network';
+import { phonebookErrors } from './phonebook';
+import { smartHomeErrors } from './smart-home';
+import { voicemailErrors } from './voicemail';
+
 export const errors = {
+  ...computersErrors,
+  ...dialingErrors,
+  ...diversionsErrors,
+  ...familyErrors,
+  ...faxErrors,
+  ...networkErrors,
+  ...phonebookErrors,
+  ...smartHomeErrors,
+  ...voicemailErrors,
   appAccessDisabled:
     'The router does not allow access for apps. On its own page, open Home Network > Network > Network Settings and turn on “Allow access for apps”.',
   callListDisabled:

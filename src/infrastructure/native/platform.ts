@@ -1,16 +1,26 @@
 import type { Platform } from '../../domain/platform/platform';
+import { nativeAudioPlatform } from './audio-platform';
+import { nativeBackgroundPlatform } from './background-platform';
 import { nativeCredentialStore } from './credential-store';
 import { nativeCryptoProvider } from './crypto-provider';
 import { nativeDeviceInfo, nativeHaptics, nativeLifecycle } from './device';
+import { nativeFaxPlatform } from './fax-platform';
 import { nativeFileStore } from './file-store';
 import { nativeKeyValueStore } from './key-value-store';
 import { nativeNetworkMonitor } from './network-monitor';
 import { nativePermissionManager } from './permission-manager';
 import { nativeServiceDiscovery } from './service-discovery';
-import { nativeSockets } from './sockets';
 import { nativeShareSheet, nativeUrlOpener } from './sharing';
+import { nativeSockets } from './sockets';
+import { nativeViewCapturePlatform } from './view-capture-platform';
+import { nativeWidgetsPlatform } from './widgets-platform';
 
 export const nativePlatform: Platform = {
+  ...nativeAudioPlatform,
+  ...nativeBackgroundPlatform,
+  ...nativeFaxPlatform,
+  ...nativeViewCapturePlatform,
+  ...nativeWidgetsPlatform,
   credentials: nativeCredentialStore,
   crypto: nativeCryptoProvider,
   device: nativeDeviceInfo,

@@ -1,7 +1,7 @@
+import { CachesDirectoryPath, copyFile, mkdir } from '@dr.pogodin/react-native-fs';
 import { Linking } from 'react-native';
 import Share from 'react-native-share';
 import type { ShareSheet, UrlOpener } from '../../domain/platform/sharing';
-import { CachesDirectoryPath, copyFile, mkdir } from '@dr.pogodin/react-native-fs';
 import { removeIfExists } from './file-store';
 
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;

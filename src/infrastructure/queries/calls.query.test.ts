@@ -1,10 +1,10 @@
+import { createJsonReply } from '../../../dev/fake-router/core/http';
 import {
   addSecondRouter,
   launchApp,
   startTestApp,
   type TestApp,
 } from '../../../dev/testing/test-app';
-import { createJsonReply } from '../../../dev/fake-router/core/http';
 import { getCallHistoryStore } from '../../data/store/call-history.store';
 import { listVisibleCalls } from '../../domain/calls/call-history';
 import { callsQuery, clearCalls, setCallHidden } from './calls.query';

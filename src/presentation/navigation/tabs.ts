@@ -11,5 +11,13 @@ interface TabDefinition {
 
 export const TABS: TabDefinition[] = [
   { name: 'CallsTab', firstScreen: 'Calls', icon: 'call', labelKey: 'calls.title' },
+  { name: 'NetworkTab', firstScreen: 'Network', icon: 'wifi', labelKey: 'network.title' },
+  {
+    name: 'SmartHomeTab',
+    firstScreen: 'SmartHome',
+    icon: 'lightbulb',
+    labelKey: 'smartHome.title',
+  },
+  { name: 'FamilyTab', firstScreen: 'Family', icon: 'family-restroom', labelKey: 'family.title' },
   { name: 'MoreTab', firstScreen: 'More', icon: 'more-horiz', labelKey: 'common.more' },
 ];

@@ -2,7 +2,19 @@ import { useRouterId } from '../../hooks/useApp';
 import { CallsScreen } from '../../screens/calls/CallsScreen';
 import { MoreScreen } from '../../screens/more/MoreScreen';
 import { Stack, type StackParamList } from '../routes';
+import { callMonitorScreens } from './call-monitor.screens';
+import { computersScreens } from './computers.screens';
+import { dialingScreens } from './dialing.screens';
+import { diversionsScreens } from './diversions.screens';
+import { faxScreens } from './fax.screens';
+import { networkScreens } from './network.screens';
+import { parentalControlScreens } from './parental-control.screens';
+import { phonebookScreens } from './phonebook.screens';
 import { routerScreens } from './routers.screens';
+import { settingsScreens } from './settings.screens';
+import { smartHomeScreens } from './smart-home.screens';
+import { voicemailScreens } from './voicemail.screens';
+import { widgetsScreens } from './widgets.screens';
 
 export function TabStack({ firstScreen }: { firstScreen: keyof StackParamList }) {
   return (
@@ -11,7 +23,19 @@ export function TabStack({ firstScreen }: { firstScreen: keyof StackParamList })
       <Stack.Group navigationKey={useRouterId()}>
         <Stack.Screen name="Calls" component={CallsScreen} />
         <Stack.Screen name="More" component={MoreScreen} />
+        {callMonitorScreens}
+        {computersScreens}
+        {dialingScreens}
+        {diversionsScreens}
+        {faxScreens}
+        {networkScreens}
+        {parentalControlScreens}
+        {phonebookScreens}
         {routerScreens}
+        {settingsScreens}
+        {smartHomeScreens}
+        {voicemailScreens}
+        {widgetsScreens}
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -10,6 +10,7 @@ import {
 import { getCalendarDay } from '../../../domain/routers/router-time';
 import { callsQuery } from '../../../infrastructure/queries/calls.query';
 import { regionQuery } from '../../../infrastructure/queries/region.query';
+import { ActionTileRow } from '../../components/ActionTile';
 import { EmptyView } from '../../components/EmptyView';
 import { FilterTabs } from '../../components/FilterTabs';
 import { GroupedList } from '../../components/GroupedList';
@@ -21,6 +22,10 @@ import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
 import { useRegion } from '../../hooks/useRegion';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
+import { CallMonitorButton } from '../call-monitor/CallMonitorButton';
+import { DiversionsTile } from '../diversions/DiversionsTile';
+import { FaxTile } from '../fax/FaxTile';
+import { VoicemailTile } from '../voicemail/VoicemailTile';
 import { CallRow } from './CallRow';
 import { CallsMenu } from './CallsMenu';
 import { useCallDeletion } from './useCallDeletion';
@@ -80,12 +85,15 @@ export function CallsScreen() {
         onChange: query => updateFilter({ query }),
       }}
       actions={
-        <CallsMenu
-          calls={calls ?? []}
-          ownNumber={filter.ownNumber}
-          onSelectOwnNumber={ownNumber => updateFilter({ ownNumber })}
-          onRefresh={() => void sync.refetch()}
-        />
+        <>
+          <CallMonitorButton />
+          <CallsMenu
+            calls={calls ?? []}
+            ownNumber={filter.ownNumber}
+            onSelectOwnNumber={ownNumber => updateFilter({ ownNumber })}
+            onRefresh={() => void sync.refetch()}
+          />
+        </>
       }
       filters={
         <FilterTabs
@@ -108,6 +116,13 @@ export function CallsScreen() {
         onRefresh={sync.refetch}
         header={
           <>
+            {filter.query === '' && (
+              <ActionTileRow>
+                <VoicemailTile />
+                <DiversionsTile />
+                <FaxTile />
+              </ActionTileRow>
+            )}
             {calls && <RefreshErrorNotice query={sync} />}
             {filter.ownNumber !== undefined && (
               <NoticeCard

@@ -7,6 +7,11 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { TabScreen } from '../../components/TabScreen';
 import { useApp } from '../../hooks/useApp';
 import type { ScreenProps } from '../../navigation/routes';
+import { ComputersSection } from '../computers/ComputersSection';
+import { CallthroughRow, DialNumberRow } from '../dialing/DialingRows';
+import { BlockListRow } from '../phonebook/BlockListRow';
+import { SettingsEntryRow } from '../settings/SettingsEntryRow';
+import { WidgetsEntryRow } from '../widgets/WidgetsEntryRow';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const { t } = useTranslation();
@@ -17,6 +22,13 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   return (
     <TabScreen title={t('common.more')}>
       <ScrollContent>
+        <ComputersSection />
+        <SectionTitle title={t('common.telephone')} variant="label" />
+        <RowGroup>
+          <DialNumberRow />
+          <CallthroughRow />
+          <BlockListRow />
+        </RowGroup>
         <SectionTitle title={t('common.app')} variant="label" />
         <RowGroup>
           <SettingsRow
@@ -25,6 +37,8 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
             subtitle={routerNames}
             onPress={() => navigation.navigate('Routers')}
           />
+          <SettingsEntryRow />
+          <WidgetsEntryRow />
         </RowGroup>
       </ScrollContent>
     </TabScreen>

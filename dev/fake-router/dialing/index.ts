@@ -1,0 +1,5 @@
+import type { RouterCore } from '../core/router-core';
+
+export function installDialing(_core: RouterCore) {
+  return {};
+}

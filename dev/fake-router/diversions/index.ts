@@ -1,0 +1,5 @@
+import type { RouterCore } from '../core/router-core';
+
+export function installDiversions(_core: RouterCore) {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { RouterCore } from '../core/router-core';
+
+export function installHosts(_core: RouterCore) {
+  return {};
+}
+
+export type FakeHosts = ReturnType<typeof installHosts>;

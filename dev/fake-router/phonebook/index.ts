@@ -1,0 +1,5 @@
+import type { RouterCore } from '../core/router-core';
+
+export function installPhonebook(_core: RouterCore) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RouterCore } from '../core/router-core';
+
+export function installSmartHome(_core: RouterCore) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RouterCore } from '../core/router-core';
+
+export function installWifi(_core: RouterCore) {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type FaxPlatform = object;

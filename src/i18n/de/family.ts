@@ -1,0 +1,3 @@
+export const family = { title: 'Familie' };
+
+export const familyErrors = {};

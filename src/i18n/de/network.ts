@@ -1,0 +1,3 @@
+export const network = { title: 'Netzwerk' };
+
+export const networkErrors = {};

@@ -1,0 +1,3 @@
+export const smartHome = { title: 'Smart Home' };
+
+export const smartHomeErrors = {};

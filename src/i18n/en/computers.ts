@@ -1,0 +1,3 @@
+export const computers = {};
+
+export const computersErrors = {};

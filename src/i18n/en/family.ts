@@ -1,0 +1,3 @@
+export const family = { title: 'Family' };
+
+export const familyErrors = {};

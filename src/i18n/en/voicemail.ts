@@ -1,0 +1,3 @@
+export const voicemail = {};
+
+export const voicemailErrors = {};

@@ -1,0 +1,3 @@
+import type { AudioPlatform } from '../../domain/platform/audio';
+
+export const nativeAudioPlatform: AudioPlatform = {};

@@ -1,0 +1,3 @@
+import type { BackgroundPlatform } from '../../domain/platform/background';
+
+export const nativeBackgroundPlatform: BackgroundPlatform = {};

@@ -1,0 +1,3 @@
+import type { FaxPlatform } from '../../domain/platform/fax';
+
+export const nativeFaxPlatform: FaxPlatform = {};

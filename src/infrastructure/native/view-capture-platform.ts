@@ -1,0 +1,3 @@
+import type { ViewCapturePlatform } from '../../domain/platform/view-capture';
+
+export const nativeViewCapturePlatform: ViewCapturePlatform = {};

@@ -1,0 +1,3 @@
+import type { WidgetsPlatform } from '../../domain/platform/widgets';
+
+export const nativeWidgetsPlatform: WidgetsPlatform = {};

@@ -1,0 +1,1 @@
+export type CallMonitorParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ComputersParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type DialingParams = Record<never, never>;

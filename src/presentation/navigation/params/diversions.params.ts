@@ -1,0 +1,1 @@
+export type DiversionsParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type NetworkParams = { Network: undefined };

@@ -1,0 +1,1 @@
+export type PhonebookParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type VoicemailParams = Record<never, never>;

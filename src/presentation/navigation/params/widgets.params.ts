@@ -1,0 +1,1 @@
+export type WidgetsParams = Record<never, never>;

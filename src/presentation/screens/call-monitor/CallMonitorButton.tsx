@@ -1,0 +1,3 @@
+export function CallMonitorButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ComputersSection() {
+  return null;
+}

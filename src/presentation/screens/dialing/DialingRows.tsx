@@ -1,0 +1,7 @@
+export function DialNumberRow() {
+  return null;
+}
+
+export function CallthroughRow() {
+  return null;
+}

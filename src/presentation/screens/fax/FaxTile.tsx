@@ -1,0 +1,3 @@
+export function FaxTile() {
+  return null;
+}

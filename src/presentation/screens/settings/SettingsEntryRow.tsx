@@ -1,0 +1,3 @@
+export function SettingsEntryRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VoicemailTile() {
+  return null;
+}

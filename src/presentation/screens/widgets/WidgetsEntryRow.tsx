@@ -1,0 +1,3 @@
+export function WidgetsEntryRow() {
+  return null;
+}
