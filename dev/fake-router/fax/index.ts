@@ -1,7 +1,8 @@
 import type { FakeCallList } from '../call-list';
 import type { RouterCore } from '../core/router-core';
 import type { FakeDownloads } from '../downloads';
+import { installInbox } from './inbox';
 
-export function installFax(_core: RouterCore, _calls: FakeCallList, _downloads: FakeDownloads) {
-  return {};
+export function installFax(core: RouterCore, calls: FakeCallList, downloads: FakeDownloads) {
+  return { receiveFax: installInbox(core, calls, downloads) };
 }

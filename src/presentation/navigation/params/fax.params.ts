@@ -1,1 +1,4 @@
-export type FaxParams = Record<never, never>;
+export type FaxParams = {
+  Faxes: undefined;
+  FaxViewer: { faxId: string };
+};
