@@ -1,1 +1,5 @@
-export type NetworkParams = { Network: undefined };
+export type NetworkParams = {
+  Network: undefined;
+  GuestAccess: undefined;
+  DeviceIcons: undefined;
+};
