@@ -1,17 +1,25 @@
 import pLimit from 'p-limit';
-import { AppError } from '../../domain/errors';
+import { AppError, hasErrorCode } from '../../domain/errors';
 import { HttpChannel, type ChannelRequest, type Transport } from './http-channel';
 import type { HttpResponse } from './http-response';
 import type { PinnedEndpoint } from './tls';
 
 const MAX_CHANNEL_COUNT = 4;
 
+/** A request that waited for a silent peer fails too, instead of starting its own timeout. */
+function rethrowTimeout(error: unknown): void {
+  if (hasErrorCode(error, 'timeout', 'unreachable')) {
+    throw error;
+  }
+}
+
 /** Spreads concurrent requests to one endpoint over a few channels. */
 export class ChannelPool {
   private readonly limitConcurrency = pLimit(MAX_CHANNEL_COUNT);
   private readonly channels: HttpChannel[] = [];
   private readonly idleChannels: HttpChannel[] = [];
-  private firstLogin: Promise<unknown> | undefined;
+  private isLoginVerified = false;
+  private runningLogin: Promise<HttpResponse> | undefined;
   /** Once set, every request fails with it and nothing more is sent. */
   private terminalError: AppError | undefined;
 
@@ -28,14 +36,17 @@ export class ChannelPool {
     if (!request.credentials) {
       return this.runOnChannel(channel => channel.send(request));
     }
-    // Failed logins lock the account, so the first authenticated request runs alone.
-    if (this.firstLogin) {
-      await this.firstLogin;
+    // Failed logins lock the account, so requests run one at a time until a login has succeeded.
+    while (this.runningLogin) {
+      await this.runningLogin.catch(rethrowTimeout);
+    }
+    if (this.isLoginVerified) {
       return this.sendAuthenticated(request);
     }
-    const response = this.sendAuthenticated(request);
-    this.firstLogin = Promise.allSettled([response]);
-    return response;
+    this.runningLogin = this.sendAuthenticated(request).finally(
+      () => (this.runningLogin = undefined),
+    );
+    return this.runningLogin;
   }
 
   closeIdleSockets(): void {
@@ -54,6 +65,7 @@ export class ChannelPool {
         this.terminalError = new AppError('loginFailed', 'Digest credentials were rejected');
         throw this.terminalError;
       }
+      this.isLoginVerified ||= channel.sendsCredentials();
       return response;
     });
   }

@@ -50,6 +50,11 @@ export class HttpChannel {
     return this.sendWithReconnect(request);
   }
 
+  /** False until the peer has sent a challenge. Some actions need no login. */
+  sendsCredentials(): boolean {
+    return this.digest !== undefined;
+  }
+
   closeSocket(): void {
     this.connection?.close();
   }

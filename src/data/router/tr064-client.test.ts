@@ -59,6 +59,7 @@ describe('digest authentication', () => {
   test('sends a wrong password once for concurrent requests', async () => {
     const { router, client } = await startTestClient();
     router.accounts.owner.password = 'changed';
+    await client.checkReachable();
 
     await Promise.allSettled(Array.from({ length: 5 }, () => client.tr064.call(GET_AREA_CODE, {})));
 
