@@ -15,6 +15,8 @@ interface GroupedListProps<T> {
   getSection?: (item: T) => string;
   formatSection?: (section: string) => string;
   renderRow: (item: T) => ReactElement;
+  /** Each row draws its own cards, so the list only spaces the rows. */
+  hasSeparateCards?: boolean;
   header?: ReactNode;
   /** Shown in place of the rows while `items` is empty. */
   placeholder: ReactElement;
@@ -30,6 +32,7 @@ export function GroupedList<T>({
   getSection,
   formatSection = String,
   renderRow,
+  hasSeparateCards,
   header,
   placeholder,
   scrollResetKey,
@@ -47,17 +50,23 @@ export function GroupedList<T>({
   );
 
   const renderEntry = useCallback(
-    ({ item: entry, index }: ListRenderItemInfo<ListEntry<T>>) =>
-      entry.kind === 'section' ? (
-        <View style={[styles.section, index > 0 && styles.laterSection]}>
-          <SectionTitle title={formatSection(entry.section)} />
-        </View>
+    ({ item: entry, index }: ListRenderItemInfo<ListEntry<T>>) => {
+      if (entry.kind === 'section') {
+        return (
+          <View style={[styles.section, index > 0 && styles.spaced]}>
+            <SectionTitle title={formatSection(entry.section)} />
+          </View>
+        );
+      }
+      return hasSeparateCards ? (
+        <View style={!entry.isFirst && styles.spaced}>{renderRow(entry.item)}</View>
       ) : (
         <RowGroupSegment isFirst={entry.isFirst} isLast={entry.isLast}>
           {renderRow(entry.item)}
         </RowGroupSegment>
-      ),
-    [formatSection, renderRow],
+      );
+    },
+    [formatSection, hasSeparateCards, renderRow],
   );
 
   return (
@@ -88,5 +97,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.md },
   header: { gap: SPACING.gap },
   section: { paddingBottom: SPACING.gap },
-  laterSection: { paddingTop: SPACING.gap },
+  spaced: { paddingTop: SPACING.gap },
 });
