@@ -1,1 +1,2 @@
-export type SmartHomeErrorCode = 'timeout';
+export type SmartHomeErrorCode =
+  'smartDeviceLocked' | 'smartDeviceNotFound' | 'smartDeviceUnreachable';

@@ -1,3 +1,151 @@
-export const smartHome = { title: 'Smart Home' };
+export const smartHome = {
+  title: 'Smart Home',
+  searchPlaceholder: 'Gerätename',
+  filters: {
+    all: 'Alle',
+    thermostat: 'Heizung',
+    socket: 'Steckdosen',
+    lamp: 'Licht',
+    blind: 'Rollläden',
+    meter: 'Zähler',
+    sensor: 'Sensoren',
+    other: 'Sonstige',
+  },
+  sections: { favorites: 'Favoriten', others: 'Weitere Geräte' },
+  empty: {
+    title: 'Noch keine Smart-Home-Geräte',
+    message:
+      'Melde Steckdosen, Thermostate, Lampen oder Rollläden auf der Seite des Routers unter Smart Home an. Danach erscheinen sie hier.',
+  },
+  noMatches: {
+    message: 'Kein Gerät passt zu deiner Suche oder deinem Filter.',
+    action: 'Alle Geräte anzeigen',
+  },
+  notFound: {
+    title: 'Gerät nicht gefunden',
+    message: 'Der Router führt dieses Gerät nicht mehr. Vielleicht wurde es abgemeldet.',
+  },
+  favorite: { add: 'Zu Favoriten hinzufügen', remove: 'Aus Favoriten entfernen' },
+  state: {
+    on: 'An',
+    off: 'Aus',
+    open: 'Offen',
+    closed: 'Geschlossen',
+    partlyClosed: '{{percent}} zu',
+    motion: 'Bewegung erkannt',
+    noMotion: 'Keine Bewegung',
+    alarm: 'Alarm',
+    noAlarm: 'Kein Alarm',
+    measured: 'Jetzt {{temperature}}',
+    nextChange: '{{target}} ab {{time}}',
+    humidity: '{{percent}} Luftfeuchte',
+    importing: 'Bezug {{power}}',
+    exporting: 'Einspeisung {{power}}',
+    connected: 'Verbunden',
+    unreachable: 'Nicht erreichbar',
+    unknown: 'Kein Messwert',
+  },
+  badges: {
+    group: 'Gruppe',
+    batteryLow: 'Batterie schwach',
+    holiday: 'Urlaubsschaltung',
+    summer: 'Sommerbetrieb',
+    manual: 'Gesperrt',
+    valveError: 'Ventilfehler',
+    valveSetup: 'Wird eingerichtet',
+    boost: 'Boost',
+    windowOpen: 'Fenster offen',
+    activeUntil: '{{mode}} bis {{time}}',
+    obstacle: 'Hindernis',
+    overheated: 'Überhitzt',
+    uncalibrated: 'Nicht kalibriert',
+  },
+  notices: {
+    unreachable:
+      'Der Router hat keinen Kontakt mehr. Prüfe Strom oder Batterie und die Reichweite.',
+    batteryLow: 'Wechsle bald die Batterien.',
+    holiday:
+      'Die Urlaubsschaltung des Routers bestimmt die Temperatur. Sie lässt sich hier nicht ändern.',
+    summer: 'Die Heizung ist für den Sommer aus. Das kannst du auf der Seite des Routers beenden.',
+    manual: 'Die Bedienung per App ist für dieses Gerät auf der Seite des Routers gesperrt.',
+    adaptationFailed:
+      'Das Thermostat konnte sich nicht an das Ventil anpassen. Prüfe, ob es fest sitzt.',
+    strokeTooShort:
+      'Das Ventil öffnet nicht weit genug. Löse den Ventilstift oder lege neue Batterien ein.',
+    stuck: 'Das Ventil bewegt sich nicht. Prüfe, ob der Ventilstift klemmt.',
+    preparingInstallation: 'Das Thermostat bereitet die Installation vor.',
+    installing: 'Das Thermostat kann jetzt auf das Ventil montiert werden.',
+    adapting: 'Das Thermostat passt sich an das Ventil an.',
+    obstacle:
+      'Der Rollladen ist auf ein Hindernis gestoßen. Entferne es, bevor du ihn wieder bewegst.',
+    overheated: 'Der Motor ist zu heiß. Lass ihn ein paar Minuten abkühlen.',
+    uncalibrated: 'Lege die Endpunkte des Rollladens auf der Seite des Routers fest.',
+  },
+  thermostat: {
+    increase: '{{name}} wärmer stellen',
+    decrease: '{{name}} kühler stellen',
+    choosePreset: 'Heizmodus von {{name}}',
+    delay: 'Das Thermostat übernimmt Änderungen oft erst nach einigen Minuten.',
+  },
+  presets: {
+    comfort: 'Komfort',
+    eco: 'Sparen',
+    off: 'Aus',
+    on: 'Voll an',
+    offDescription: 'Das Ventil bleibt geschlossen',
+    onDescription: 'Das Ventil bleibt offen',
+  },
+  timedModes: {
+    boost: 'Heizt eine Zeit lang mit voller Leistung',
+    windowOpen: 'Pausiert die Heizung, während du lüftest',
+    until: 'Bis {{time}}',
+  },
+  brightness: 'Helligkeit von {{name}}',
+  blind: {
+    up: '{{name}} öffnen',
+    stop: '{{name}} anhalten',
+    down: '{{name}} schließen',
+    position: 'Position von {{name}}',
+  },
+  meter: { reading: 'Zählerstand', exported: 'Eingespeist' },
+  details: {
+    title: 'Gerät',
+    members: 'In dieser Gruppe',
+    model: 'Modell',
+    battery: 'Batterie',
+    totalEnergy: 'Gesamtverbrauch',
+    identifier: 'Gerätenummer',
+  },
+  statistics: {
+    periods: { day: 'Tag', week: 'Woche', month: 'Monat' },
+    ranges: { day: 'Letzte 24 Stunden', week: 'Letzte 7 Tage', month: 'Letzte 31 Tage' },
+    energy: 'Energie',
+    gridExport: 'Einspeisung',
+    temperature: 'Temperatur',
+    average: 'Mittel',
+    lowest: 'Minimum',
+    highest: 'Maximum',
+    noValues: 'Keine Messwerte für diesen Zeitraum.',
+    dayTotalOnly: 'Der Router liefert für dieses Gerät nur die Tagessumme.',
+    historyHint:
+      'Der Router speichert 24 Stunden. Den Rest sammelt Boxline auf diesem Handy, das Diagramm füllt sich also mit der Zeit.',
+  },
+  tariff: {
+    title: 'Strompreis',
+    message: 'Daraus berechnet Boxline die Kosten für alle Geräte dieses Routers.',
+    label: 'Preis in Euro pro kWh',
+    placeholder: '0,35',
+    hint: 'Lass das Feld leer, um die Kosten auszublenden.',
+    invalid: 'Gib den Preis in Euro ein, etwa 0,35 für 35 Cent.',
+    missing: 'Gib ihn ein, um die Kosten zu sehen',
+    price: '{{price}} / kWh',
+    cost: 'Bei {{price}} / kWh',
+  },
+};
 
-export const smartHomeErrors = {};
+export const smartHomeErrors = {
+  smartDeviceLocked:
+    'Dieses Gerät ist auf der Seite des Routers gesperrt. Es wurde nichts geändert.',
+  smartDeviceNotFound: 'Der Router führt dieses Gerät nicht mehr.',
+  smartDeviceUnreachable: 'Der Router erreicht dieses Gerät nicht. Prüfe Strom oder Batterie.',
+};

@@ -1,1 +1,1 @@
-export type SmartHomeParams = { SmartHome: undefined };
+export type SmartHomeParams = { SmartHome: undefined; SmartDevice: { ain: string } };

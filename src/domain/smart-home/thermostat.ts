@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+const MIN_TARGET_C = 8;
+const MAX_TARGET_C = 28;
+const TARGET_STEP_C = 0.5;
+const DEFAULT_COMFORT_C = 21;
+
+/** Ordered by the router's error code, from 1. */
+export const VALVE_STATES = [
+  'adaptationFailed',
+  'strokeTooShort',
+  'stuck',
+  'preparingInstallation',
+  'installing',
+  'adapting',
+] as const;
+
+export const TIMED_MODES = ['boost', 'windowOpen'] as const;
+export type TimedMode = (typeof TIMED_MODES)[number];
+
+/** The valve is permanently closed or fully open, in place of a target temperature. */
+export const valveModeSchema = z.enum(['off', 'on']);
+
+const targetSchema = z.union([z.number(), valveModeSchema]);
+/** Degrees Celsius, or a valve mode. */
+export type ThermostatTarget = z.infer<typeof targetSchema>;
+
+/** Defined while the mode is active. FRITZ!OS before 7.20 reports no end time. */
+const timedModeSchema = z.object({ endsAt: z.number().optional() }).optional();
+
+/** Times are Unix time in milliseconds. */
+export const thermostatSchema = z.object({
+  comfortC: z.number().optional(),
+  ecoC: z.number().optional(),
+  nextChange: z.object({ startsAt: z.number(), target: targetSchema }).optional(),
+  valveState: z.enum(VALVE_STATES).optional(),
+  supportsTimedModes: z.boolean(),
+  boost: timedModeSchema,
+  windowOpen: timedModeSchema,
+});
+
+export type Thermostat = z.infer<typeof thermostatSchema>;
+
+/** Returns the nearest temperature that a thermostat accepts. */
+export function roundTargetC(celsius: number): number {
+  const roundedC = Math.round(celsius / TARGET_STEP_C) * TARGET_STEP_C;
+  return Math.min(Math.max(roundedC, MIN_TARGET_C), MAX_TARGET_C);
+}
+
+/**
+ * Returns the temperature one step up or down, or undefined at the end of the range. A step never
+ * selects a valve mode; from a valve mode or an unknown target, it leads to `comfortC`.
+ */
+export function stepTarget(
+  target: ThermostatTarget | undefined,
+  direction: 1 | -1,
+  comfortC = DEFAULT_COMFORT_C,
+): number | undefined {
+  if (typeof target !== 'number') {
+    return target === (direction === 1 ? 'on' : 'off') ? undefined : roundTargetC(comfortC);
+  }
+  const isAtLimit = direction === 1 ? target >= MAX_TARGET_C : target <= MIN_TARGET_C;
+  return isAtLimit ? undefined : roundTargetC(target + direction * TARGET_STEP_C);
+}
