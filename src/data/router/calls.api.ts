@@ -1,8 +1,10 @@
 import type { CallEntry, CallType } from '../../domain/calls/call';
 import { AppError, hasFaultCode } from '../../domain/errors';
 import { GET_CALL_LIST } from './actions/calls.actions';
+import { parseDownloadPath } from './downloads.api';
 import { parseListDate, parseListDuration } from './list-values';
 import type { RouterClient } from './router-client';
+import { createVoicemailId } from './voicemail-id';
 import { findChild, findChildren, getFields, parseXml, type XmlElement } from './xml';
 
 const CALL_TYPE_BY_CODE: Record<string, CallType> = {
@@ -36,6 +38,7 @@ function parseCall(element: XmlElement, routerId: string): CallEntry | undefined
   const ownNumber = isOutgoing ? fields.CallerNumber || Caller : fields.CalledNumber || Called;
   const deviceKind = getDeviceKind(Number(fields.Port));
   const id = `${Id}_${date}_${number}`;
+  const downloadPath = parseDownloadPath(fields.Path ?? '');
   return {
     id,
     routerId,
@@ -48,8 +51,12 @@ function parseCall(element: XmlElement, routerId: string): CallEntry | undefined
     deviceKind,
     date,
     durationSec: parseListDuration(fields.Duration ?? ''),
-    ...(fields.Path && { downloadPath: fields.Path }),
-    ...(fields.Path && deviceKind === 'fax' && { faxId: id }),
+    ...(downloadPath && { downloadPath }),
+    ...(downloadPath && deviceKind === 'fax' && { faxId: id }),
+    ...(downloadPath &&
+      deviceKind === 'answeringMachine' && {
+        voicemailId: createVoicemailId(downloadPath, date, number),
+      }),
   };
 }
 

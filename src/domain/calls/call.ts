@@ -18,6 +18,8 @@ export const callEntrySchema = z.object({
   durationSec: z.number(),
   /** The router's download path of the call's recording or fax. */
   downloadPath: z.string().optional(),
+  /** Present when the caller left a message. That message can have been deleted since. */
+  voicemailId: z.string().optional(),
   /** Present when the router stored a fax for this call. */
   faxId: z.string().optional(),
 });

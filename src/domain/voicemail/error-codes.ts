@@ -1,1 +1,1 @@
-export type VoicemailErrorCode = 'timeout';
+export type VoicemailErrorCode = 'playbackFailed' | 'voicemailDeleted';

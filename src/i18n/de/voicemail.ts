@@ -1,3 +1,55 @@
-export const voicemail = {};
+export const voicemail = {
+  title: 'Anrufbeantworter',
+  tile: 'Nachrichten',
+  machine: {
+    unnamed: 'Anrufbeantworter {{position}}',
+    on: 'An',
+    off: 'Aus',
+    newCount: '{{messageCount}} neu',
+  },
+  storageFull: {
+    title: 'Der Speicher des Routers ist voll',
+    message: 'Lösche alte Nachrichten, damit neue aufgenommen werden können.',
+  },
+  noMachines: {
+    title: 'Noch kein Anrufbeantworter',
+    message: 'Richte ihn auf der Seite des Routers unter Telefonie > Anrufbeantworter ein.',
+  },
+  noMessages: {
+    title: 'Keine Nachrichten',
+    message: 'Hier erscheinen die Nachrichten, die man dir hinterlässt.',
+  },
+  messages: 'Nachrichten',
+  new: 'Neu',
+  noRecording: 'Es wurde aufgelegt, ohne eine Nachricht zu hinterlassen.',
+  notDownloaded:
+    'Diese Nachricht ist noch nicht auf diesem Telefon. Dafür ist einmal eine Verbindung zum Router nötig.',
+  playFrom: 'Nachricht von {{caller}} abspielen',
+  player: {
+    play: 'Abspielen',
+    pause: 'Pause',
+    rewind: '10 Sekunden zurück',
+    position: 'Wiedergabeposition',
+    speaker: 'Lautsprecher',
+    earpiece: 'Hörer',
+    output: 'Tonausgabe: {{output}}',
+  },
+  callBack: 'Zurückrufen',
+  share: 'Nachricht teilen',
+  showCaller: 'Anrufer zeigen',
+  markAllHeard: 'Alle als gehört markieren',
+  markHeard: 'Als gehört markieren',
+  markUnheard: 'Als neu markieren',
+  delete: {
+    action: 'Nachricht löschen',
+    title: 'Diese Nachricht löschen?',
+    message:
+      'Sie wird im Router und auf diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.',
+    done: 'Nachricht gelöscht',
+  },
+};
 
-export const voicemailErrors = {};
+export const voicemailErrors = {
+  playbackFailed: 'Dieses Telefon konnte die Nachricht nicht abspielen.',
+  voicemailDeleted: 'Diese Nachricht ist nicht mehr im Router.',
+};
