@@ -1,1 +1,1 @@
-export type DialingErrorCode = 'timeout';
+export type DialingErrorCode = 'callthroughPinMissing' | 'dialerUnavailable' | 'internalNumber';

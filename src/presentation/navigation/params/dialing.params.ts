@@ -1,1 +1,6 @@
-export type DialingParams = Record<never, never>;
+export type DialingParams = {
+  Callthrough: undefined;
+  CallthroughTest: undefined;
+  DialHelper: { number: string; name?: string };
+  DialNumber: undefined;
+};

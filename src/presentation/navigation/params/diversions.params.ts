@@ -1,1 +1,1 @@
-export type DiversionsParams = Record<never, never>;
+export type DiversionsParams = { Diversions: undefined };
