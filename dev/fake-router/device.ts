@@ -111,6 +111,10 @@ function installSecondFactor({ tr064, web, secondFactor }: RouterCore): void {
   web.addRoute('/twofactor.lua', {
     right: 'any',
     handle({ fields }) {
+      if (fields.has('tfa_start')) {
+        secondFactor.start();
+        return createJsonReply({ state: 'button,dtmf;4711' });
+      }
       if (fields.has('tfa_cancel')) {
         secondFactor.stop();
       }

@@ -9,8 +9,12 @@ import { parseMethods, waitForConfirmation } from './second-factor';
 import { createFormRequest } from './web-login';
 import type { RequestFactory, WebSession } from './web-session';
 
+// FRITZ!OS 8.25 redirects an expired session: Lua pages with 303, the upload CGI with 302.
+const EXPIRY_STATUSES = [302, 303, 403];
+
 const secondFactorDemandSchema = z.object({ data: z.looseObject({ twofactor: z.string() }) });
 const secondFactorStateSchema = z.object({ done: z.boolean(), active: z.boolean() });
+const secondFactorStartSchema = z.object({ state: z.string() });
 const totpResultSchema = z.object({ err: z.coerce.number().optional() });
 
 /** Returns the method list when the submit button's field in the reply says `twofactor`. */
@@ -37,7 +41,7 @@ interface WebClientOptions {
 export class WebClient {
   constructor(private readonly options: WebClientOptions) {}
 
-  /** Sends any request that needs the session id. HTTP 403 always counts as a possible expiry. */
+  /** Sends any request that needs the session id. `EXPIRY_STATUSES` count as a possible expiry. */
   async send(
     createRequest: RequestFactory,
     mayBeExpired: (reply: Reply) => boolean = () => false,
@@ -45,7 +49,7 @@ export class WebClient {
     try {
       return await this.options.session.send(
         createRequest,
-        reply => reply.status === 403 || mayBeExpired(reply),
+        reply => EXPIRY_STATUSES.includes(reply.status) || mayBeExpired(reply),
       );
     } catch (error) {
       if (hasErrorCode(error, 'unreachable', 'handshakeFailed')) {
@@ -101,6 +105,19 @@ export class WebClient {
       throw new AppError('featureUnavailable', 'REST route does not exist');
     }
     return readJson(reply, schema);
+  }
+
+  /** Obtains the second factor in advance, for a write that cannot start the confirmation itself. */
+  async obtainSecondFactor(): Promise<void> {
+    const reply = await this.send(sid =>
+      createFormRequest('write', '/twofactor.lua', { xhr: 1, sid, tfa_start: '' }),
+    );
+    const { state } = readJson(reply, secondFactorStartSchema);
+    if (state.startsWith('starterror')) {
+      const code = state === 'starterror;92' ? 'secondFactorBlocked' : 'secondFactorBusy';
+      throw new AppError(code, `Confirmation did not start: ${state}`);
+    }
+    await this.confirmSecondFactor(state);
   }
 
   private async confirmSecondFactor(methodList: string): Promise<void> {
