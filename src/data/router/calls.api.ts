@@ -17,7 +17,7 @@ const CALL_TYPE_BY_CODE: Record<string, CallType> = {
 };
 const OUTGOING_CODES = ['3', '11'];
 
-function getDeviceKind(port: number): CallEntry['deviceKind'] {
+export function getDeviceKind(port: number): CallEntry['deviceKind'] {
   if (port === 5) {
     return 'fax';
   }

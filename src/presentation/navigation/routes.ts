@@ -19,7 +19,7 @@ import type { WidgetsParams } from './params/widgets.params';
 
 /** Every tab's stack has all of these, so any screen can open any other and Back returns to it. */
 export type StackParamList = {
-  Calls: undefined;
+  Calls: { filter?: 'missed' } | undefined;
   More: undefined;
   Routers: undefined;
   RouterEdit: { routerId: string };

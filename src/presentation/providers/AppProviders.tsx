@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
@@ -14,7 +14,13 @@ import {
 import { SheetProvider } from './SheetProvider';
 import { ToastProvider } from './ToastProvider';
 
-export function AppProviders({ app, children }: PropsWithChildren<{ app: AppContext }>) {
+interface AppProvidersProps {
+  app: AppContext;
+  /** Drawn above the screens and the sheets. */
+  overlay?: ReactNode;
+}
+
+export function AppProviders({ app, overlay, children }: PropsWithChildren<AppProvidersProps>) {
   const systemScheme = useColorScheme();
   const themeSetting = useStore(app.preferences, settings => settings.theme);
   const isDark = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark';
@@ -34,6 +40,7 @@ export function AppProviders({ app, children }: PropsWithChildren<{ app: AppCont
                 <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
                 <ToastProvider>
                   <SheetProvider>{children}</SheetProvider>
+                  {overlay}
                 </ToastProvider>
               </ActiveRouterIdContext>
             </ActiveRouterContext>
