@@ -66,6 +66,8 @@ module.exports = [
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
       ...typeCheckedRules,
+      // Generated tables are loaded on first use.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['[.]generated[.]json$'] }],
       '@typescript-eslint/prefer-promise-reject-errors': ['error', { allowThrowingUnknown: true }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': [
