@@ -1,1 +1,1 @@
-export type NetworkErrorCode = 'timeout';
+export type NetworkErrorCode = 'reconnectTimeout' | 'imageShareFailed';

@@ -1,0 +1,9 @@
+import { fetchInternetStatus } from '../../data/router/internet.api';
+import { internetStatusSchema } from '../../domain/network/internet-status';
+import { defineRouterQuery } from './router-query';
+
+export const internetQuery = defineRouterQuery({
+  name: 'internet',
+  fetchData: fetchInternetStatus,
+  cacheSchema: internetStatusSchema,
+});
