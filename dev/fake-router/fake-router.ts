@@ -46,7 +46,7 @@ export async function startFakeRouter(network: FakeNetwork, options: Partial<Rou
     phonebook: installPhonebook(core),
     smartHome: installSmartHome(core),
     voicemail: installVoicemail(core, calls, downloads),
-    wifi: installWifi(core),
+    wifi: installWifi(core, hosts),
   };
   await core.start();
   return Object.assign(core, features);
