@@ -4,6 +4,13 @@ import { z } from 'zod';
 export const settingsSchema = z.object({
   voiceAnnounce: z.boolean().default(false),
   lookupEnabled: z.boolean().default(true),
+  notifyCalls: z.boolean().default(true),
+  /** Extends `notifyCalls` from missed calls to all incoming ones. */
+  notifyAnsweredCalls: z.boolean().default(false),
+  notifyVoicemail: z.boolean().default(true),
+  notifyFax: z.boolean().default(true),
+  /** Keeps the call monitor connected through Android's foreground service. */
+  monitorInBackground: z.boolean().default(false),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   language: z.enum(['system', 'en', 'de']).default('system'),
 });
