@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -22,6 +30,8 @@ interface GroupedListProps<T> {
   placeholder: ReactElement;
   /** A change of this value, such as a new filter, scrolls back to the top. */
   scrollResetKey?: unknown;
+  /** The key of a row to scroll to, once it is in `items`. */
+  scrollTargetKey?: string;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -36,6 +46,7 @@ export function GroupedList<T>({
   header,
   placeholder,
   scrollResetKey,
+  scrollTargetKey,
   onRefresh,
 }: GroupedListProps<T>) {
   const listRef = useRef<FlashListRef<ListEntry<T>>>(null);
@@ -48,6 +59,20 @@ export function GroupedList<T>({
     () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
     [scrollResetKey],
   );
+
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const targetIndex = scrollTargetKey
+    ? entries.findIndex(({ key }) => key === scrollTargetKey)
+    : -1;
+  useEffect(() => {
+    if (isLaidOut && targetIndex >= 0) {
+      void listRef.current?.scrollToIndex({
+        index: targetIndex,
+        viewPosition: 0.5,
+        animated: true,
+      });
+    }
+  }, [isLaidOut, targetIndex]);
 
   const renderEntry = useCallback(
     ({ item: entry, index }: ListRenderItemInfo<ListEntry<T>>) => {
@@ -81,6 +106,7 @@ export function GroupedList<T>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={useRefreshControl(onRefresh)}
+      onLoad={() => setIsLaidOut(true)}
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
