@@ -9,6 +9,9 @@ import type { Region } from './routers/region';
 // Emergency and service numbers (110, 116117, 11833) and router codes (**610) have no area code.
 const SUBSCRIBER_NUMBER = /^(?!11)[1-9]\d{2,8}$/;
 
+// Numbers copied from contact apps and web pages hold typographic dashes and direction marks.
+const TYPED_NUMBER = /^(?!.*\d.*\+)[\d\s+*#()/.\u200e-\u2015\u202a-\u202e-]+$/;
+
 const CALLING_CODES = new Set<string | undefined>(
   getCountries().map(country => getCountryCallingCode(country)),
 );
@@ -19,6 +22,13 @@ export function stripFormatting(text: string): string {
     .replace(/(\d)\s*\(0\)/, '$1')
     .replace(/[^\d*#+]/g, '')
     .replace(/(?!^)\+/g, '');
+}
+
+/** Reads a typed or pasted number. Returns undefined when `text` is something else. */
+export function parseTypedNumber(text: string): string | undefined {
+  const input = text.replace(/^\s*tel:/i, '');
+  const number = stripFormatting(input);
+  return TYPED_NUMBER.test(input) && /^\+?(?=.*\d)[\d*#]{2,32}$/.test(number) ? number : undefined;
 }
 
 function addAreaCode(number: string, { areaCode = '' }: Region): string {
@@ -35,9 +45,15 @@ export function parsePhoneNumber(text: string, region: Region): PhoneNumber | un
     : undefined;
 }
 
+// Parsing is slow on Hermes, and lists compare the same numbers again and again.
+const normalizedNumbersByRegion = new WeakMap<Region, Map<string, string>>();
+
 /** Returns one value for all spellings of a number: E.164 where possible, else the dialled digits. */
 export function normalizePhoneNumber(text: string, region: Region): string {
-  return parsePhoneNumber(text, region)?.number ?? stripFormatting(text);
+  const cache = normalizedNumbersByRegion.get(region) ?? new Map<string, string>();
+  const number = cache.get(text) ?? parsePhoneNumber(text, region)?.number ?? stripFormatting(text);
+  normalizedNumbersByRegion.set(region, cache.set(text, number));
+  return number;
 }
 
 export function formatPhoneNumber(text: string, region: Region): string {

@@ -1,1 +1,2 @@
-export type PhonebookErrorCode = 'timeout';
+export type PhonebookErrorCode =
+  'alreadyBlocked' | 'contactMissing' | 'phonebookChanged' | 'phonebookReadOnly';

@@ -1,1 +1,30 @@
-export const blockList = {};
+export const blockList = {
+  title: 'Sperrliste',
+  summary: 'Unerwünschte Anrufer abweisen',
+  ruleCount_one: '{{count}} Eintrag',
+  ruleCount_other: '{{count}} Einträge',
+  explanation: 'Der Router weist diese Anrufer ab. Zu Hause klingelt kein Telefon.',
+  add: 'Nummer sperren',
+  prefix: 'Beginnt mit {{prefix}}',
+  empty: {
+    title: 'Keine gesperrten Nummern',
+    message: 'Sperre eine Nummer oder einen ganzen Bereich, und der Router weist die Anrufe ab.',
+  },
+  form: {
+    number: 'Nummer oder Vorwahl',
+    numberHint: 'Mit * am Ende sperrst du alle Nummern, die so beginnen, etwa 0900*.',
+    invalidNumber: 'Gib eine Rufnummer ein oder ihre ersten Ziffern mit *, etwa 0900*.',
+    reason: 'Grund (optional)',
+    contactWarning: 'Diese Nummer gehört zu {{name}} in deinem Telefonbuch.',
+    submit: 'Nummer sperren',
+    done: 'Nummer gesperrt',
+  },
+  unblock: {
+    action: 'Entsperren',
+    label: '{{number}} entsperren',
+    title: '{{number}} entsperren?',
+    message: 'Anrufe von dieser Nummer klingeln wieder zu Hause.',
+    prefixMessage: 'Anrufe von allen Nummern, die so beginnen, klingeln wieder zu Hause.',
+    done: 'Von der Sperrliste entfernt',
+  },
+};

@@ -1,1 +1,47 @@
-export const caller = {};
+export const caller = {
+  title: 'Anrufer',
+  notSaved: 'Nicht gespeichert',
+  lineTypes: {
+    landline: 'Festnetz',
+    mobile: 'Mobil',
+    tollFree: 'Gebührenfrei',
+    service: 'Servicenummer',
+  },
+  trust: { trusted: 'Vertraut', unknown: 'Unbekannt', spam: 'Spam' },
+  trustReasons: {
+    blocked: 'Steht auf deiner Sperrliste. Der Router weist diese Anrufe ab.',
+    premiumRate: 'Eine Mehrwertnummer. Ein Rückruf kann teuer werden.',
+    contact: 'Steht in deinem Telefonbuch.',
+    called: 'Dein Haushalt hat diese Nummer schon angerufen.',
+    refused: 'Der Router hat den letzten Anruf dieser Nummer abgewiesen.',
+    withheld: 'Ohne Nummer kannst du diese Anrufer nicht zurückrufen, speichern oder sperren.',
+    noEvidence: 'Nicht im Telefonbuch und nie von zu Hause angerufen.',
+  },
+  actions: {
+    callBack: 'Rückruf',
+    callThrough: 'Callthrough',
+    save: 'Speichern',
+    block: 'Sperren',
+    callOptions: 'Weitere Anrufarten',
+  },
+  save: { title: '{{number}} speichern', existing: 'Zu Kontakt hinzufügen' },
+  origin: {
+    map: 'Karte von {{location}}',
+    city: 'Laut Vorwahl',
+    area: 'Laut Vorwahl · ungefähre Lage',
+    country: 'Laut Ländervorwahl',
+    network: 'Ursprüngliches Mobilfunknetz',
+    lookupOff: 'Die Anrufersuche ist aus, daher fehlen Ort und Netz.',
+    turnOn: 'Einschalten',
+  },
+  history: {
+    title: 'Letzte Anrufe',
+    seeAll: 'Alle zeigen',
+    empty: 'Noch keine Anrufe mit dieser Nummer.',
+    weeksAgo_one: 'Letzte Woche',
+    weeksAgo_other: 'Vor {{count}} Wochen',
+    weeksAgo_zero: 'Diese Woche',
+  },
+  dataCredits:
+    'Vorwahlen und Mobilfunknetze: Google libphonenumber (Apache 2.0). Positionen: GeoNames, geonames.org (CC BY 4.0), gerundet und Vorwahlen zugeordnet. Ländernamen: Unicode CLDR. Karte: Natural Earth.',
+};

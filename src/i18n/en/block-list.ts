@@ -1,1 +1,30 @@
-export const blockList = {};
+export const blockList = {
+  title: 'Block list',
+  summary: 'Refuse unwanted callers',
+  ruleCount_one: '{{count}} entry',
+  ruleCount_other: '{{count}} entries',
+  explanation: 'The router refuses these callers, so no phone at home rings.',
+  add: 'Block a number',
+  prefix: 'Starts with {{prefix}}',
+  empty: {
+    title: 'No blocked numbers',
+    message: 'Block a number or a whole range, and the router refuses its calls.',
+  },
+  form: {
+    number: 'Number or prefix',
+    numberHint: 'End with * to block every number that starts like this, such as 0900*.',
+    invalidNumber: 'Enter a phone number, or its first digits followed by *, such as 0900*.',
+    reason: 'Reason (optional)',
+    contactWarning: 'This number belongs to {{name}} in your phone book.',
+    submit: 'Block number',
+    done: 'Number blocked',
+  },
+  unblock: {
+    action: 'Unblock',
+    label: 'Unblock {{number}}',
+    title: 'Unblock {{number}}?',
+    message: 'Calls from this number ring at home again.',
+    prefixMessage: 'Calls from every number that starts like this ring at home again.',
+    done: 'Removed from the block list',
+  },
+};

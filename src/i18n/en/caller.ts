@@ -1,1 +1,47 @@
-export const caller = {};
+export const caller = {
+  title: 'Caller',
+  notSaved: 'Not saved',
+  lineTypes: {
+    landline: 'Landline',
+    mobile: 'Mobile',
+    tollFree: 'Freephone',
+    service: 'Service number',
+  },
+  trust: { trusted: 'Trusted', unknown: 'Unknown', spam: 'Spam' },
+  trustReasons: {
+    blocked: 'On your block list. The router refuses these calls.',
+    premiumRate: 'A premium-rate number. Calling back can be expensive.',
+    contact: 'Saved in your phone book.',
+    called: 'Your household has called this number.',
+    refused: 'The router refused the last call from this number.',
+    withheld: 'These callers hid their number, so you cannot call, save or block them.',
+    noEvidence: 'Not in your phone book, and never called from home.',
+  },
+  actions: {
+    callBack: 'Call back',
+    callThrough: 'Callthrough',
+    save: 'Save',
+    block: 'Block',
+    callOptions: 'More ways to call',
+  },
+  save: { title: 'Save {{number}}', existing: 'Add to a contact' },
+  origin: {
+    map: 'Map of {{location}}',
+    city: 'From the area code',
+    area: 'From the area code · approximate position',
+    country: 'From the country code',
+    network: 'Original mobile network',
+    lookupOff: 'Caller lookup is off, so location and network are not shown.',
+    turnOn: 'Turn on',
+  },
+  history: {
+    title: 'Recent calls',
+    seeAll: 'See all',
+    empty: 'No calls with this number yet.',
+    weeksAgo_one: 'Last week',
+    weeksAgo_other: '{{count}} weeks ago',
+    weeksAgo_zero: 'This week',
+  },
+  dataCredits:
+    'Area codes and mobile networks: Google libphonenumber (Apache 2.0). Positions: GeoNames, geonames.org (CC BY 4.0), rounded and matched to area codes. Country names: Unicode CLDR. Map: Natural Earth.',
+};

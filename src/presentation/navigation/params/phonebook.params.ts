@@ -1,1 +1,12 @@
-export type PhonebookParams = Record<never, never>;
+export type PhonebookParams = {
+  Phonebook: undefined;
+  Contact: { contactId: string };
+  /** Without `contactId` it adds a contact. */
+  ContactEdit: { contactId?: string; addedNumber?: string };
+  BlockList: undefined;
+  BlockNumber: { number?: string };
+  /** An empty `number` stands for all withheld callers. */
+  Caller: { number: string };
+  CallerHistory: { number: string };
+  CallStatistics: undefined;
+};
