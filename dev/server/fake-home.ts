@@ -1,4 +1,6 @@
+import { FakeAgent } from '../fake-agent/fake-agent';
 import { FakeNetwork } from '../fake-network';
+import type { TlsIdentity } from '../fake-router/core/certificates';
 import type { RouterOptions } from '../fake-router/core/router-core';
 import { SECOND_ROUTER, startFakeRouter } from '../fake-router/fake-router';
 import { ROUTER_PROFILES } from '../fake-router/profiles';
@@ -13,11 +15,12 @@ const THIRD_ROUTER = {
 /** What must stay the same across restarts of the preview, because the app has stored it. */
 export interface HomeSeed {
   sampleTime: number;
-  identities: RouterOptions['identity'][];
+  identities: TlsIdentity[];
+  agentIdentity?: TlsIdentity;
 }
 
-/** Everything that the previewed phone can reach: a router of each profile, and its own files. */
-export async function startFakeHome({ sampleTime, identities }: HomeSeed) {
+/** Everything that the previewed phone can reach: a router of each profile, a PC agent and its files. */
+export async function startFakeHome({ sampleTime, identities, agentIdentity }: HomeSeed) {
   const network = new FakeNetwork();
   const startRouter = (options: Partial<RouterOptions>, index: number) =>
     startFakeRouter(network, {
@@ -31,14 +34,16 @@ export async function startFakeHome({ sampleTime, identities }: HomeSeed) {
     startRouter(THIRD_ROUTER, 2),
   ]);
   const [router, secondRouter, thirdRouter] = routers;
+  const agent = await FakeAgent.start(network, agentIdentity);
 
   return {
     network,
     router,
     secondRouter,
     thirdRouter,
+    agent,
     files: new FakeFileStore(),
-    stop: () => Promise.all(routers.map(device => device.stop())),
+    stop: () => Promise.all([...routers, agent].map(device => device.stop())),
   };
 }
 

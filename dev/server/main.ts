@@ -16,7 +16,11 @@ async function writeSeed(): Promise<void> {
     createTlsIdentity(),
     createTlsIdentity(),
   ]);
-  const seed: HomeSeed = { sampleTime: Date.now(), identities };
+  const seed: HomeSeed = {
+    sampleTime: Date.now(),
+    identities,
+    agentIdentity: await createTlsIdentity(),
+  };
   await mkdir(path.dirname(SEED_FILE), { recursive: true });
   await writeFile(SEED_FILE, JSON.stringify(seed), { mode: 0o600 });
 }
