@@ -1,23 +1,28 @@
 import { useEffect, useRef, useState } from 'react';
 import { SAMPLE_LOGIN } from '../sample-login';
-import type { RouterPanelState } from '../server/preview-server';
+import type { PanelState } from '../server/preview-server';
 import type { PreviewHandle } from './preview-handle';
 
 const POLL_INTERVAL_MS = 700;
 
-function useRouterPanelState(): RouterPanelState {
-  const [state, setState] = useState<RouterPanelState>({
+function usePanelState(): PanelState {
+  const [state, setState] = useState<PanelState>({
     triggers: [],
     requestCount: 0,
     requests: [],
+    agent: { pairingCode: '', fingerprint: '', triggers: [], commands: [] },
   });
   useEffect(() => {
     const fetchState = async () =>
-      setState((await (await fetch('/control/state')).json()) as RouterPanelState);
+      setState((await (await fetch('/control/state')).json()) as PanelState);
     const timer = setInterval(() => void fetchState(), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
   return state;
+}
+
+function runServerTrigger(label: string): Promise<Response> {
+  return fetch(`/control/triggers/${encodeURIComponent(label)}`, { method: 'POST' });
 }
 
 function TriggerButtons({
@@ -47,7 +52,7 @@ function LogSection({ title, lines }: { title: string; lines: string[] }) {
 export function Workbench({ query }: { query: URLSearchParams }) {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [phone, setPhone] = useState<PreviewHandle>();
-  const router = useRouterPanelState();
+  const { agent, ...router } = usePanelState();
   const activities = phone?.platform.activity.entries.getState() ?? [];
 
   async function runPhoneTrigger(label: string) {
@@ -89,13 +94,17 @@ export function Workbench({ query }: { query: URLSearchParams }) {
         </section>
         <section>
           <h2>Fake router</h2>
-          <TriggerButtons
-            labels={router.triggers}
-            onTrigger={label =>
-              fetch(`/control/triggers/${encodeURIComponent(label)}`, { method: 'POST' })
-            }
-          />
+          <TriggerButtons labels={router.triggers} onTrigger={runServerTrigger} />
         </section>
+        <section>
+          <h2>Fake agent on the Study PC</h2>
+          <p>
+            Pairing code: <code>{agent.pairingCode}</code>
+          </p>
+          <TriggerButtons labels={agent.triggers} onTrigger={runServerTrigger} />
+          <pre>Fingerprint: {agent.fingerprint}</pre>
+        </section>
+        <LogSection title="Commands that the agent recorded" lines={agent.commands} />
         <LogSection
           title="What the phone did"
           lines={activities.map(({ kind, text }) => `${kind}: ${text}`)}

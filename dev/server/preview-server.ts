@@ -13,20 +13,27 @@ const ICON_FONT_FILE = path.resolve(
 );
 const SHOWN_REQUEST_COUNT = 40;
 
-/** What the control panel shows of the fake router. */
-export interface RouterPanelState {
+/** What the control panel shows of the fake router and the fake agent. */
+export interface PanelState {
   triggers: string[];
   requestCount: number;
   requests: string[];
+  agent: { pairingCode: string; fingerprint: string; triggers: string[]; commands: string[] };
 }
 
-function getPanelState({ router: { triggers, requests } }: FakeHome): RouterPanelState {
+function getPanelState({ router: { triggers, requests }, agent }: FakeHome): PanelState {
   return {
     triggers: [...triggers.keys()],
     requestCount: requests.entries.length,
     requests: requests.entries
       .slice(-SHOWN_REQUEST_COUNT)
       .map(({ status, listener, name }) => `${status ?? '…'} ${listener} ${name}`),
+    agent: {
+      pairingCode: agent.pairingCode,
+      fingerprint: agent.fingerprint,
+      triggers: [...agent.triggers.keys()],
+      commands: agent.executor.commands.map(command => [command].flat().join(' ')),
+    },
   };
 }
 
@@ -58,7 +65,8 @@ export async function startPreviewServer({ port, serveBundle, startHome }: Previ
   );
   routes.get('/control/state', (_request, response) => response.json(getPanelState(home)));
   routes.post('/control/triggers/:label', async ({ params }, response) => {
-    await home.router.triggers.get(params.label)?.();
+    const trigger = home.router.triggers.get(params.label) ?? home.agent.triggers.get(params.label);
+    await trigger?.();
     response.end();
   });
   routes.post('/control/reset', async (_request, response) => {

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { TEXT_VARIANTS, type ForegroundColor } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
@@ -6,12 +6,14 @@ interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: ForegroundColor;
   isCentered?: boolean;
+  isMonospace?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   isCentered,
+  isMonospace,
   style,
   ...textProps
 }: AppTextProps) {
@@ -20,9 +22,19 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[styles[variant], { color: theme[color] }, isCentered && styles.centered, style]}
+      style={[
+        styles[variant],
+        { color: theme[color] },
+        isCentered && styles.centered,
+        isMonospace && styles.monospace,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  centered: { textAlign: 'center' },
+  monospace: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+});

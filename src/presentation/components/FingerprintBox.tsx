@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
@@ -13,7 +13,7 @@ export function FingerprintBox({ label, fingerprint }: { label: string; fingerpr
       <AppText variant="detail" color="secondaryText">
         {label}
       </AppText>
-      <AppText selectable style={styles.fingerprint}>
+      <AppText selectable isMonospace style={styles.fingerprint}>
         {`${fingerprint.slice(0, LINE_LENGTH)}\n${fingerprint.slice(LINE_LENGTH + 1)}`}
       </AppText>
     </View>
@@ -29,10 +29,5 @@ const useStyles = createThemedStyles(theme => ({
     borderRadius: RADIUS.md,
     backgroundColor: theme.surface,
   },
-  fingerprint: {
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    fontSize: 11,
-    lineHeight: 17,
-    letterSpacing: -0.25,
-  },
+  fingerprint: { fontSize: 11, lineHeight: 17, letterSpacing: -0.25 },
 }));

@@ -11,6 +11,8 @@ import { TextField, type TextFieldProps } from './TextField';
 interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   form: UseFormReturn<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Rewrites the text while it is typed, as an input mask does. */
+  formatText?: (text: string) => string;
 }
 
 /** A `TextField` bound to a form whose validation messages are translation keys. */
@@ -18,6 +20,7 @@ export function FormField<Values extends FieldValues, Output>({
   form,
   name,
   error,
+  formatText = text => text,
   ...fieldProps
 }: FormFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -29,7 +32,7 @@ export function FormField<Values extends FieldValues, Output>({
       ref={field.ref}
       value={field.value}
       error={messageKey ? t(messageKey) : error}
-      onChangeText={field.onChange}
+      onChangeText={text => field.onChange(formatText(text))}
       onBlur={field.onBlur}
     />
   );
