@@ -1,1 +1,1 @@
-export type DiversionsErrorCode = 'timeout';
+export type DiversionsErrorCode = 'diversionChanged';
