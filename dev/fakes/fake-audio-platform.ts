@@ -1,6 +1,27 @@
-import type { AudioPlatform } from '../../src/domain/platform/audio';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import type { AudioPlayerProps } from '../../src/domain/platform/audio';
 import type { FakeContext } from './fake-phone';
 
-export function createFakeAudioPlatform(_context: FakeContext) {
-  return {} satisfies AudioPlatform;
+const FILE_DURATION_SEC = 42;
+
+/** A silent player. Tests read `audio.player`, and call its callbacks in place of the system. */
+export function createFakeAudioPlatform({ activity }: FakeContext) {
+  const audio: { player?: AudioPlayerProps } = {};
+
+  function AudioPlayer(props: AudioPlayerProps) {
+    const reportLoad = useEffectEvent(() => props.onLoad(FILE_DURATION_SEC));
+    useImperativeHandle(props.ref, () => ({
+      seek: positionSec => activity.record('seek', String(positionSec)),
+    }));
+    useEffect(() => reportLoad(), []);
+    useEffect(() => {
+      audio.player = props;
+      return () => {
+        audio.player = undefined;
+      };
+    });
+    return null;
+  }
+
+  return { AudioPlayer, audio };
 }

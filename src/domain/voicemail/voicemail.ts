@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { CallEntry } from '../calls/call';
 
 const answeringMachineSchema = z.object({
   index: z.number(),
@@ -40,4 +41,13 @@ export type Mailbox = z.infer<typeof mailboxSchema>;
 
 export function listUnheard(messages: Voicemail[]): Voicemail[] {
   return messages.filter(message => !message.heard);
+}
+
+/** Routers sometimes list a call without its recording; then the date and the number must match. */
+export function findCallVoicemail(call: CallEntry, messages: Voicemail[]): Voicemail | undefined {
+  return call.voicemailId
+    ? messages.find(({ id }) => id === call.voicemailId)
+    : messages.find(
+        ({ audioPath, date, number }) => audioPath && date === call.date && number === call.number,
+      );
 }

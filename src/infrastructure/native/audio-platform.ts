@@ -1,3 +1,4 @@
 import type { AudioPlatform } from '../../domain/platform/audio';
+import { NativeAudioPlayer } from './NativeAudioPlayer';
 
-export const nativeAudioPlatform: AudioPlatform = {};
+export const nativeAudioPlatform: AudioPlatform = { AudioPlayer: NativeAudioPlayer };
