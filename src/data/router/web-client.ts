@@ -69,18 +69,21 @@ export class WebClient {
     kind: RequestConfig['kind'],
     fields: FormFields,
     isExpectedText = isJsonText,
+    timeoutMs?: number,
   ): Promise<string> {
     const postFields = async (extraFields: FormFields) =>
       readText(
         await this.send(
-          sid =>
-            createFormRequest(kind, '/data.lua', {
+          sid => ({
+            ...createFormRequest(kind, '/data.lua', {
               xhr: 1,
               sid,
               lang: 'de',
               ...fields,
               ...extraFields,
             }),
+            timeout: timeoutMs,
+          }),
           reply => !isExpectedText(reply.data.toString('utf8')),
         ),
       );
