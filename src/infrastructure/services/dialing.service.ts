@@ -8,6 +8,7 @@ import { AppError } from '../../domain/errors';
 import { normalizePhoneNumber } from '../../domain/phone-number';
 import type { AppContext } from '../app-context';
 import { regionQuery } from '../queries/region.query';
+import { recordCallback } from './caller-lookup.service';
 import { readSecret } from './secrets.service';
 
 function openDialer({ platform }: AppContext, dialString: string): Promise<void> {
@@ -26,6 +27,7 @@ export async function placeDirectCall(
     throw new AppError('internalNumber', 'number must not contain * or #');
   }
   await openDialer(app, normalizePhoneNumber(number, regionQuery.getData(app, routerId) ?? {}));
+  await recordCallback(app, routerId, number);
 }
 
 /** Uses the mobile network only, so it works while the router is out of reach. */
