@@ -6,8 +6,8 @@ import {
 } from 'libphonenumber-js/max';
 import type { Region } from './routers/region';
 
-// Emergency and service numbers (110, 116117, 11833) and router codes (**610) have no area code.
-const SUBSCRIBER_NUMBER = /^(?!11)[1-9]\d{2,8}$/;
+// Emergency and service numbers (110, 144, 999, 1450, 116117) and router codes have no area code.
+const SUBSCRIBER_NUMBER = /^(?!11|1\d{2,3}$|9\d\d$)[1-9]\d{2,8}$/;
 
 // Numbers copied from contact apps and web pages hold typographic dashes and direction marks.
 const TYPED_NUMBER = /^(?!.*\d.*\+)[\d\s+*#()/.\u200e-\u2015\u202a-\u202e-]+$/;
