@@ -13,6 +13,7 @@ export const LIGHT_THEME = {
   error: '#B91C1C',
   neutral: '#475569',
   accent: '#F59E0B',
+  water: '#DBEAFE',
   /** Text and icons on a surface that is filled with a tone. */
   onTone: '#FFFFFF',
   /** The filled card of a headline figure, and floating banners. */
@@ -48,6 +49,7 @@ export const DARK_THEME: Theme = {
   error: '#FCA5A5',
   neutral: '#CBD5E1',
   accent: '#FBBF24',
+  water: '#1E3A5F',
   onTone: '#0F172A',
   inactiveTrack: '#64748B',
   pressedOverlay: 'rgba(241, 245, 249, 0.08)',
