@@ -29,3 +29,28 @@ export function findRadioByChannel(bands: WifiBand[], channel: number): WifiBand
   const radios = listEnabledRadios(bands).filter(radio => radio.channel === channel);
   return radios.length === 1 ? radios[0] : undefined;
 }
+
+/** The guest network runs on the main radios, so it needs one of them. */
+export function isGuestUnavailable({ band }: WifiBand, bands: WifiBand[]): boolean {
+  return band === 'guest' && listEnabledRadios(bands).length === 0;
+}
+
+export type SwitchOffWarning = 'lastRadio' | 'mayBeInUse' | 'notInUse';
+
+/**
+ * Returns undefined when switching `band` off needs no confirmation. `phoneSsid` is also undefined
+ * without the location permission, so only a different SSID rules out that the phone uses a radio.
+ */
+export function getSwitchOffWarning(
+  band: WifiBand,
+  bands: WifiBand[],
+  phoneSsid: string | undefined,
+): SwitchOffWarning | undefined {
+  if (band.band === 'guest') {
+    return phoneSsid === band.ssid ? 'mayBeInUse' : undefined;
+  }
+  if (listEnabledRadios(bands).length === 1) {
+    return 'lastRadio';
+  }
+  return phoneSsid === undefined || phoneSsid === band.ssid ? 'mayBeInUse' : 'notInUse';
+}

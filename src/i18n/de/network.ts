@@ -7,6 +7,7 @@ export const network = {
     lastOnline: 'Zuletzt online',
     lastOffline: 'Zuletzt ohne Internet',
     unknown: 'Internet',
+    failed: 'Kein aktueller Internetstatus',
     address: 'Externe Adresse {{address}}',
     noAddress: 'Keine externe IPv4-Adresse',
     offlineHint: 'Der Router ist nicht mit deinem Anbieter verbunden',
@@ -29,7 +30,7 @@ export const network = {
     devicesFailed: 'Keine Datenraten je Gerät',
     unsupported: 'Dieser Router meldet nur die Summe. Datenraten je Gerät gibt es ab FRITZ!OS 8.',
     notRecorded:
-      'Der Router erfasst Datenraten nur für Geräte, die du auswählst. Schalte auf der Seite des Routers unter Heimnetz > Netzwerk in den Details des Geräts „Internet-Datenraten speichern“ ein.',
+      'Der Router erfasst Datenraten nur für Geräte, die du auswählst. Schalte in der Router-Oberfläche unter Heimnetz > Netzwerk in den Details des Geräts „Internet-Datenraten speichern“ ein.',
   },
   wifi: {
     title: 'WLAN',
@@ -40,16 +41,15 @@ export const network = {
     oneDevice: '1 Gerät',
     needsRadio: 'Schalte zuerst ein WLAN-Band ein',
     none: 'Dieser Router hat kein WLAN.',
-    disconnected:
-      'Die Verbindung ist beendet, dieses WLAN ist also wohl aus. Boxline prüft das, sobald der Router wieder erreichbar ist.',
+    disconnected: 'Die Verbindung ist beendet, dieses WLAN ist also wohl aus.',
     switchOff: {
       title: '{{name}} ausschalten?',
       mayBeInUse:
-        'Dieses Handy nutzt es vielleicht gerade. Geräte in diesem WLAN verlieren die Verbindung, bis sie in ein anderes gewechselt sind.',
+        'Dieses Telefon nutzt es vielleicht gerade. Geräte in diesem WLAN verlieren die Verbindung, bis sie in ein anderes gewechselt sind.',
       notInUse:
         'Geräte in diesem WLAN verlieren die Verbindung, bis sie in ein anderes gewechselt sind.',
       lastRadio:
-        'Das ist das letzte eingeschaltete Band, alle WLAN-Geräte verlieren also die Verbindung. Zum Einschalten drückst du die WLAN-Taste am Router oder nutzt den Fernzugriff.',
+        'Das ist das letzte eingeschaltete Band, alle WLAN-Geräte verlieren also die Verbindung. Zum Einschalten drückst du die WLAN-Taste am Router oder nutzt den Fernzugang.',
       confirm: 'Ausschalten',
     },
   },
@@ -63,24 +63,24 @@ export const network = {
     connected: '{{devices}} verbunden',
     qrCode: 'QR-Code für {{ssid}}',
     scanHint: 'Zum Verbinden den Code scannen',
-    password: 'Passwort',
-    passwordHidden: 'Passwort, verborgen',
+    password: 'Kennwort',
+    passwordHidden: 'Kennwort, verborgen',
     isOpen: 'Keines. Alle in der Nähe können sich verbinden.',
-    edit: 'Name oder Passwort ändern',
+    edit: 'Name oder Kennwort ändern',
     editName: 'Name ändern',
     shareImage: 'QR-Code teilen',
     shareText: 'Als Text teilen',
-    sharedText: 'WLAN: {{ssid}}\nPasswort: {{password}}',
-    sharedOpenText: 'WLAN: {{ssid}} (ohne Passwort)',
+    sharedText: 'WLAN: {{ssid}}\nKennwort: {{password}}',
+    sharedOpenText: 'WLAN: {{ssid}} (ohne Kennwort)',
   },
   guestForm: {
     title: 'Gastzugang bearbeiten',
     name: 'WLAN-Name',
     passwordHint: '8 bis 63 Zeichen',
-    generate: 'Passwort erzeugen',
+    generate: 'Kennwort erzeugen',
     consequence: 'Nach einer Änderung brauchen Gäste den neuen QR-Code.',
     openHint:
-      'Dieses Gast-WLAN hat kein Passwort. Du kannst es auf der Seite des Routers unter WLAN > Gastzugang schützen.',
+      'Dieses Gast-WLAN hat kein Kennwort. Du kannst es in der Router-Oberfläche unter WLAN > Gastzugang schützen.',
     saved: 'Gastzugang gespeichert',
     nameLength: 'Verwende höchstens 32 Zeichen.',
     passwordLength: 'Verwende 8 bis 63 Zeichen.',
@@ -91,7 +91,7 @@ export const network = {
   wps: {
     title: 'Per WPS verbinden',
     tile: 'WPS',
-    heading: 'Ohne Passwort verbinden',
+    heading: 'Ohne Kennwort verbinden',
     intro:
       'Für Drucker, Fernseher und andere Geräte mit WPS-Taste. Solange WPS läuft, kann jedes Gerät in der Nähe in dein WLAN.',
     startStep: 'Tippe auf „WPS starten“.',
@@ -106,7 +106,7 @@ export const network = {
     enable: {
       title: 'WPS einschalten?',
       message:
-        'WPS ist auf diesem Router ausgeschaltet. Es bleibt verfügbar, bis du es auf der Seite des Routers wieder ausschaltest.',
+        'WPS ist auf diesem Router ausgeschaltet. Es bleibt verfügbar, bis du es in der Router-Oberfläche wieder ausschaltest.',
       confirm: 'Einschalten und starten',
     },
     results: {
@@ -121,11 +121,11 @@ export const network = {
       },
       failed: {
         title: 'Das Gerät konnte sich nicht verbinden',
-        message: 'Starte noch einmal oder gib das WLAN-Passwort am Gerät ein.',
+        message: 'Starte noch einmal oder gib das WLAN-Kennwort am Gerät ein.',
       },
       disabled: {
         title: 'WPS ist ausgeschaltet',
-        message: 'Schalte es auf der Seite des Routers unter WLAN > Sicherheit ein.',
+        message: 'Schalte es in der Router-Oberfläche unter WLAN > Sicherheit ein.',
       },
       ended: {
         title: 'WPS ist beendet',
@@ -147,7 +147,7 @@ export const network = {
   },
   restart: {
     action: 'Neustart',
-    title: '{{name}} neu starten?',
+    title: 'Router „{{name}}“ neu starten?',
     message:
       'Internet, WLAN und Festnetz, auch Notrufe, sind etwa drei Minuten lang nicht verfügbar.',
     confirm: 'Jetzt neu starten',
@@ -162,7 +162,7 @@ export const network = {
     searchPlaceholder: 'Name oder Adresse',
     online: 'Online',
     offline: 'Offline',
-    thisPhone: 'Dieses Handy',
+    thisPhone: 'Dieses Telefon',
     guest: 'Gast',
     blocked: 'Gesperrt',
     connections: { wifi: 'WLAN', lan: 'LAN', vpn: 'VPN' },

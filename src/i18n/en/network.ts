@@ -7,6 +7,7 @@ export const network = {
     lastOnline: 'Online at last check',
     lastOffline: 'No internet at last check',
     unknown: 'Internet',
+    failed: 'No current internet status',
     address: 'External address {{address}}',
     noAddress: 'No external IPv4 address',
     offlineHint: 'The router is not connected to your provider',
@@ -40,8 +41,7 @@ export const network = {
     oneDevice: '1 device',
     needsRadio: 'Turn on a WiFi band first',
     none: 'This router has no WiFi.',
-    disconnected:
-      'The connection ended, so this WiFi is probably off. Boxline checks as soon as it reaches the router again.',
+    disconnected: 'The connection ended, so this WiFi is probably off.',
     switchOff: {
       title: 'Turn off {{name}}?',
       mayBeInUse:
@@ -142,7 +142,7 @@ export const network = {
   },
   restart: {
     action: 'Restart',
-    title: 'Restart {{name}}?',
+    title: 'Restart the router “{{name}}”?',
     message:
       'Internet, WiFi and landline calls, including emergency calls, are unavailable for about three minutes.',
     confirm: 'Restart now',
