@@ -3,6 +3,7 @@ import {
   getCountryCallingCode,
   parsePhoneNumberFromString,
   type PhoneNumber,
+  type PhoneNumberType,
 } from 'libphonenumber-js/max';
 import type { Region } from './routers/region';
 
@@ -64,6 +65,21 @@ export function formatPhoneNumber(text: string, region: Region): string {
   return number.countryCallingCode === region.countryCode
     ? number.formatNational()
     : number.formatInternational();
+}
+
+type LineType = 'landline' | 'mobile' | 'tollFree' | 'sharedCost' | 'premiumRate';
+
+const LINE_TYPES: Partial<Record<PhoneNumberType, LineType>> = {
+  FIXED_LINE: 'landline',
+  MOBILE: 'mobile',
+  TOLL_FREE: 'tollFree',
+  SHARED_COST: 'sharedCost',
+  PREMIUM_RATE: 'premiumRate',
+};
+
+export function getLineType(text: string, region: Region): LineType | undefined {
+  const type = parsePhoneNumber(text, region)?.getType();
+  return type && LINE_TYPES[type];
 }
 
 /** Rewrites a number or a part of one as it is dialled at home, for substring search. */

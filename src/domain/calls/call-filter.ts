@@ -16,12 +16,15 @@ export const NO_CALL_FILTER: CallFilter = { type: 'all', ownNumber: undefined, q
 export function createCallSearch(
   calls: CallEntry[],
   region: Region,
+  findName: (number: string) => string | undefined,
 ): (filter: CallFilter) => CallEntry[] {
   const searchKeys = new Map<string, SearchKey>();
 
   function getSearchKey({ name = '', number }: CallEntry): SearchKey {
     const party = `${number} ${name}`;
-    const searchKey = searchKeys.get(party) ?? createSearchKey(name, [number], region);
+    const searchKey =
+      searchKeys.get(party) ??
+      createSearchKey(`${findName(number) ?? ''} ${name}`, [number], region);
     searchKeys.set(party, searchKey);
     return searchKey;
   }

@@ -1,5 +1,5 @@
 import type { CallEntry } from '../calls/call';
-import { normalizePhoneNumber, parsePhoneNumber } from '../phone-number';
+import { getLineType, normalizePhoneNumber } from '../phone-number';
 import type { Region } from '../routers/region';
 import type { RouterDateTime } from '../routers/router-time';
 import type { BlockRule } from './block-rule';
@@ -140,7 +140,7 @@ export class CallerDirectory {
     if (this.findContact(number) && !wasRefused) {
       return 'contact';
     }
-    if (parsePhoneNumber(number, this.region)?.getType() === 'PREMIUM_RATE') {
+    if (getLineType(number, this.region) === 'premiumRate') {
       return 'premiumRate';
     }
     if (wasRefused) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createParsedField, nameField } from '../form-fields';
-import { parsePhoneNumber, parseTypedNumber } from '../phone-number';
+import { getLineType, parseTypedNumber } from '../phone-number';
 import type { Region } from '../routers/region';
 import { NUMBER_TYPES, type ContactFields, type ContactNumber } from './phonebook';
 
@@ -48,6 +48,5 @@ export function toContactFormValues(
 }
 
 export function toContactNumber(number: string, region: Region): ContactNumber {
-  const isMobile = parsePhoneNumber(number, region)?.getType() === 'MOBILE';
-  return { number, type: isMobile ? 'mobile' : 'home' };
+  return { number, type: getLineType(number, region) === 'mobile' ? 'mobile' : 'home' };
 }

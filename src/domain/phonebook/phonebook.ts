@@ -40,3 +40,21 @@ export function hasSameFields(first: ContactFields, second: ContactFields): bool
     describeNumbers(first) === describeNumbers(second)
   );
 }
+
+export interface StoredContact {
+  phonebook: Phonebook;
+  contact: PhonebookEntry;
+}
+
+export function findStoredContact(
+  phonebooks: Phonebook[],
+  contactId: string,
+): StoredContact | undefined {
+  const contact = listContacts(phonebooks).find(({ id }) => id === contactId);
+  const phonebook = phonebooks.find(({ id }) => id === contact?.phonebookId);
+  return contact && phonebook && { phonebook, contact };
+}
+
+export function canEditContact({ phonebook, contact }: StoredContact): boolean {
+  return !phonebook.isOnline && contact.uniqueId !== '';
+}

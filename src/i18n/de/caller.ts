@@ -5,7 +5,8 @@ export const caller = {
     landline: 'Festnetz',
     mobile: 'Mobil',
     tollFree: 'Gebührenfrei',
-    service: 'Servicenummer',
+    sharedCost: 'Servicenummer',
+    premiumRate: 'Mehrwertnummer',
   },
   trust: { trusted: 'Vertraut', unknown: 'Unbekannt', spam: 'Spam' },
   trustReasons: {
@@ -24,7 +25,7 @@ export const caller = {
     block: 'Sperren',
     callOptions: 'Weitere Anrufarten',
   },
-  save: { title: '{{number}} speichern', existing: 'Zu Kontakt hinzufügen' },
+  save: { title: '{{number}} speichern', existing: 'Oder zu einem Kontakt hinzufügen' },
   origin: {
     map: 'Karte von {{location}}',
     city: 'Laut Vorwahl',

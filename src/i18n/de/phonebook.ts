@@ -1,7 +1,14 @@
 export const phonebook = {
   title: 'Telefonbuch',
   add: 'Kontakt hinzufügen',
-  allBooks: 'Alle',
+  filter: {
+    title: 'Telefonbuch auswählen',
+    all: 'Alle Telefonbücher',
+    reset: 'Alle zeigen',
+    readOnly: 'Nur lesbar',
+    contactCount_one: '{{count}} Kontakt',
+    contactCount_other: '{{count}} Kontakte',
+  },
   vip: 'Wichtige Person',
   numberTypes: { home: 'Privat', mobile: 'Mobil', work: 'Arbeit', fax: 'Fax' },
   moreNumbers: '{{type}} und {{count}} weitere',

@@ -5,7 +5,8 @@ export const caller = {
     landline: 'Landline',
     mobile: 'Mobile',
     tollFree: 'Freephone',
-    service: 'Service number',
+    sharedCost: 'Service number',
+    premiumRate: 'Premium rate',
   },
   trust: { trusted: 'Trusted', unknown: 'Unknown', spam: 'Spam' },
   trustReasons: {
@@ -24,7 +25,7 @@ export const caller = {
     block: 'Block',
     callOptions: 'More ways to call',
   },
-  save: { title: 'Save {{number}}', existing: 'Add to a contact' },
+  save: { title: 'Save {{number}}', existing: 'Or add it to a contact' },
   origin: {
     map: 'Map of {{location}}',
     city: 'From the area code',

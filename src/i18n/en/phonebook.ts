@@ -1,7 +1,14 @@
 export const phonebook = {
   title: 'Phone book',
   add: 'Add contact',
-  allBooks: 'All',
+  filter: {
+    title: 'Choose a phone book',
+    all: 'All phone books',
+    reset: 'Show all',
+    readOnly: 'Read-only',
+    contactCount_one: '{{count}} contact',
+    contactCount_other: '{{count}} contacts',
+  },
   vip: 'Important person',
   numberTypes: { home: 'Home', mobile: 'Mobile', work: 'Work', fax: 'Fax' },
   moreNumbers: '{{type}} and {{count}} more',

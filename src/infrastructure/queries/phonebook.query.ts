@@ -8,6 +8,7 @@ import {
   phonebookSchema,
   type Phonebook,
   type PhonebookEntry,
+  type StoredContact,
 } from '../../domain/phonebook/phonebook';
 import type { AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
@@ -66,7 +67,7 @@ export function saveContact(
 export function deleteContact(
   app: AppContext,
   routerId: string,
-  { phonebook, contact }: { phonebook: Phonebook; contact: PhonebookEntry },
+  { phonebook, contact }: StoredContact,
 ): Promise<void> {
   return changePhonebook(app, routerId, phonebook, async (client, { entries }) => {
     await removeContact(client, contact);

@@ -1,35 +1,52 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CallEntry } from '../../../domain/calls/call';
+import type { CallerDirectory } from '../../../domain/phonebook/caller-directory';
 import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
+import { useAppNavigation } from '../../navigation/routes';
+import { CallVoicemailButton } from '../voicemail/CallVoicemailButton';
 import { CallTypeIcon } from './CallTypeIcon';
 
 interface CallRowProps {
   call: CallEntry;
-  /** Without it the row is read-only. */
+  directory: CallerDirectory;
+  /** Without it the call cannot be deleted. */
   onDelete?: (call: CallEntry) => void;
 }
 
-function CallRowView({ call, onDelete }: CallRowProps) {
+function CallRowView({ call, directory, onDelete }: CallRowProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { formatPhoneNumber, formatDuration, formatTime } = useFormat();
-  const title = call.name ?? formatPhoneNumber(call.number);
+  const { number, faxId } = call;
+  const { name = call.name, numberType, city } = directory.identifyCaller(number);
+  const isUnreturned = directory.isUnreturned(call);
+  const title = name ?? formatPhoneNumber(number);
   const time = formatTime(call.date);
-  const subtitle =
+  const subtitle = joinDetails(
+    isUnreturned && t('calls.notReturned'),
+    numberType
+      ? t(`phonebook.numberTypes.${numberType}`)
+      : (city ?? (name && formatPhoneNumber(number))),
     call.deviceKind === 'phone'
-      ? joinDetails(
-          call.name && formatPhoneNumber(call.number),
-          call.durationSec > 0 && formatDuration(call.durationSec),
-          call.device,
-        )
-      : joinDetails(
-          call.name && formatPhoneNumber(call.number),
-          t(`calls.deviceKinds.${call.deviceKind}`),
-        );
+      ? joinDetails(call.durationSec > 0 && formatDuration(call.durationSec), call.device)
+      : t(`calls.deviceKinds.${call.deviceKind}`),
+  );
+  const openCaller = () => navigation.navigate('Caller', { number });
+
+  function renderControl() {
+    // The row of a fax opens the document, so its sender needs a button.
+    if (faxId) {
+      const label = t('calls.showCaller', { caller: title });
+      return <IconButton icon="info-outline" color="primary" label={label} onPress={openCaller} />;
+    }
+    return call.voicemailId ? <CallVoicemailButton call={call} /> : undefined;
+  }
 
   const row = (
     <ListRow
@@ -38,7 +55,7 @@ function CallRowView({ call, onDelete }: CallRowProps) {
         .join(', ')}
       leading={<CallTypeIcon type={call.type} />}
       title={title}
-      titleColor={call.type === 'missed' ? 'error' : undefined}
+      titleColor={isUnreturned ? 'error' : undefined}
       subtitle={subtitle}
       maxLineCount={1}
       trailing={
@@ -50,6 +67,8 @@ function CallRowView({ call, onDelete }: CallRowProps) {
           </AppText>
         </>
       }
+      control={renderControl()}
+      onPress={faxId ? () => navigation.navigate('FaxViewer', { faxId }) : openCaller}
     />
   );
 

@@ -10,6 +10,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
+import { useAppNavigation } from '../../navigation/routes';
 
 interface CallsMenuProps {
   calls: CallEntry[];
@@ -21,6 +22,7 @@ interface CallsMenuProps {
 export function CallsMenu({ calls, ownNumber, onSelectOwnNumber, onRefresh }: CallsMenuProps) {
   const { t } = useTranslation();
   const { formatPhoneNumber } = useFormat();
+  const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const [openSheet, setOpenSheet] = useState<'menu' | 'ownNumber' | 'clear'>();
   const closeSheet = () => setOpenSheet(undefined);
@@ -39,6 +41,11 @@ export function CallsMenu({ calls, ownNumber, onSelectOwnNumber, onRefresh }: Ca
           onClose={closeSheet}
           items={[
             { icon: 'refresh', label: t('common.refresh'), onPress: onRefresh },
+            {
+              icon: 'bar-chart',
+              label: t('calls.statistics.title'),
+              onPress: () => navigation.navigate('CallStatistics'),
+            },
             {
               icon: 'filter-list',
               label: t('calls.ownNumber.action'),

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CallEntry } from '../../../domain/calls/call';
 import {
@@ -8,20 +8,24 @@ import {
   type CallFilter,
 } from '../../../domain/calls/call-filter';
 import { getCalendarDay } from '../../../domain/routers/router-time';
+import { blockListQuery } from '../../../infrastructure/queries/block-list.query';
 import { callsQuery } from '../../../infrastructure/queries/calls.query';
+import { phonebookQuery } from '../../../infrastructure/queries/phonebook.query';
 import { regionQuery } from '../../../infrastructure/queries/region.query';
-import { ActionTileRow } from '../../components/ActionTile';
+import { ActionTile, ActionTileRow } from '../../components/ActionTile';
 import { EmptyView } from '../../components/EmptyView';
 import { FilterTabs } from '../../components/FilterTabs';
 import { GroupedList } from '../../components/GroupedList';
 import { NoticeCard } from '../../components/NoticeCard';
 import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryContent';
 import { TabScreen } from '../../components/TabScreen';
+import { useCallerDirectory } from '../../hooks/useCallerDirectory';
 import { useCalls } from '../../hooks/useCalls';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
 import { useRegion } from '../../hooks/useRegion';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
+import type { ScreenProps } from '../../navigation/routes';
 import { CallMonitorButton } from '../call-monitor/CallMonitorButton';
 import { DiversionsTile } from '../diversions/DiversionsTile';
 import { FaxTile } from '../fax/FaxTile';
@@ -35,26 +39,44 @@ const POLL_INTERVAL_MS = 30_000;
 const getCallId = (call: CallEntry) => call.id;
 const getCallDay = (call: CallEntry) => getCalendarDay(call.date);
 
-export function CallsScreen() {
+export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   const { t } = useTranslation();
   const { formatDay, formatPhoneNumber } = useFormat();
   const calls = useCalls();
   const region = useRegion();
   const sync = useRouterQuery(callsQuery, { pollIntervalMs: POLL_INTERVAL_MS });
-  // The calls come first, and the region then reuses their socket.
-  useRouterQuery(regionQuery, { isEnabled: sync.isFetched });
+  // The calls come first. What resolves their numbers follows in sequence, on the same socket.
+  const regionSync = useRouterQuery(regionQuery, { isEnabled: sync.isFetched });
+  const hasRegion = calls !== undefined && sync.isFetched && !regionSync.isPending;
+  const phonebookSync = useRouterQuery(phonebookQuery, { isEnabled: hasRegion });
+  useRouterQuery(blockListQuery, { isEnabled: hasRegion && !phonebookSync.isPending });
+  const directory = useCallerDirectory();
 
   const [filter, setFilter] = useState(NO_CALL_FILTER);
   const updateFilter = (changes: Partial<CallFilter>) => setFilter({ ...filter, ...changes });
   const appliedFilter = useDeferredValue(filter);
-  const searchCalls = useMemo(() => createCallSearch(calls ?? [], region), [calls, region]);
+  const searchCalls = useMemo(
+    () => createCallSearch(calls ?? [], region, number => directory.findName(number)),
+    [calls, region, directory],
+  );
   const matchingCalls = useMemo(() => searchCalls(appliedFilter), [searchCalls, appliedFilter]);
+
+  // A notification or a shortcut asks for a filter. Clearing the parameter lets it ask again.
+  const requestedType = route.params?.filter;
+  useEffect(() => {
+    if (requestedType) {
+      setFilter({ ...NO_CALL_FILTER, type: requestedType });
+      navigation.setParams({ filter: undefined });
+    }
+  }, [requestedType, navigation]);
 
   const isOffline = useIsOffline();
   const deleteCall = useCallDeletion();
   const renderRow = useCallback(
-    (call: CallEntry) => <CallRow call={call} onDelete={isOffline ? undefined : deleteCall} />,
-    [isOffline, deleteCall],
+    (call: CallEntry) => (
+      <CallRow call={call} directory={directory} onDelete={isOffline ? undefined : deleteCall} />
+    ),
+    [directory, isOffline, deleteCall],
   );
 
   function renderPlaceholder() {
@@ -119,6 +141,12 @@ export function CallsScreen() {
             {filter.query === '' && (
               <ActionTileRow>
                 <VoicemailTile />
+                <ActionTile
+                  icon="contacts"
+                  tone="success"
+                  label={t('phonebook.title')}
+                  onPress={() => navigation.navigate('Phonebook')}
+                />
                 <DiversionsTile />
                 <FaxTile />
               </ActionTileRow>
