@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { RADIUS, SPACING } from '../constants/theme';
+import { RADIUS } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
-import { AppText } from './AppText';
+import { ChartFrame } from './ChartFrame';
 
 export interface ChartColumn {
   /** Undefined is a gap, which looks different from zero. */
@@ -31,65 +31,42 @@ export function ColumnChart({
   const [touchedIndex, setTouchedIndex] = useState(-1);
   const maximum = Math.max(0, ...columns.map(column => column.value ?? 0));
   const selectedColumn = columns[touchedIndex] ?? columns.find(column => column.value === maximum);
-  const hasLabelPerColumn = axisLabels.length === columns.length;
 
   return (
-    <View style={styles.chart}>
-      <View style={styles.labels}>
-        <AppText variant="caption" color="secondaryText">
-          {formatMaximum(maximum)}
-        </AppText>
-        <AppText variant="caption">{selectedColumn?.description}</AppText>
-      </View>
-      <View style={[styles.plot, { height }]}>
-        {columns.map((column, index) => (
-          <Pressable
-            key={index}
-            role="button"
-            aria-label={column.description}
-            onPress={() => setTouchedIndex(index)}
-            style={styles.slot}
-          >
-            {column.value !== undefined && (
-              <View
-                style={[
-                  styles.column,
-                  column === selectedColumn && styles.selectedColumn,
-                  { height: `${(column.value / (maximum || 1)) * 100}%` },
-                ]}
-              />
-            )}
-          </Pressable>
-        ))}
-      </View>
-      <View aria-hidden style={styles.labels}>
-        {axisLabels.map((label, index) => (
-          <AppText
-            key={index}
-            variant="caption"
-            color="secondaryText"
-            isCentered
-            maxFontSizeMultiplier={1.2}
-            style={hasLabelPerColumn && styles.columnLabel}
-          >
-            {label}
-          </AppText>
-        ))}
-      </View>
-    </View>
+    <ChartFrame
+      height={height}
+      selectionText={selectedColumn?.description}
+      maximumLabel={formatMaximum(maximum)}
+      axisLabels={axisLabels}
+      centersAxisLabels={axisLabels.length === columns.length}
+      onScrub={fraction =>
+        setTouchedIndex(Math.min(Math.floor(fraction * columns.length), columns.length - 1))
+      }
+    >
+      {columns.map((column, index) => (
+        <Pressable
+          key={index}
+          role="button"
+          aria-label={column.description}
+          onPress={() => setTouchedIndex(index)}
+          style={styles.slot}
+        >
+          {column.value !== undefined && (
+            <View
+              style={[
+                styles.column,
+                column === selectedColumn && styles.selectedColumn,
+                { height: `${(column.value / (maximum || 1)) * 100}%` },
+              ]}
+            />
+          )}
+        </Pressable>
+      ))}
+    </ChartFrame>
   );
 }
 
 const useStyles = createThemedStyles(theme => ({
-  chart: { gap: SPACING.xs },
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
-  columnLabel: { flex: 1 },
-  plot: {
-    flexDirection: 'row',
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: theme.border,
-  },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   column: {
     width: '80%',

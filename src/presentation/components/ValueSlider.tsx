@@ -11,15 +11,19 @@ interface ValueSliderProps extends Pick<
   label: string;
   color?: ForegroundColor;
   isDisabled?: boolean;
+  /** Leaves the track unfilled, for a value that is not known. */
+  isIndeterminate?: boolean;
 }
 
 export function ValueSlider({
   label,
   color = 'primary',
   isDisabled,
+  isIndeterminate,
   ...sliderProps
 }: ValueSliderProps) {
   const theme = useTheme();
+  const tintColor = isIndeterminate ? theme.inactiveTrack : theme[color];
   return (
     <Slider
       {...sliderProps}
@@ -27,9 +31,9 @@ export function ValueSlider({
       aria-valuenow={Math.round(sliderProps.value ?? 0)}
       disabled={isDisabled}
       tapToSeek
-      minimumTrackTintColor={theme[color]}
+      minimumTrackTintColor={tintColor}
       maximumTrackTintColor={theme.inactiveTrack}
-      thumbTintColor={theme[color]}
+      thumbTintColor={tintColor}
       style={[styles.slider, isDisabled && styles.disabled]}
     />
   );
