@@ -31,3 +31,8 @@ export function formatEuros(language: string, euros: number, maximumFractionDigi
     maximumFractionDigits,
   });
 }
+
+/** Suppliers quote their prices in hundredths of a cent. */
+export function formatTariff(language: string, eurosPerKwh: number): string {
+  return `${formatEuros(language, eurosPerKwh, 4)}\u00a0/\u00a0kWh`;
+}

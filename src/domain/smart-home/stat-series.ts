@@ -41,6 +41,19 @@ export function sumValues(values: StatValues): number | null {
   return numbers.length === 0 ? null : numbers.reduce((sum, value) => sum + value);
 }
 
+/** Ignores gaps, and returns undefined when there is nothing else. */
+export function summarizeValues(values: StatValues) {
+  const numbers = omitGaps(values);
+  const sum = sumValues(numbers);
+  return sum === null
+    ? undefined
+    : {
+        average: sum / numbers.length,
+        lowest: Math.min(...numbers),
+        highest: Math.max(...numbers),
+      };
+}
+
 /** Returns the newest values of `series` that lie within `period`. */
 export function slicePeriod(series: StatSeries, period: StatPeriod): StatSeries {
   const valueCount = (DAY_COUNT_BY_PERIOD[period] * 24 * 3600) / series.stepSec;
@@ -69,9 +82,8 @@ export function downsampleSeries(series: StatSeries, maxValueCount: number): Sta
   const bucketSize = Math.max(Math.ceil(series.values.length / maxValueCount), 1);
   const values: StatValues = [];
   for (let endIndex = series.values.length; endIndex > 0; endIndex -= bucketSize) {
-    const bucket = omitGaps(series.values.slice(Math.max(endIndex - bucketSize, 0), endIndex));
-    const sum = sumValues(bucket);
-    values.unshift(sum === null ? null : sum / bucket.length);
+    const bucket = series.values.slice(Math.max(endIndex - bucketSize, 0), endIndex);
+    values.unshift(summarizeValues(bucket)?.average ?? null);
   }
   return { ...series, values, stepSec: series.stepSec * bucketSize };
 }

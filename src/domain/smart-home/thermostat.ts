@@ -62,3 +62,24 @@ export function stepTarget(
   const isAtLimit = direction === 1 ? target >= MAX_TARGET_C : target <= MIN_TARGET_C;
   return isAtLimit ? undefined : roundTargetC(target + direction * TARGET_STEP_C);
 }
+
+interface TargetPreset {
+  name: 'off' | 'eco' | 'comfort' | 'on';
+  target: ThermostatTarget;
+}
+
+/** Returns the valve modes, and between them the temperatures of the thermostat's schedule. */
+export function listPresets(thermostat: Thermostat | undefined): TargetPreset[] {
+  const presets: Partial<TargetPreset>[] = [
+    { name: 'off', target: 'off' },
+    { name: 'eco', target: thermostat?.ecoC },
+    { name: 'comfort', target: thermostat?.comfortC },
+    { name: 'on', target: 'on' },
+  ];
+  return presets.filter((preset): preset is TargetPreset => preset.target !== undefined);
+}
+
+/** False for the states that a thermostat passes through while it is installed. */
+export function isValveError(state: (typeof VALVE_STATES)[number]): boolean {
+  return ['adaptationFailed', 'strokeTooShort', 'stuck'].includes(state);
+}

@@ -1,6 +1,7 @@
 export const smartHome = {
   title: 'Smart Home',
   searchPlaceholder: 'Gerätename',
+  datePattern: 'd. MMM',
   filters: {
     all: 'Alle',
     thermostat: 'Heizung',
@@ -46,7 +47,6 @@ export const smartHome = {
     unknown: 'Kein Messwert',
   },
   badges: {
-    group: 'Gruppe',
     batteryLow: 'Batterie schwach',
     holiday: 'Urlaubsschaltung',
     summer: 'Sommerbetrieb',
@@ -88,6 +88,8 @@ export const smartHome = {
     delay: 'Das Thermostat übernimmt Änderungen oft erst nach einigen Minuten.',
   },
   presets: {
+    title: 'Heizmodus',
+    custom: 'Eigene Temperatur',
     comfort: 'Komfort',
     eco: 'Sparen',
     off: 'Aus',
@@ -96,10 +98,12 @@ export const smartHome = {
     onDescription: 'Das Ventil bleibt offen',
   },
   timedModes: {
+    unsupported: 'Erst ab FRITZ!OS 7.20 möglich',
     boost: 'Heizt eine Zeit lang mit voller Leistung',
     windowOpen: 'Pausiert die Heizung, während du lüftest',
     until: 'Bis {{time}}',
   },
+  group: 'Gruppe',
   brightness: 'Helligkeit von {{name}}',
   blind: {
     up: '{{name}} öffnen',
@@ -111,6 +115,8 @@ export const smartHome = {
   details: {
     title: 'Gerät',
     members: 'In dieser Gruppe',
+    brightness: 'Helligkeit',
+    position: 'Position',
     model: 'Modell',
     battery: 'Batterie',
     totalEnergy: 'Gesamtverbrauch',
@@ -126,7 +132,7 @@ export const smartHome = {
     lowest: 'Minimum',
     highest: 'Maximum',
     noValues: 'Keine Messwerte für diesen Zeitraum.',
-    dayTotalOnly: 'Der Router liefert für dieses Gerät nur die Tagessumme.',
+    dayTotalOnly: 'Stundenwerte sind nicht verfügbar, daher siehst du die Tagessumme.',
     historyHint:
       'Der Router speichert 24 Stunden. Den Rest sammelt Boxline auf diesem Handy, das Diagramm füllt sich also mit der Zeit.',
   },
@@ -138,8 +144,7 @@ export const smartHome = {
     hint: 'Lass das Feld leer, um die Kosten auszublenden.',
     invalid: 'Gib den Preis in Euro ein, etwa 0,35 für 35 Cent.',
     missing: 'Gib ihn ein, um die Kosten zu sehen',
-    price: '{{price}} / kWh',
-    cost: 'Bei {{price}} / kWh',
+    cost: 'Bei {{tariff}}',
   },
 };
 

@@ -1,6 +1,8 @@
 export const smartHome = {
   title: 'Smart Home',
   searchPlaceholder: 'Device name',
+  /** The date-fns pattern of a day and its month. */
+  datePattern: 'd MMM',
   filters: {
     all: 'All',
     thermostat: 'Heating',
@@ -43,7 +45,6 @@ export const smartHome = {
     unknown: 'No reading',
   },
   badges: {
-    group: 'Group',
     batteryLow: 'Battery low',
     holiday: 'Holiday mode',
     summer: 'Summer mode',
@@ -81,6 +82,8 @@ export const smartHome = {
     delay: 'The thermostat can take several minutes to apply a change.',
   },
   presets: {
+    title: 'Heating mode',
+    custom: 'Own temperature',
     comfort: 'Comfort',
     eco: 'Eco',
     off: 'Off',
@@ -89,10 +92,12 @@ export const smartHome = {
     onDescription: 'The valve stays open',
   },
   timedModes: {
+    unsupported: 'Needs FRITZ!OS 7.20 or later',
     boost: 'Heats at full power for a while',
     windowOpen: 'Pauses the heating while you air the room',
     until: 'Until {{time}}',
   },
+  group: 'Group',
   brightness: 'Brightness of {{name}}',
   blind: {
     up: 'Open {{name}}',
@@ -104,6 +109,8 @@ export const smartHome = {
   details: {
     title: 'Device',
     members: 'In this group',
+    brightness: 'Brightness',
+    position: 'Position',
     model: 'Model',
     battery: 'Battery',
     totalEnergy: 'Total consumption',
@@ -119,7 +126,7 @@ export const smartHome = {
     lowest: 'Lowest',
     highest: 'Highest',
     noValues: 'No readings for this period.',
-    dayTotalOnly: 'The router provides only the day’s total for this device.',
+    dayTotalOnly: 'Hourly values are not available, so this is the day’s total.',
     historyHint:
       'The router keeps 24 hours. Boxline collects the rest on this phone, so the chart fills up over time.',
   },
@@ -131,8 +138,7 @@ export const smartHome = {
     hint: 'Leave it empty to hide the cost.',
     invalid: 'Enter the price in euros, such as 0.35 for 35 cents.',
     missing: 'Enter it to see the cost',
-    price: '{{price}} / kWh',
-    cost: 'At {{price}} / kWh',
+    cost: 'At {{tariff}}',
   },
 };
 

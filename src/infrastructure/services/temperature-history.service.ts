@@ -7,6 +7,17 @@ import { isRecordingDue, mergeTemperatures } from '../../domain/smart-home/tempe
 import type { AppContext } from '../app-context';
 import { smartDevicesQuery } from '../queries/smart-devices.query';
 
+export function storeTemperatures(
+  app: AppContext,
+  routerId: string,
+  ain: string,
+  series: StatSeries | undefined,
+): Promise<void> {
+  return getTemperatureHistoryStore(app.storage, routerId, ain).update(history =>
+    mergeTemperatures(history, series, Date.now()),
+  );
+}
+
 /** Resolves to undefined when the router answers, but has no statistics for this device. */
 async function fetchTemperatures(
   app: AppContext,
@@ -37,10 +48,9 @@ export async function recordTemperatureHistoryIfDue(
 ): Promise<void> {
   const devices = smartDevicesQuery.getData(app, routerId) ?? [];
   for (const { ain } of devices.filter(device => hasCapability(device, 'temperature'))) {
-    const store = getTemperatureHistoryStore(app.storage, routerId, ain);
-    if (isRecordingDue(store.getState(), Date.now())) {
-      const series = await fetchTemperatures(app, routerId, ain);
-      await store.update(history => mergeTemperatures(history, series, Date.now()));
+    const history = getTemperatureHistoryStore(app.storage, routerId, ain).getState();
+    if (isRecordingDue(history, Date.now())) {
+      await storeTemperatures(app, routerId, ain, await fetchTemperatures(app, routerId, ain));
     }
   }
 }

@@ -1,0 +1,25 @@
+import type { SmartDevice, SmartDeviceKind } from '../../../domain/smart-home/smart-device';
+import type { IconName } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import type { Tone } from '../../constants/theme';
+
+const APPEARANCES: Record<SmartDeviceKind, { icon: IconName; activeTone: Tone }> = {
+  thermostat: { icon: 'device-thermostat', activeTone: 'warning' },
+  socket: { icon: 'power', activeTone: 'success' },
+  lamp: { icon: 'lightbulb', activeTone: 'warning' },
+  blind: { icon: 'blinds', activeTone: 'primary' },
+  meter: { icon: 'electric-meter', activeTone: 'success' },
+  sensor: { icon: 'sensors', activeTone: 'primary' },
+  other: { icon: 'device-hub', activeTone: 'primary' },
+};
+
+function getTone(device: SmartDevice): Tone {
+  if (!device.present || device.on === false || device.valveMode === 'off') {
+    return 'neutral';
+  }
+  return device.detection === 'alarm' ? 'error' : APPEARANCES[device.kind].activeTone;
+}
+
+export function DeviceIcon({ device, size }: { device: SmartDevice; size?: number }) {
+  return <IconBadge name={APPEARANCES[device.kind].icon} tone={getTone(device)} size={size} />;
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { hasCapability } from '../../../domain/smart-home/smart-device';
+import { TIMED_MODES } from '../../../domain/smart-home/thermostat';
+import { AppText } from '../../components/AppText';
+import { HeaderCard } from '../../components/HeaderCard';
+import { RowGroup } from '../../components/RowGroup';
+import { SurfaceCard } from '../../components/SurfaceCard';
+import { joinDetails } from '../../hooks/useFormat';
+import { DeviceNotices } from './DeviceConditions';
+import { MeterReadings, PercentSlider, PrimaryControl } from './DeviceControls';
+import { DeviceIcon } from './DeviceIcon';
+import { PresetRow, TargetStepper } from './ThermostatControls';
+import { TimedModeRow } from './TimedModeRow';
+import { useDeviceStatus } from './useDeviceStatus';
+import type { DeviceControl } from './useSmartDevices';
+
+function ThermostatSettings(control: DeviceControl) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SurfaceCard>
+        <TargetStepper {...control} />
+        {!control.isDisabled && (
+          <AppText variant="detail" color="secondaryText" isCentered>
+            {t('smartHome.thermostat.delay')}
+          </AppText>
+        )}
+      </SurfaceCard>
+      <RowGroup>
+        <PresetRow {...control} />
+        {TIMED_MODES.map(mode => (
+          <TimedModeRow key={mode} mode={mode} {...control} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function DeviceSettings(control: DeviceControl) {
+  const { t } = useTranslation();
+  const { device } = control;
+  if (device.kind === 'thermostat') {
+    return <ThermostatSettings {...control} />;
+  }
+  if (device.kind === 'meter') {
+    return (
+      <SurfaceCard>
+        <MeterReadings device={device} />
+      </SurfaceCard>
+    );
+  }
+  return hasCapability(device, 'level') ? (
+    <SurfaceCard>
+      <AppText variant="bodyStrong" role="heading">
+        {t(device.kind === 'blind' ? 'smartHome.details.position' : 'smartHome.details.brightness')}
+      </AppText>
+      <PercentSlider {...control} />
+    </SurfaceCard>
+  ) : null;
+}
+
+/** The top of the detail screen: the state, what is wrong, and the controls. */
+export function DeviceOverview(control: DeviceControl) {
+  const { device } = control;
+  const { stateText, scheduleText, groupText } = useDeviceStatus(device);
+  return (
+    <>
+      <HeaderCard
+        leading={<DeviceIcon device={device} size={56} />}
+        title={stateText ?? device.name}
+        subtitle={joinDetails(groupText, scheduleText ?? device.productName)}
+        trailing={<PrimaryControl {...control} />}
+      />
+      <DeviceNotices device={device} />
+      {device.present && <DeviceSettings {...control} />}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { hasCapability, type SmartDevice } from '../../../domain/smart-home/smart-device';
+import { toggleFavoriteDevice } from '../../../infrastructure/queries/smart-devices.query';
+import { EmptyView } from '../../components/EmptyView';
+import { IconButton } from '../../components/IconButton';
+import { QueryContent } from '../../components/QueryContent';
+import { RowGroup } from '../../components/RowGroup';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionTitle } from '../../components/SectionTitle';
+import { StackScreen } from '../../components/StackScreen';
+import { useApp, useRouterId } from '../../hooks/useApp';
+import { useRouterMutation } from '../../hooks/useAppMutation';
+import type { ScreenProps } from '../../navigation/routes';
+import { DeviceListRow } from './DeviceListRow';
+import { DeviceOverview } from './DeviceOverview';
+import { DeviceProperties } from './DeviceProperties';
+import { EnergySection } from './EnergySection';
+import { TemperatureCard } from './TemperatureCard';
+import {
+  useDeviceControl,
+  useFavoriteAins,
+  useSmartDevices,
+  type DeviceControl,
+} from './useSmartDevices';
+
+function FavoriteButton({ ain }: { ain: string }) {
+  const { t } = useTranslation();
+  const isFavorite = useFavoriteAins().includes(ain);
+  const toggling = useRouterMutation(toggleFavoriteDevice);
+  return (
+    <IconButton
+      icon={isFavorite ? 'star' : 'star-border'}
+      color={isFavorite ? 'primary' : 'text'}
+      label={t(isFavorite ? 'smartHome.favorite.remove' : 'smartHome.favorite.add')}
+      onPress={() => toggling.mutate(ain)}
+    />
+  );
+}
+
+function DeviceDetails({ control, devices }: { control: DeviceControl; devices: SmartDevice[] }) {
+  const { t } = useTranslation();
+  const { device } = control;
+  const members = devices.filter(({ ain }) => device.memberAins?.includes(ain));
+  return (
+    <>
+      <DeviceOverview {...control} />
+      {hasCapability(device, 'energy') && <EnergySection device={device} />}
+      {hasCapability(device, 'temperature') && <TemperatureCard ain={device.ain} />}
+      {members.length > 0 && (
+        <>
+          <SectionTitle variant="label" title={t('smartHome.details.members')} />
+          <RowGroup>
+            {members.map(member => (
+              <DeviceListRow key={member.ain} device={member} hasChevron />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <DeviceProperties device={device} />
+    </>
+  );
+}
+
+export function SmartDeviceScreen({ route, navigation }: ScreenProps<'SmartDevice'>) {
+  const { t } = useTranslation();
+  const { queryClient } = useApp();
+  const routerId = useRouterId();
+  const query = useSmartDevices();
+  const control = useDeviceControl(route.params.ain);
+  const refreshVisibleData = () =>
+    queryClient.refetchQueries({ queryKey: [routerId], type: 'active' });
+
+  return (
+    <StackScreen
+      title={control?.device.name ?? t('smartHome.details.title')}
+      action={control && <FavoriteButton ain={route.params.ain} />}
+    >
+      <ScrollContent onRefresh={refreshVisibleData}>
+        <QueryContent query={query} rowCount={3}>
+          {devices =>
+            control ? (
+              <DeviceDetails control={control} devices={devices} />
+            ) : (
+              <EmptyView
+                icon="device-unknown"
+                title={t('smartHome.notFound.title')}
+                message={t('smartHome.notFound.message')}
+                action={{
+                  label: t('smartHome.noMatches.action'),
+                  onPress: () => navigation.popTo('SmartHome'),
+                }}
+              />
+            )
+          }
+        </QueryContent>
+      </ScrollContent>
+    </StackScreen>
+  );
+}
