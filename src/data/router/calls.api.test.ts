@@ -44,6 +44,20 @@ test('counts a call that the answering machine took as missed', () => {
   ]);
 });
 
+test('identifies the message of a call by recording, date and number', () => {
+  expect(
+    parseCalls({ Port: 40, Path: '/download.lua?path=/data/tam/rec/rec.0.007' }),
+  ).toMatchObject([{ voicemailId: 'rec.0.007_2027-01-08T09:12:00_03023125666' }]);
+});
+
+test.each([
+  { Port: 40, Path: '' },
+  { Port: 40, Path: '/' },
+  { Port: 5, Path: '/download.lua?path=/data/faxbox/fax.pdf' },
+])('gives no voicemailId to a call with %j', fields => {
+  expect(parseCalls(fields).map(call => call.voicemailId)).toEqual([undefined]);
+});
+
 test('takes the other party of an outgoing call from Called', () => {
   expect(parseCalls({ Type: 3, Called: '04066969123', CallerNumber: '23125901' })).toMatchObject([
     { number: '04066969123', ownNumber: '23125901' },

@@ -117,7 +117,11 @@ export async function fetchRecording(
   client: RouterClient,
   message: Voicemail,
 ): Promise<Uint8Array> {
-  const content = await fetchDownload(client, message.audioPath);
+  const content = await fetchDownload(client, message.audioPath).catch(error => {
+    throw hasErrorCode(error, 'featureUnavailable')
+      ? new AppError('recordingMissing', 'Router has no file at audioPath')
+      : error;
+  });
   if (!isCompleteWav(content)) {
     throw new AppError(
       'unexpectedReply',

@@ -1,1 +1,1 @@
-export type VoicemailErrorCode = 'playbackFailed' | 'voicemailDeleted';
+export type VoicemailErrorCode = 'playbackFailed' | 'recordingMissing' | 'voicemailDeleted';

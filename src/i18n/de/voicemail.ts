@@ -51,5 +51,7 @@ export const voicemail = {
 
 export const voicemailErrors = {
   playbackFailed: 'Dieses Telefon konnte die Nachricht nicht abspielen.',
+  recordingMissing:
+    'Der Router findet diese Aufnahme nicht. Nimmt er auf einen USB-Speicher auf, prüfe, ob dieser angeschlossen ist.',
   voicemailDeleted: 'Diese Nachricht ist nicht mehr im Router.',
 };

@@ -46,5 +46,7 @@ export const voicemail = {
 
 export const voicemailErrors = {
   playbackFailed: 'This phone could not play the message.',
+  recordingMissing:
+    'The router cannot find this recording. If it records to a USB drive, check that it is connected.',
   voicemailDeleted: 'That message is no longer on the router.',
 };

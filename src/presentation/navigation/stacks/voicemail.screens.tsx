@@ -1,1 +1,4 @@
-export const voicemailScreens = <></>;
+import { VoicemailScreen } from '../../screens/voicemail/VoicemailScreen';
+import { Stack } from '../routes';
+
+export const voicemailScreens = <Stack.Screen name="Voicemail" component={VoicemailScreen} />;
