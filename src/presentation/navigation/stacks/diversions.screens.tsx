@@ -1,1 +1,4 @@
-export const diversionsScreens = <></>;
+import { DiversionsScreen } from '../../screens/diversions/DiversionsScreen';
+import { Stack } from '../routes';
+
+export const diversionsScreens = <Stack.Screen name="Diversions" component={DiversionsScreen} />;

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { isCallBlock, type Diversion } from '../../../domain/diversions/diversion';
+import { describeDiversion } from '../../../i18n/describe-diversion';
+import { setDiversionEnabled } from '../../../infrastructure/queries/diversions.query';
+import { voicemailQuery } from '../../../infrastructure/queries/voicemail.query';
+import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
+import { ToggleSwitch } from '../../components/ToggleSwitch';
+import { useRouterMutation } from '../../hooks/useAppMutation';
+import { useCallerName } from '../../hooks/useCallerName';
+import { useIsOffline } from '../../hooks/useConnectionState';
+import { useFormat } from '../../hooks/useFormat';
+import { useCachedRouterData } from '../../hooks/useRouterQuery';
+
+const DIVERSION_BADGE = { name: 'phone-forwarded', tone: 'success' } as const;
+const BLOCK_BADGE = { name: 'block', tone: 'error' } as const;
+
+export function DiversionRow({ diversion }: { diversion: Diversion }) {
+  const { t } = useTranslation();
+  const { formatPhoneNumber } = useFormat();
+  const getCallerName = useCallerName();
+  const machines = useCachedRouterData(voicemailQuery)?.machines;
+  const isOffline = useIsOffline();
+  const write = useRouterMutation(setDiversionEnabled);
+
+  const isOn = write.isPending ? write.variables.enabled : diversion.enabled;
+  const isBlock = isCallBlock(diversion);
+  const badge = isBlock ? BLOCK_BADGE : DIVERSION_BADGE;
+  const sentence = describeDiversion(t, diversion, {
+    describeNumber: number => getCallerName(number) ?? formatPhoneNumber(number),
+    machines,
+  });
+
+  return (
+    <ListRow
+      leading={<IconBadge name={badge.name} tone={isOn ? badge.tone : 'neutral'} />}
+      title={sentence}
+      subtitle={t(`diversions.modes.${isBlock ? 'noSignal' : diversion.mode}`)}
+      control={
+        <ToggleSwitch
+          label={sentence}
+          isOn={isOn}
+          isDisabled={isOffline || write.isPending}
+          onChange={enabled => write.mutate({ diversion, enabled })}
+        />
+      }
+    />
+  );
+}
