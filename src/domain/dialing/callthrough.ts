@@ -11,3 +11,15 @@ export const callthroughConfigSchema = z.object({
 });
 
 export type CallthroughConfig = z.infer<typeof callthroughConfigSchema>;
+
+/** True when `showLandline` asks for a withheld number that no test call has confirmed yet. */
+export function needsTestCall(config: CallthroughConfig | null, showLandline: boolean): boolean {
+  return !showLandline && config?.showLandline !== false;
+}
+
+export function getCallthroughStatus(config: CallthroughConfig | null) {
+  if (!config) {
+    return 'notSetUp';
+  }
+  return config.showLandline ? 'showsLandline' : 'showsUnknown';
+}

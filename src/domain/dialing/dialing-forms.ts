@@ -1,18 +1,9 @@
 import { z } from 'zod';
 import { createParsedField } from '../form-fields';
-import { normalizePhoneNumber, stripFormatting } from '../phone-number';
+import { normalizePhoneNumber, parseTypedNumber } from '../phone-number';
 import type { Region } from '../routers/region';
 
-// U+200B to U+202E covers the dashes and invisible direction marks of numbers copied from other apps.
-const FORMATTED_NUMBER = /^\s*(tel:)?[\d\s*#+()/.\u200b-\u202e-]+$/i;
-const DIALABLE_NUMBER = /^\+?[\d*#]{3,32}$/;
 const NUMBER_WITH_AREA_CODE = /^[+0]\d{6,}$/;
-
-/** Letters and pauses are invalid, because dropping them would dial a different number. */
-function parseTypedNumber(text: string): string | undefined {
-  const number = stripFormatting(text);
-  return FORMATTED_NUMBER.test(text) && DIALABLE_NUMBER.test(number) ? number : undefined;
-}
 
 function parseAccessNumber(text: string, region: Region): string | undefined {
   const number = normalizePhoneNumber(parseTypedNumber(text) ?? '', region);

@@ -3,9 +3,6 @@ export const dialing = {
     title: '{{callee}} anrufen',
     direct: 'Mit diesem Telefon',
     showsMobile: 'Zeigt deine Handynummer',
-    showsLandline: 'Zeigt deine Festnetznummer',
-    showsUnknown: 'Zeigt „Unbekannt“',
-    needsSetup: 'Einrichten, um deine Festnetznummer zu zeigen',
     emergency: 'Wähle Notrufnummern mit diesem Telefon',
     routerDials: 'Der Router wählt, du nimmst ab',
   },
@@ -15,10 +12,15 @@ export const dialing = {
     label: 'Rufnummer',
     chooseContact: 'Aus dem Telefonbuch wählen',
     call: 'Anrufen',
+    lastDialed: 'Zuletzt im Festnetz gewählt',
   },
   callthrough: {
     title: 'Callthrough',
-    notSetUp: 'Nicht eingerichtet',
+    status: {
+      notSetUp: 'Nicht eingerichtet',
+      showsLandline: 'Zeigt deine Festnetznummer',
+      showsUnknown: 'Zeigt „Unbekannt“',
+    },
     introduction:
       'Telefoniere von überall über dein Festnetz. Dieses Telefon ruft deinen Router an, der dich weiterverbindet. Es gelten deine üblichen Gesprächskosten.',
     accessNumber: 'Einwahlnummer',
@@ -95,7 +97,7 @@ export const dialing = {
     },
   },
   validation: {
-    number: 'Gib eine Rufnummer mit 3 bis 32 Ziffern und ohne Buchstaben ein.',
+    number: 'Gib eine Rufnummer mit 2 bis 32 Ziffern und ohne Buchstaben ein.',
     accessNumber: 'Gib deine Festnetznummer mit Vorwahl ein.',
     pin: 'Gib genau vier Ziffern ein.',
   },

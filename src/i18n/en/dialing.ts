@@ -3,9 +3,6 @@ export const dialing = {
     title: 'Call {{callee}}',
     direct: 'Call from this phone',
     showsMobile: 'They see your mobile number',
-    showsLandline: 'They see your landline number',
-    showsUnknown: 'They see “unknown”',
-    needsSetup: 'Set it up to show your landline number',
     emergency: 'Call emergency numbers from this phone',
     routerDials: 'The router dials, you pick up',
   },
@@ -15,10 +12,15 @@ export const dialing = {
     label: 'Phone number',
     chooseContact: 'Choose from the phone book',
     call: 'Call',
+    lastDialed: 'Last dialled from your landline',
   },
   callthrough: {
     title: 'Callthrough',
-    notSetUp: 'Not set up',
+    status: {
+      notSetUp: 'Not set up',
+      showsLandline: 'They see your landline number',
+      showsUnknown: 'They see “unknown”',
+    },
     introduction:
       'Call over your landline from anywhere. This phone calls your router, which puts you through. Your usual call charges apply.',
     accessNumber: 'Access number',
@@ -89,7 +91,7 @@ export const dialing = {
     },
   },
   validation: {
-    number: 'Enter a phone number of 3 to 32 digits, without letters.',
+    number: 'Enter a phone number of 2 to 32 digits, without letters.',
     accessNumber: 'Enter your landline number with its area code.',
     pin: 'Enter exactly four digits.',
   },

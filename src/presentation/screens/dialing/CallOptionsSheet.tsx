@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getCallthroughStatus } from '../../../domain/dialing/callthrough';
 import { isEmergencyNumber, isRouterCode } from '../../../domain/dialing/dial-string';
 import { MenuSheet } from '../../components/MenuSheet';
 import { useCallthroughConfig } from '../../hooks/useCallthroughConfig';
@@ -19,9 +20,8 @@ export function CallOptionsSheet({ number, name, onClose }: CallOptionsSheetProp
   const navigation = useAppNavigation();
   const formattedNumber = useFormat().formatPhoneNumber(number);
   const { callDirectly, callThrough } = useDialing();
-  const callthrough = useCallthroughConfig();
+  const callthroughStatus = getCallthroughStatus(useCallthroughConfig());
   const isOffline = useIsOffline();
-  const shownNumber = callthrough?.showLandline ? 'showsLandline' : 'showsUnknown';
 
   return (
     <MenuSheet
@@ -39,7 +39,7 @@ export function CallOptionsSheet({ number, name, onClose }: CallOptionsSheetProp
         {
           icon: 'dialpad',
           label: t('dialing.callthrough.title'),
-          description: t(`dialing.options.${callthrough ? shownNumber : 'needsSetup'}`),
+          description: t(`dialing.callthrough.status.${callthroughStatus}`),
           disabledReason: isEmergencyNumber(number) ? t('dialing.options.emergency') : undefined,
           onPress: () => callThrough(number),
         },
