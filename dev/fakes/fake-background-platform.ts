@@ -1,6 +1,20 @@
 import type { BackgroundPlatform } from '../../src/domain/platform/background';
+import { FakeLinkSource } from './fake-links';
+import { FakeForegroundService, FakeNotifier } from './fake-notifications';
 import type { FakeContext } from './fake-phone';
+import { FakeScheduler } from './fake-scheduler';
 
-export function createFakeBackgroundPlatform(_context: FakeContext) {
-  return {} satisfies BackgroundPlatform;
+export function createFakeBackgroundPlatform({ activity, openMap }: FakeContext) {
+  return {
+    crashReporter: { recordError: error => activity.record('crash report', error.message) },
+    foregroundService: new FakeForegroundService(activity),
+    links: new FakeLinkSource(),
+    notificationTaps: new FakeLinkSource(),
+    notifier: new FakeNotifier(openMap('notifications'), activity),
+    scheduler: new FakeScheduler(activity),
+    speech: {
+      speak: (text, language) => Promise.resolve(activity.record('speech', `${language}: ${text}`)),
+      stop: () => Promise.resolve(activity.record('speech control', 'stop')),
+    },
+  } satisfies BackgroundPlatform;
 }
