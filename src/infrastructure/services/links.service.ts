@@ -1,0 +1,32 @@
+import { createStore } from 'zustand/vanilla';
+import { parseAppLink, type AppLink } from '../../domain/links/app-link';
+import { defineSingleton, type AppContext } from '../app-context';
+
+/** Holds a link until the navigator has shown it. A link can arrive before any screen exists. */
+export const getPendingLinkStore = defineSingleton(() =>
+  createStore<{ link: AppLink | undefined }>(() => ({ link: undefined })),
+);
+
+export function openAppLink(app: AppContext, link: AppLink): void {
+  getPendingLinkStore(app).setState({ link });
+}
+
+function openUrl(app: AppContext, url: string | undefined): void {
+  const link = url && parseAppLink(url);
+  if (link) {
+    openAppLink(app, link);
+  }
+}
+
+const listLinkSources = ({ platform }: AppContext) => [platform.links, platform.notificationTaps];
+
+export function subscribeToLinks(app: AppContext): void {
+  listLinkSources(app).forEach(source => source.subscribe(url => openUrl(app, url)));
+}
+
+/** Call it for each new window: on Android, the process can be older than the window. */
+export async function openInitialLink(app: AppContext): Promise<void> {
+  await Promise.allSettled(
+    listLinkSources(app).map(async source => openUrl(app, await source.getInitialUrl())),
+  );
+}

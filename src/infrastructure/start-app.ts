@@ -1,0 +1,38 @@
+import type { Platform } from '../domain/platform/platform';
+import type { AppContext } from './app-context';
+import { superviseCallMonitors } from './call-monitor/monitor-supervisor';
+import { initializeApp } from './initialize-app';
+import { startNotifications } from './notifications/notifications.service';
+import { getPollingPushChannel } from './notifications/polling-push-channel';
+import { runBackgroundTask } from './services/background-task.service';
+import { subscribeToLinks } from './services/links.service';
+
+export type AppLoader = () => Promise<AppContext>;
+
+/** Starts what runs for the lifetime of the process, with or without a screen. */
+export function startServices(app: AppContext): void {
+  subscribeToLinks(app);
+  void startNotifications(app, getPollingPushChannel(app));
+  superviseCallMonitors(app);
+  // The permissions screen shows when the system refuses background tasks.
+  void Promise.allSettled([
+    app.platform.scheduler.schedule(signal => runBackgroundTask(app, signal)),
+  ]);
+}
+
+/** Returns the loader that all entry points of a process share. It tries again after a failure. */
+export function createAppLoader(platform: Platform): AppLoader {
+  let appPromise: Promise<AppContext> | undefined;
+
+  async function startApp(): Promise<AppContext> {
+    try {
+      const app = await initializeApp(platform);
+      startServices(app);
+      return app;
+    } catch (error) {
+      appPromise = undefined;
+      throw error;
+    }
+  }
+  return () => (appPromise ??= startApp());
+}
