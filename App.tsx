@@ -1,23 +1,48 @@
 import { useEffect, useState } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { Platform } from './src/domain/platform/platform';
+import { redactError } from './src/domain/redact-error';
 import type { AppContext } from './src/infrastructure/app-context';
+import { openInitialLink } from './src/infrastructure/services/links.service';
+import type { AppLoader } from './src/infrastructure/start-app';
 import { RootNavigator } from './src/presentation/navigation/RootNavigator';
 import { AppProviders } from './src/presentation/providers/AppProviders';
+import { CallBanners } from './src/presentation/screens/call-monitor/CallBanners';
+import { CrashScreen } from './src/presentation/screens/crash/CrashScreen';
 
-/** The entry point provides the safe area insets around it, and the result of `initializeApp`. */
-export function App({ appPromise }: { appPromise: Promise<AppContext> }) {
-  // State and not Suspense, which holds back resolved content for up to 300 ms.
+interface StartupProps {
+  loadApp: AppLoader;
+  onLoad: (app: AppContext) => void;
+}
+
+/** An effect and not Suspense, which holds back resolved content for up to 300 ms. */
+function Startup({ loadApp, onLoad }: StartupProps) {
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => void loadApp().then(onLoad, showBoundary), [loadApp, onLoad, showBoundary]);
+  return null;
+}
+
+/** The entry point provides the safe area insets around it. */
+export function App({ platform, loadApp }: { platform: Platform; loadApp: AppLoader }) {
   const [app, setApp] = useState<AppContext>();
-  useEffect(() => void appPromise.then(setApp), [appPromise]);
+  // Outside the boundary, so that a restart does not return to a linked screen that crashed.
+  useEffect(() => void (app && openInitialLink(app)), [app]);
 
-  if (!app) {
-    return null;
-  }
   return (
     <GestureHandlerRootView>
-      <AppProviders app={app}>
-        <RootNavigator />
-      </AppProviders>
+      <ErrorBoundary
+        fallback={<CrashScreen app={app} deviceLocale={platform.device.locale} />}
+        onError={error => platform.crashReporter.recordError(redactError(error))}
+      >
+        {app ? (
+          <AppProviders app={app} overlay={<CallBanners />}>
+            <RootNavigator />
+          </AppProviders>
+        ) : (
+          <Startup loadApp={loadApp} onLoad={setApp} />
+        )}
+      </ErrorBoundary>
     </GestureHandlerRootView>
   );
 }

@@ -12,10 +12,7 @@ if (window.innerWidth >= MIN_WORKBENCH_WIDTH && !query.has('framed')) {
   root.render(<Workbench query={query} />);
 } else {
   window.preview = startPreview(query);
-  root.render(
-    <PhoneScreen
-      appPromise={window.preview.then(({ app }) => app)}
-      hasInsets={query.has('framed')}
-    />,
+  void window.preview.then(({ app }) =>
+    root.render(<PhoneScreen app={app} hasInsets={query.has('framed')} />),
   );
 }

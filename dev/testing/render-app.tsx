@@ -8,19 +8,27 @@ import {
 import { RefreshControl } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
+import type { Platform } from '../../src/domain/platform/platform';
 import type { AppContext } from '../../src/infrastructure/app-context';
+import { startServices, type AppLoader } from '../../src/infrastructure/start-app';
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 44, right: 0, bottom: 24, left: 0 },
 };
 
-export async function renderApp(app: AppContext): Promise<void> {
+export async function renderRoot(platform: Platform, loadApp: AppLoader): Promise<void> {
   await renderAsync(
     <SafeAreaProvider initialMetrics={METRICS}>
-      <App appPromise={Promise.resolve(app)} />
+      <App platform={platform} loadApp={loadApp} />
     </SafeAreaProvider>,
   );
+}
+
+/** Starts the app's services and renders its screens, as index.js does. */
+export async function renderApp(app: AppContext): Promise<void> {
+  startServices(app);
+  await renderRoot(app.platform, () => Promise.resolve(app));
 }
 
 /** Waits for the enabled control with this role and accessible name, and presses it. */

@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { PermissionName } from '../../domain/platform/device';
-import { SPACING } from '../constants/theme';
 import { usePermission } from '../hooks/usePermission';
-import { ActionButton } from './ActionButton';
-import { AppText } from './AppText';
-import { IconBadge } from './IconBadge';
-import { StatusBadge } from './StatusBadge';
-import { SurfaceCard } from './SurfaceCard';
+import { PermissionCard } from './PermissionCard';
 
 const ICON_BY_PERMISSION = {
   notifications: 'notifications',
@@ -15,54 +9,54 @@ const ICON_BY_PERMISSION = {
   backgroundLocation: 'share-location',
 } as const;
 
-function PermissionCard({ name }: { name: PermissionName }) {
+interface SystemPermissionCardProps {
+  name: PermissionName;
+  isDetailed?: boolean;
+  needsLocation?: boolean;
+}
+
+function SystemPermissionCard({ name, isDetailed, needsLocation }: SystemPermissionCardProps) {
   const { t } = useTranslation();
   const { status, requestPermission } = usePermission(name);
   const title = t(`permissions.${name}.title`);
-  const isGranted = status === 'granted';
+  const consequence = needsLocation
+    ? t('settings.permissions.needsLocation')
+    : t(`settings.permissions.consequences.${name}`);
 
   return (
-    <SurfaceCard>
-      <View style={styles.heading}>
-        <IconBadge
-          name={ICON_BY_PERMISSION[name]}
-          tone={isGranted ? 'success' : 'primary'}
-          size={36}
-          isSquare
-        />
-        <AppText variant="bodyStrong" style={styles.title}>
-          {title}
-        </AppText>
-        {isGranted && <StatusBadge label={t('permissions.granted')} tone="success" />}
-      </View>
-      <AppText variant="detail" color="secondaryText">
-        {t(`permissions.${name}.reason`)}
-      </AppText>
-      {!isGranted && (
-        <ActionButton
-          variant="tinted"
-          label={t(status === 'blocked' ? 'permissions.openSettings' : 'permissions.allow')}
-          accessibilityLabel={t('permissions.allowNamed', { permission: title })}
-          onPress={requestPermission}
-        />
-      )}
-    </SurfaceCard>
+    <PermissionCard
+      icon={ICON_BY_PERMISSION[name]}
+      title={title}
+      reason={t(`permissions.${name}.reason`)}
+      isGranted={status === 'granted'}
+      consequence={isDetailed ? consequence : undefined}
+      action={{
+        label: t(status === 'blocked' ? 'permissions.openSettings' : 'permissions.allow'),
+        accessibilityLabel: t('permissions.allowNamed', { permission: title }),
+        isDisabled: needsLocation,
+        onPress: requestPermission,
+      }}
+    />
   );
 }
 
-/** Each permission with its reason. Both systems grant background location only as a second step. */
-export function PermissionCards() {
+/**
+ * Each permission with its reason. Both systems grant background location only as a second step.
+ * `isDetailed` lists that one from the start, and adds the consequence of each missing permission.
+ */
+export function PermissionCards({ isDetailed }: { isDetailed?: boolean }) {
   const hasLocation = usePermission('location').status === 'granted';
   return (
     <>
-      <PermissionCard name="notifications" />
-      <PermissionCard name="location" />
-      {hasLocation && <PermissionCard name="backgroundLocation" />}
+      <SystemPermissionCard name="notifications" isDetailed={isDetailed} />
+      <SystemPermissionCard name="location" isDetailed={isDetailed} />
+      {(hasLocation || isDetailed) && (
+        <SystemPermissionCard
+          name="backgroundLocation"
+          isDetailed={isDetailed}
+          needsLocation={!hasLocation}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  title: { flex: 1 },
-});

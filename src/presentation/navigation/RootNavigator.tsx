@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
 import { CertificateWarning } from '../components/connection/CertificateWarning';
 import { SecondFactorSheet } from '../components/connection/SecondFactorSheet';
@@ -6,7 +10,9 @@ import { DamagedDataSheet } from '../components/DamagedDataSheet';
 import { useTheme } from '../hooks/useTheme';
 import { ActiveRouterIdContext } from '../providers/contexts';
 import { MainTabs } from './MainTabs';
+import type { TabParamList } from './routes';
 import { SetupStack } from './stacks/SetupStack';
+import { useLinkNavigation } from './useLinkNavigation';
 
 export function RootNavigator() {
   const { isDark, background, surface, text, border, primary, countBadge } = useTheme();
@@ -19,9 +25,12 @@ export function RootNavigator() {
     }),
     [isDark, background, surface, text, border, primary, countBadge],
   );
+  const navigation = useNavigationContainerRef<TabParamList>();
+  useLinkNavigation(navigation);
 
   return (
     <NavigationContainer
+      ref={navigation}
       key={hasRouter ? 'tabs' : 'setup'}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}

@@ -1,1 +1,1 @@
-export type CallMonitorParams = Record<never, never>;
+export type CallMonitorParams = { CallMonitor: undefined };

@@ -1,1 +1,1 @@
-export type SettingsParams = Record<never, never>;
+export type SettingsParams = { Settings: undefined; Permissions: undefined; About: undefined };

@@ -1,1 +1,4 @@
-export const callMonitorScreens = <></>;
+import { CallMonitorScreen } from '../../screens/call-monitor/CallMonitorScreen';
+import { Stack } from '../routes';
+
+export const callMonitorScreens = <Stack.Screen name="CallMonitor" component={CallMonitorScreen} />;

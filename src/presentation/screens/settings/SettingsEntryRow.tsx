@@ -1,3 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { SettingsRow } from '../../components/SettingsRow';
+import { useAppNavigation } from '../../navigation/routes';
+
 export function SettingsEntryRow() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <SettingsRow
+      icon="settings"
+      tone="neutral"
+      title={t('settings.title')}
+      subtitle={t('settings.summary')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
 }

@@ -1,0 +1,6 @@
+import { getCallMonitor } from '../../../infrastructure/call-monitor/call-monitor';
+import { useApp, useRouterId } from '../../hooks/useApp';
+
+export function useCallMonitor() {
+  return getCallMonitor(useApp(), useRouterId());
+}
