@@ -28,6 +28,27 @@ export class FakeHosts {
         `<List>\n<!-- devicehosts :${items.length} -->\n${items.join('\n')}\n</List>`,
       );
     });
+    tr064.addAction('Hosts:1', 'GetHostNumberOfEntries', {
+      right: 'none',
+      handle: () => ({ NewHostNumberOfEntries: this.entries.length }),
+    });
+    tr064.addAction('Hosts:1', 'GetGenericHostEntry', {
+      right: 'any',
+      inputs: ['NewIndex'],
+      handle: ({ NewIndex }) => {
+        const host = this.entries[Number(NewIndex)];
+        if (!host) {
+          throw new SoapFault(713);
+        }
+        return {
+          NewIPAddress: host.ip,
+          NewMACAddress: host.mac,
+          NewActive: host.isActive,
+          NewHostName: host.name,
+          NewInterfaceType: INTERFACE_TYPES[host.link],
+        };
+      },
+    });
     tr064.addAction('Hosts:1', 'X_AVM-DE_WakeOnLANByMACAddress', {
       right: 'none',
       inputs: ['NewMACAddress'],

@@ -38,7 +38,7 @@ class FakeWifi {
 
   constructor(
     private readonly core: RouterCore,
-    private readonly hosts: Pick<FakeHosts, 'entries'>,
+    private readonly hosts: FakeHosts,
   ) {
     const { tr064, profile } = core;
     this.wps = new FakeWps(core);
@@ -99,6 +99,6 @@ class FakeWifi {
   }
 }
 
-export function installWifi(core: RouterCore, hosts: Pick<FakeHosts, 'entries'> = { entries: [] }) {
+export function installWifi(core: RouterCore, hosts: FakeHosts) {
   return new FakeWifi(core, hosts);
 }

@@ -1,10 +1,17 @@
-import { AppError } from '../../domain/errors';
+import { AppError, hasFaultCode } from '../../domain/errors';
 import { inferDeviceClass, type DeviceClass } from '../../domain/network/device-class';
 import { parseMacAddress } from '../../domain/network/mac-address';
 import type { NetDevice } from '../../domain/network/net-device';
-import { GET_HOST_LIST_PATH, WAKE_ON_LAN } from './actions/hosts.actions';
+import {
+  GET_HOST_COUNT,
+  GET_HOST_ENTRY,
+  GET_HOST_LIST_PATH,
+  WAKE_ON_LAN,
+} from './actions/hosts.actions';
 import type { RouterClient } from './router-client';
-import { findChildren, getFields, parseXml, type XmlElement } from './xml';
+import { findChildren, getFields, parseXml } from './xml';
+
+type HostFields = Record<string, string | undefined>;
 
 const CONNECTION_BY_INTERFACE = new Map<string | undefined, NetDevice['connection']>([
   ['802.11', 'wifi'],
@@ -21,7 +28,7 @@ const DEVICE_CLASS_BY_ROUTER_CLASS = new Map<string | undefined, DeviceClass>([
 ]);
 
 /** A class set in the web UI comes first. The name is more specific than the router's detection. */
-function getDefaultClass(fields: ReturnType<typeof getFields>, name: string): DeviceClass {
+function getDefaultClass(fields: HostFields, name: string): DeviceClass {
   const inferredClass = inferDeviceClass(`${name} ${fields['X_AVM-DE_Model'] ?? ''}`);
   const detectedClass = DEVICE_CLASS_BY_ROUTER_CLASS.get(fields['X_AVM-DE_DeviceClass']);
   return (
@@ -30,8 +37,7 @@ function getDefaultClass(fields: ReturnType<typeof getFields>, name: string): De
   );
 }
 
-function parseHost(element: XmlElement, routerId: string): NetDevice {
-  const fields = getFields(element);
+function parseHost(fields: HostFields, routerId: string): NetDevice {
   const mac = parseMacAddress(fields.MACAddress ?? '') ?? '';
   const ip = fields.IPAddress ?? '';
   const name = fields['X_AVM-DE_FriendlyName'] || fields.HostName || ip || mac;
@@ -60,10 +66,10 @@ function parseHost(element: XmlElement, routerId: string): NetDevice {
   };
 }
 
-export function parseHostList(xml: string, routerId: string): NetDevice[] {
+function parseHosts(entries: HostFields[], routerId: string): NetDevice[] {
   const countById = new Map<string, number>();
-  return findChildren(parseXml(xml, 'List'), 'Item').map(element => {
-    const host = parseHost(element, routerId);
+  return entries.map(fields => {
+    const host = parseHost(fields, routerId);
     // A host with several IP addresses is listed once for each.
     const earlierCount = countById.get(host.id) ?? 0;
     countById.set(host.id, earlierCount + 1);
@@ -71,13 +77,44 @@ export function parseHostList(xml: string, routerId: string): NetDevice[] {
   });
 }
 
-/** Returns every host that the router knows, in two requests whatever their number. */
-export async function fetchHosts({ tr064, routerId }: RouterClient): Promise<NetDevice[]> {
+export function parseHostList(xml: string, routerId: string): NetDevice[] {
+  return parseHosts(findChildren(parseXml(xml, 'List'), 'Item').map(getFields), routerId);
+}
+
+async function fetchHostList({ tr064, routerId }: RouterClient): Promise<NetDevice[]> {
   const { 'NewX_AVM-DE_HostListPath': path } = await tr064.call(GET_HOST_LIST_PATH, {});
   if (!path) {
     throw new AppError('unexpectedReply', 'NewX_AVM-DE_HostListPath is empty');
   }
   return parseHostList(await tr064.fetchDocument(path), routerId);
+}
+
+async function fetchHostEntries({ tr064, routerId }: RouterClient): Promise<NetDevice[]> {
+  const { NewHostNumberOfEntries } = await tr064.call(GET_HOST_COUNT, {});
+  const entries: HostFields[] = [];
+  while (entries.length < Number(NewHostNumberOfEntries)) {
+    const entry = await tr064.call(GET_HOST_ENTRY, { NewIndex: entries.length });
+    entries.push({
+      IPAddress: entry.NewIPAddress,
+      MACAddress: entry.NewMACAddress,
+      Active: entry.NewActive,
+      HostName: entry.NewHostName,
+      InterfaceType: entry.NewInterfaceType,
+    });
+  }
+  return parseHosts(entries, routerId);
+}
+
+/** Takes two requests for any number of hosts, or one for each where the firmware has no list. */
+export async function fetchHosts(client: RouterClient): Promise<NetDevice[]> {
+  try {
+    return await fetchHostList(client);
+  } catch (error) {
+    if (hasFaultCode(error, 401)) {
+      return fetchHostEntries(client);
+    }
+    throw error;
+  }
 }
 
 /** Success means that the router sent the packet, not that the host woke. */

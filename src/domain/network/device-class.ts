@@ -40,8 +40,11 @@ const NAME_PATTERNS: [DeviceClass, RegExp][] = [
   ['car', /\bcar\b|tesla|wallbox/],
 ];
 
+// The router names any device without a host name `PC-` and its IP or MAC address.
+const PLACEHOLDER_NAME = /^pc(-[\da-f]*){4,}/;
+
 /** Derives a class from the English or German words in a device's name and model. */
 export function inferDeviceClass(description: string): DeviceClass {
-  const words = description.toLowerCase().replace(/[-_]/g, ' ');
+  const words = description.toLowerCase().replace(PLACEHOLDER_NAME, '').replace(/[-_]/g, ' ');
   return NAME_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'generic';
 }

@@ -32,10 +32,11 @@ export function addLiveData(
       return host;
     }
     const client = clientByMac.get(host.mac);
+    const history = host.wanAccess === 'denied' ? undefined : traffic[host.mac];
     return {
       ...host,
-      downKbps: traffic[host.mac]?.downKbps.at(-1),
-      upKbps: traffic[host.mac]?.upKbps.at(-1),
+      downKbps: history?.downKbps.at(-1),
+      upKbps: history?.upKbps.at(-1),
       radio: client && findRadioByChannel(bands, client.channel),
       signalPercent: client?.signalPercent,
       isThisPhone: host.ip === phoneAddress,

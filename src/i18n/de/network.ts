@@ -6,7 +6,7 @@ export const network = {
     offline: 'Kein Internet',
     lastOnline: 'Zuletzt online',
     lastOffline: 'Zuletzt ohne Internet',
-    unknown: 'Internet',
+    checking: 'Verbindung wird geprüft …',
     failed: 'Kein aktueller Internetstatus',
     address: 'Externe Adresse {{address}}',
     noAddress: 'Keine externe IPv4-Adresse',
@@ -45,9 +45,8 @@ export const network = {
     switchOff: {
       title: '{{name}} ausschalten?',
       mayBeInUse:
-        'Dieses Telefon nutzt es vielleicht gerade. Geräte in diesem WLAN verlieren die Verbindung, bis sie in ein anderes gewechselt sind.',
-      notInUse:
-        'Geräte in diesem WLAN verlieren die Verbindung, bis sie in ein anderes gewechselt sind.',
+        'Dieses Telefon nutzt es vielleicht gerade. Verbundene Geräte bleiben offline, bis sie ein anderes WLAN finden.',
+      notInUse: 'Verbundene Geräte bleiben offline, bis sie ein anderes WLAN finden.',
       lastRadio:
         'Das ist das letzte eingeschaltete Band, alle WLAN-Geräte verlieren also die Verbindung. Zum Einschalten drückst du die WLAN-Taste am Router oder nutzt den Fernzugang.',
       confirm: 'Ausschalten',

@@ -6,7 +6,7 @@ export const network = {
     offline: 'No internet',
     lastOnline: 'Online at last check',
     lastOffline: 'No internet at last check',
-    unknown: 'Internet',
+    checking: 'Checking the connection…',
     failed: 'No current internet status',
     address: 'External address {{address}}',
     noAddress: 'No external IPv4 address',
@@ -45,8 +45,8 @@ export const network = {
     switchOff: {
       title: 'Turn off {{name}}?',
       mayBeInUse:
-        'This phone may be using it. Devices on this WiFi lose their connection until they have moved to another one.',
-      notInUse: 'Devices on this WiFi lose their connection until they have moved to another one.',
+        'This phone may be using it. Connected devices stay offline until they find another WiFi.',
+      notInUse: 'Connected devices stay offline until they find another WiFi.',
       lastRadio:
         'This is the last band that is on, so every WiFi device loses its connection. To turn it on again, press the WLAN button on the router or use remote access.',
       confirm: 'Turn off',

@@ -7,6 +7,11 @@ interface VerifiedWrite {
   checkApplied: (client: RouterClient) => Promise<boolean>;
 }
 
+/** True when a write failed without a reply that says whether the router executed it. */
+export function mayHaveTakenEffect(error: unknown): boolean {
+  return hasErrorCode(error, 'outcomeUnknown', 'unexpectedReply');
+}
+
 /**
  * Sends `write` once. A change to the WiFi can drop the phone's own link, so without a usable reply
  * `checkApplied` decides. If that fails too, the error of `write` is thrown.
@@ -19,7 +24,7 @@ export async function runVerifiedWrite(
   try {
     await app.connections.run(routerId, write);
   } catch (error) {
-    if (!hasErrorCode(error, 'outcomeUnknown', 'unexpectedReply')) {
+    if (!mayHaveTakenEffect(error)) {
       throw error;
     }
     const isApplied = await app.connections.run(routerId, checkApplied).catch(() => {

@@ -4,6 +4,7 @@ import { AppError, hasErrorCode, isNetworkError } from '../../domain/errors';
 import type { InternetStatus } from '../../domain/network/internet-status';
 import { defineRouterSingleton, type AppContext } from '../app-context';
 import { internetQuery } from '../queries/internet.query';
+import { mayHaveTakenEffect } from '../queries/verified-write';
 import { updateRouter } from './routers.service';
 
 const RESTART_DURATION_MS = 180_000;
@@ -32,7 +33,7 @@ async function runRestart(app: AppContext, routerId: string): Promise<void> {
     await app.connections.run(routerId, rebootRouter);
   } catch (error) {
     // The router can shut down before its reply has left.
-    if (!hasErrorCode(error, 'outcomeUnknown') || !(await isRouterDown(app, routerId))) {
+    if (!mayHaveTakenEffect(error) || !(await isRouterDown(app, routerId))) {
       throw error;
     }
   }

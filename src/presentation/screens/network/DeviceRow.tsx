@@ -18,9 +18,7 @@ function DeviceRowView({ device }: { device: MonitoredDevice }) {
   const { name, active, downKbps, upKbps = 0 } = device;
   const isBlocked = device.wanAccess === 'denied';
   const rates =
-    downKbps === undefined || isBlocked
-      ? undefined
-      : { down: formatRate(downKbps), up: formatRate(upKbps) };
+    downKbps === undefined ? undefined : { down: formatRate(downKbps), up: formatRate(upKbps) };
   const subtitle = joinDetails(
     device.isThisPhone && t('network.devices.thisPhone'),
     device.isGuest && t('network.devices.guest'),

@@ -71,14 +71,15 @@ function InternetHeading({ status }: { status: InternetStatus }) {
 export function InternetCard({ internet }: { internet: UseQueryResult<InternetStatus> }) {
   const { t } = useTranslation();
   const traffic = useTotalTraffic();
+  const hasNothingToShow = internet.isError && !internet.data && !traffic.data;
+  const heading = internet.data ? (
+    <InternetHeading status={internet.data} />
+  ) : (
+    t(internet.isError ? 'network.traffic.allDevices' : 'network.internet.checking')
+  );
   return (
     <>
-      <TrafficCard
-        history={traffic.data}
-        heading={
-          internet.data ? <InternetHeading status={internet.data} /> : t('network.internet.unknown')
-        }
-      />
+      {!hasNothingToShow && <TrafficCard heading={heading} history={traffic.data} />}
       {internet.error ? (
         <UnavailableNotice title={t('network.internet.failed')} query={internet} />
       ) : (

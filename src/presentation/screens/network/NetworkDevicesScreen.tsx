@@ -35,7 +35,11 @@ export function NetworkDevicesScreen({ route }: ScreenProps<'NetworkDevices'>) {
   const traffic = useDeviceTraffic();
   const devices = useMonitoredDevices(traffic.data);
   const [query, setQuery] = useState('');
-  const [sortOrder, setSortOrder] = useState<DeviceSortOrder>('traffic');
+  const [chosenSortOrder, setChosenSortOrder] = useState<DeviceSortOrder>();
+  const sortOrder = chosenSortOrder ?? (traffic.isUnsupported ? 'name' : 'traffic');
+  const sortOrders = DEVICE_SORT_ORDERS.filter(
+    order => order !== 'traffic' || !traffic.isUnsupported,
+  );
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const appliedQuery = useDeferredValue(query);
   const shownDevices = useMemo(
@@ -98,12 +102,12 @@ export function NetworkDevicesScreen({ route }: ScreenProps<'NetworkDevices'>) {
       {isSortSheetOpen && (
         <OptionSheet
           title={t('network.devices.sort')}
-          options={DEVICE_SORT_ORDERS.map(value => ({
+          options={sortOrders.map(value => ({
             value,
             label: t(`network.devices.sortOrders.${value}`),
           }))}
           selectedValue={sortOrder}
-          onSelect={setSortOrder}
+          onSelect={setChosenSortOrder}
           onClose={() => setIsSortSheetOpen(false)}
         />
       )}

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { listEnabledRadios } from '../../../domain/network/wifi-band';
-import { WPS_DURATION_SEC, type WpsResult } from '../../../domain/network/wps';
+import type { WpsResult } from '../../../domain/network/wps';
 import { wifiQuery } from '../../../infrastructure/queries/wifi.query';
 import { cancelWps, enableAndStartWps, startWps } from '../../../infrastructure/queries/wps.query';
 import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyView } from '../../components/EmptyView';
 import type { IconName } from '../../components/Icon';
 import { NoticeCard } from '../../components/NoticeCard';
 import { NumberedSteps } from '../../components/NumberedSteps';
-import { ProgressBar } from '../../components/ProgressBar';
-import { ProgressLabel } from '../../components/ProgressLabel';
 import { RefreshErrorNotice } from '../../components/QueryContent';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
@@ -19,10 +16,10 @@ import { SurfaceCard } from '../../components/SurfaceCard';
 import type { Tone } from '../../constants/theme';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
-import { formatClock } from '../../hooks/useFormat';
 import { useCachedRouterData } from '../../hooks/useRouterQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { useWpsSession } from './useWpsSession';
+import { WpsCountdown } from './WpsCountdown';
 
 const RESULT_BADGES: Record<WpsResult, { icon: IconName; tone: Tone }> = {
   success: { icon: 'check', tone: 'success' },
@@ -32,23 +29,6 @@ const RESULT_BADGES: Record<WpsResult, { icon: IconName; tone: Tone }> = {
   disabled: { icon: 'block', tone: 'neutral' },
   ended: { icon: 'timer-off', tone: 'neutral' },
 };
-
-function WpsCountdown({ remainingSec }: { remainingSec: number }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <AppText variant="display" role="timer" isCentered>
-        {formatClock(remainingSec)}
-      </AppText>
-      <ProgressBar label={t('network.wps.timeLeft')} fraction={remainingSec / WPS_DURATION_SEC} />
-      <ProgressLabel
-        label={t(
-          remainingSec > 0 ? 'network.wps.waitingForDevice' : 'network.wps.waitingForResult',
-        )}
-      />
-    </>
-  );
-}
 
 /** Shows the result of the last attempt, or else what WPS is for. */
 function WpsSummary({ result }: { result: WpsResult | undefined }) {
@@ -87,6 +67,7 @@ export function WpsScreen() {
   const start = useRouterMutation(startWps);
   const enableAndStart = useRouterMutation(enableAndStartWps);
   const cancel = useRouterMutation(cancelWps);
+  const pairingSteps = [t('network.wps.deviceStep'), t('network.wps.resultStep')];
 
   const footer = isRunning ? (
     <ActionButton
@@ -111,22 +92,14 @@ export function WpsScreen() {
       <ScrollContent>
         {isWifiOff && <NoticeCard icon="wifi-off" message={t('network.wifi.needsRadio')} />}
         {isRunning && <RefreshErrorNotice query={sync} />}
-        <SurfaceCard>
-          {isRunning ? (
-            <WpsCountdown remainingSec={remainingSec} />
-          ) : (
-            <WpsSummary result={result} />
-          )}
-        </SurfaceCard>
-        <SurfaceCard>
-          <NumberedSteps
-            steps={[
-              t('network.wps.startStep'),
-              t('network.wps.deviceStep'),
-              t('network.wps.resultStep'),
-            ]}
-          />
-        </SurfaceCard>
+        {isRunning ? <WpsCountdown remainingSec={remainingSec} /> : <WpsSummary result={result} />}
+        {result !== 'success' && (
+          <SurfaceCard>
+            <NumberedSteps
+              steps={isRunning ? pairingSteps : [t('network.wps.startStep'), ...pairingSteps]}
+            />
+          </SurfaceCard>
+        )}
       </ScrollContent>
       {start.data === 'disabled' && (
         <ConfirmSheet
