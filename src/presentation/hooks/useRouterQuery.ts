@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hasErrorCode } from '../../domain/errors';
 import type { RouterQuery } from '../../infrastructure/queries/router-query';
 import { useApp, useRouterId } from './useApp';
 
@@ -20,7 +21,9 @@ export function useRouterQuery<T>(
   return useQuery({
     ...query.getOptions(useApp(), useRouterId()),
     enabled: isEnabled && isFocused,
-    refetchInterval: pollIntervalMs,
+    // A poll cannot resolve these errors, and would replace their message with a skeleton each time.
+    refetchInterval: ({ state }) =>
+      hasErrorCode(state.error, 'permissionDenied', 'featureUnavailable') ? false : pollIntervalMs,
   });
 }
 
