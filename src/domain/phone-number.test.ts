@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatPhoneNumber, normalizePhoneNumber } from './phone-number';
+import { formatPhoneNumber, normalizePhoneNumber, parseTypedNumber } from './phone-number';
 
 const BERLIN = { countryCode: '49', areaCode: '030' };
 
@@ -41,3 +41,20 @@ test('returns only dial characters for any input', () => {
     }),
   );
 });
+
+test.each([
+  ' +49 30 23125-103 ',
+  '(+49) 30 / 23125.103',
+  '+49 (0)30 23125\u2013103',
+  'tel:+49-30-23125103',
+  '\u202a+49\u00a030 23125103\u202c',
+])('reads the typed number %j', text => {
+  expect(parseTypedNumber(text)).toBe('+493023125103');
+});
+
+test.each(['', '+', '**', '030 CALL ME', '030 123, 040 456', '+4930123 +4940456', '1'.repeat(33)])(
+  'rejects the typed text %j',
+  text => {
+    expect(parseTypedNumber(text)).toBeUndefined();
+  },
+);

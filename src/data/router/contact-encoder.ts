@@ -12,9 +12,15 @@ function encodeNumberType(type: NumberType): string {
   return type === 'fax' ? 'fax_work' : type;
 }
 
+function setChildren(element: XmlElement, children: XmlElement['children']): void {
+  element.children = children;
+  // txml writes an element that it read as `<category />` without its children.
+  element.selfClosed = false;
+}
+
 function appendChild(parent: XmlElement, tagName: string): XmlElement {
   const child: XmlElement = { tagName, attributes: {}, children: [] };
-  parent.children.push(child);
+  setChildren(parent, [...parent.children, child]);
   return child;
 }
 
@@ -45,7 +51,7 @@ function addNumber(telephony: XmlElement, { number, type }: ContactNumber): void
     findChildren(telephony, 'number').find(child => parseNumber(child).number === '') ??
     appendChild(telephony, 'number');
   element.attributes.type = encodeNumberType(type);
-  element.children = [number];
+  setChildren(element, [number]);
 }
 
 function changeNumber(element: XmlElement, { number, type }: ContactNumber): void {
@@ -53,7 +59,7 @@ function changeNumber(element: XmlElement, { number, type }: ContactNumber): voi
   if (type !== parseNumber(element).type) {
     element.attributes.type = encodeNumberType(type);
   }
-  element.children = [number];
+  setChildren(element, [number]);
 }
 
 /** The router expects consecutive ids, their count in `nid`, and one main number. */
@@ -98,10 +104,10 @@ export function encodeEditedContact(
 ): string {
   const contact = parseXml(entryXml, 'contact');
   if (values.name !== original.name) {
-    ensureChild(ensureChild(contact, 'person'), 'realName').children = [values.name];
+    setChildren(ensureChild(ensureChild(contact, 'person'), 'realName'), [values.name]);
   }
   if (values.isVip !== original.isVip) {
-    ensureChild(contact, 'category').children = [values.isVip ? '1' : '0'];
+    setChildren(ensureChild(contact, 'category'), [values.isVip ? '1' : '0']);
   }
   editNumbers(ensureChild(contact, 'telephony'), original.numbers, values.numbers);
   return XML_DECLARATION + stringify([contact], { encodeEntities: true, keepWhitespace: true });

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { removeContact, writeContact, type ContactChange } from '../../data/router/contacts.api';
 import { assertSamePhonebook, fetchPhonebooks } from '../../data/router/phonebook.api';
@@ -10,7 +11,7 @@ import {
   type PhonebookEntry,
   type StoredContact,
 } from '../../domain/phonebook/phonebook';
-import type { AppContext } from '../app-context';
+import { defineRouterSingleton, type AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
 
 export const phonebookQuery = defineRouterQuery({
@@ -21,34 +22,37 @@ export const phonebookQuery = defineRouterQuery({
   staleTimeMs: 15 * 60_000,
 });
 
+// Each write starts from the entries that the previous one cached.
+const getWriteLock = defineRouterSingleton(() => pLimit(1));
+
 /** Runs `write` on the latest known state of a book, and caches the entries that it returns. */
-async function changePhonebook(
+function changePhonebook(
   app: AppContext,
   routerId: string,
   { id, name }: Phonebook,
   write: (client: RouterClient, phonebook: Phonebook) => Promise<PhonebookEntry[]>,
 ): Promise<void> {
-  const phonebooks = await phonebookQuery.fetch(app, routerId);
-  const phonebook = phonebooks.find(other => other.id === id && other.name === name);
-  if (!phonebook) {
-    throw new AppError('phonebookChanged', `phonebookId ${id} now refers to another book`);
-  }
-  if (phonebook.isOnline) {
-    throw new AppError('phonebookReadOnly', `phonebookId ${id} is an online book`);
-  }
-  try {
-    const entries = await app.connections.run(routerId, async client => {
-      await assertSamePhonebook(client, phonebook);
-      return write(client, phonebook);
-    });
-    await phonebookQuery.setData(app, routerId, current =>
-      current.map(other => (other.id === id ? { ...other, entries } : other)),
-    );
-  } catch (error) {
-    // The write can have taken effect, or have failed because the cache is out of date.
-    void phonebookQuery.invalidate(app, routerId);
-    throw error;
-  }
+  const runExclusively = getWriteLock(app, routerId);
+  return runExclusively(async () => {
+    const phonebooks = await phonebookQuery.fetch(app, routerId);
+    const phonebook = phonebooks.find(other => other.id === id && other.name === name);
+    if (!phonebook) {
+      throw new AppError('phonebookChanged', `phonebookId ${id} now refers to another book`);
+    }
+    try {
+      const entries = await app.connections.run(routerId, async client => {
+        await assertSamePhonebook(client, phonebook);
+        return write(client, phonebook);
+      });
+      await phonebookQuery.setData(app, routerId, current =>
+        current.map(other => (other.id === id ? { ...other, entries } : other)),
+      );
+    } catch (error) {
+      // The write can have taken effect, or have failed because the cache is out of date.
+      void phonebookQuery.invalidate(app, routerId);
+      throw error;
+    }
+  });
 }
 
 /** Adding a contact that already exists changes nothing, so a retry after a lost reply is safe. */
