@@ -56,6 +56,7 @@ export async function startPreviewServer({ port, serveBundle, startHome }: Previ
 
   const routes = express();
   routes.use(express.static('dev/preview/public'));
+  routes.use('/pdfjs', express.static('node_modules/pdfjs-dist'));
   routes.get('/icons.ttf', (_request, response) =>
     response.sendFile(ICON_FONT_FILE, { dotfiles: 'allow' }),
   );

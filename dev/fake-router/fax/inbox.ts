@@ -6,7 +6,7 @@ import type { FakeCall } from '../sample-calls';
 import { KNOWN_PARTIES, OWN_NUMBERS } from '../sample-household';
 import { createLetterPdf, type Letter } from './letter-pdf';
 
-export const FAX_CALL = { port: 5, device: 'Fax', ownNumber: OWN_NUMBERS.fax, durationMinutes: 1 };
+const FAX_CALL = { port: 5, device: 'Fax', ownNumber: OWN_NUMBERS.fax, durationMinutes: 1 };
 
 const TREATMENT_PLAN: Letter = {
   title: 'Treatment and cost plan',

@@ -1,1 +1,18 @@
-export type FaxErrorCode = 'timeout';
+export type FaxErrorCode =
+  | 'cameraDenied'
+  | 'cameraUnavailable'
+  | 'faxFileTooLarge'
+  | 'faxMissing'
+  | 'faxNoAnswer'
+  | 'faxNotAFaxMachine'
+  | 'faxNotSaved'
+  | 'faxNotSetUp'
+  | 'faxNotStarted'
+  | 'faxNumberInvalid'
+  | 'faxPdfDamaged'
+  | 'faxPdfEncrypted'
+  | 'faxPictureDamaged'
+  | 'faxRecipientBusy'
+  | 'faxRouterBusy'
+  | 'faxTooManyPages'
+  | 'faxTransmissionFailed';

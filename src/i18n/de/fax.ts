@@ -1,3 +1,96 @@
-export const fax = {};
+export const fax = {
+  title: 'Fax',
+  onePage: '1 Seite',
+  manyPages: '{{pageCount}} Seiten',
+  unread: 'Neu',
+  empty: {
+    title: 'Noch keine Faxe',
+    message:
+      'Hier erscheinen Faxe, die dein Router empfängt oder die du mit diesem Telefon sendest.',
+  },
+  statuses: {
+    received: 'Empfangen',
+    queued: 'Wartet',
+    sending: 'Wird gesendet',
+    sent: 'Gesendet',
+    failed: 'Nicht gesendet',
+    unknown: 'Ausgang unklar',
+  },
+  progress: {
+    queued: 'Wartet auf die Leitung',
+    dialing: 'Nummer wird gewählt',
+    percent: '{{percent}} % gesendet',
+    confirming: 'Wartet auf den Empfänger',
+    keepOpen: 'Lass Boxline geöffnet, um zu sehen, ob das Fax ankommt.',
+  },
+  unknownOutcome:
+    'Boxline hat beim Senden den Kontakt verloren. Ob dieses Fax angekommen ist, ist unklar.',
+  resend: {
+    action: 'Erneut senden',
+    title: 'Dieses Fax erneut senden?',
+    message: 'Vielleicht ist es schon angekommen. Dann erhält der Empfänger es doppelt.',
+  },
+  remove: {
+    action: 'Von diesem Telefon entfernen',
+    title: 'Dieses Fax entfernen?',
+    routerCopy: 'Es wird von diesem Telefon entfernt. Auf dem Router wird nichts gelöscht.',
+    onlyCopy: 'Die Kopie auf diesem Telefon wird gelöscht. Das lässt sich nicht rückgängig machen.',
+    queued: 'Es wird von diesem Telefon gelöscht und nicht gesendet.',
+    confirm: 'Entfernen',
+    done: 'Fax von diesem Telefon entfernt',
+  },
+  viewer: {
+    share: 'Teilen',
+    loading: 'Fax wird geladen',
+    position: 'Seite {{pageNumber}} von {{pageCount}}',
+  },
+  compose: {
+    action: 'Neues Fax',
+    title: 'Fax senden',
+    unavailable: 'Dieser Router kann noch nicht faxen',
+    to: 'An',
+    numberPlaceholder: 'Faxnummer',
+    invalidNumber: 'Gib eine einzelne Faxnummer ein, ohne Buchstaben, * oder #.',
+    missingNumber: 'Gib die Faxnummer des Empfängers ein.',
+    chooseContact: 'Kontakt wählen',
+    from: 'Von',
+    pages: 'Seiten',
+    pageLimit: '{{pageCount}} von {{maxCount}}',
+    noPages: 'Fotografiere ein Dokument oder wähle Bilder oder ein PDF.',
+    missingPages: 'Füge mindestens eine Seite hinzu.',
+    previewHint: 'Tippe auf eine Seite, um sie genau so zu sehen, wie sie gesendet wird.',
+    sources: { camera: 'Kamera', pictures: 'Bilder', pdf: 'PDF' },
+    page: 'Seite {{pageNumber}}',
+    previewPage: 'Vorschau von Seite {{pageNumber}}',
+    rotatePage: 'Seite {{pageNumber}} umdrehen',
+    removePage: 'Seite {{pageNumber}} entfernen',
+    preparing: 'Seite {{pageNumber}} von {{pageCount}} wird vorbereitet',
+    preview: 'Vorschau',
+    send: 'Senden',
+    sendPages: '{{pages}} senden',
+  },
+};
 
-export const faxErrors = {};
+export const faxErrors = {
+  cameraDenied:
+    'Boxline darf die Kamera nicht nutzen. Erlaube „Kamera“ in den Einstellungen des Telefons.',
+  cameraUnavailable: 'Es ist keine Kamera verfügbar. Wähle stattdessen ein Bild oder ein PDF.',
+  faxFileTooLarge: 'Diese Datei ist größer als {{megabytes}} MB. Wähle eine kleinere.',
+  faxMissing: 'Dieses Fax ist weder auf dem Router noch auf diesem Telefon vorhanden.',
+  faxNoAnswer: 'Niemand hat abgenommen. Prüfe die Nummer oder versuche es später erneut.',
+  faxNotAFaxMachine: 'Der Anruf wurde angenommen, aber nicht von einem Faxgerät. Prüfe die Nummer.',
+  faxNotSaved:
+    'Ein Fax ließ sich nicht auf diesem Telefon sichern, daher bleibt die Anrufliste erhalten. Öffne oder entferne es zuerst unter „Fax“.',
+  faxNotSetUp:
+    'Die Faxfunktion fehlt oder ist nicht eingerichtet. Richte sie auf der Seite des Routers unter Telefonie > Fax ein.',
+  faxNotStarted: 'Boxline wurde beendet, bevor das Senden begann.',
+  faxNumberInvalid: 'Diese Nummer ist nicht erreichbar. Bitte prüfe sie.',
+  faxPdfDamaged: 'Dieses PDF lässt sich nicht öffnen. Vielleicht ist es beschädigt.',
+  faxPdfEncrypted:
+    'Dieses PDF ist mit einem Kennwort geschützt. Speichere eine Kopie ohne Kennwort und wähle diese.',
+  faxPictureDamaged: 'Ein Bild ließ sich nicht öffnen. Vielleicht ist es beschädigt.',
+  faxRecipientBusy: 'Beim Empfänger war besetzt.',
+  faxRouterBusy: 'Der Router sendet noch ein anderes Fax.',
+  faxTooManyPages: 'Ein Fax kann bis zu {{maxCount}} Seiten haben. Dieses hätte {{pageCount}}.',
+  faxTransmissionFailed: 'Die Übertragung ist abgebrochen (Code {{reason}}).',
+};

@@ -1,3 +1,94 @@
-export const fax = {};
+export const fax = {
+  title: 'Fax',
+  onePage: '1 page',
+  manyPages: '{{pageCount}} pages',
+  unread: 'New',
+  empty: {
+    title: 'No faxes yet',
+    message:
+      'Faxes that your router receives, and those that you send from this phone, appear here.',
+  },
+  statuses: {
+    received: 'Received',
+    queued: 'Queued',
+    sending: 'Sending',
+    sent: 'Sent',
+    failed: 'Not sent',
+    unknown: 'Outcome unknown',
+  },
+  progress: {
+    queued: 'Waiting for the line',
+    dialing: 'Dialling',
+    percent: '{{percent}} % sent',
+    confirming: 'Waiting for the recipient',
+    keepOpen: 'Keep Boxline open to see whether the fax arrives.',
+  },
+  unknownOutcome:
+    'Boxline lost contact during the sending, so this fax may or may not have arrived.',
+  resend: {
+    action: 'Send again',
+    title: 'Send this fax again?',
+    message: 'It may already have arrived. The recipient would then get it twice.',
+  },
+  remove: {
+    action: 'Remove from this phone',
+    title: 'Remove this fax?',
+    routerCopy: 'It is removed from this phone. Nothing is deleted on the router.',
+    onlyCopy: 'The copy on this phone is deleted. This cannot be undone.',
+    queued: 'It is deleted from this phone and will not be sent.',
+    confirm: 'Remove',
+    done: 'Fax removed from this phone',
+  },
+  viewer: {
+    share: 'Share',
+    loading: 'Loading the fax',
+    position: 'Page {{pageNumber}} of {{pageCount}}',
+  },
+  compose: {
+    action: 'Send a fax',
+    title: 'Send fax',
+    unavailable: 'This router cannot send faxes yet',
+    to: 'To',
+    numberPlaceholder: 'Fax number',
+    invalidNumber: 'Enter one fax number, without letters, * or #.',
+    missingNumber: 'Enter the recipient’s fax number.',
+    chooseContact: 'Choose a contact',
+    from: 'From',
+    pages: 'Pages',
+    pageLimit: '{{pageCount}} of {{maxCount}}',
+    noPages: 'Photograph a document, or choose pictures or a PDF.',
+    missingPages: 'Add at least one page.',
+    previewHint: 'Tap a page to see it exactly as it will be sent.',
+    sources: { camera: 'Camera', pictures: 'Pictures', pdf: 'PDF' },
+    page: 'Page {{pageNumber}}',
+    previewPage: 'Preview page {{pageNumber}}',
+    rotatePage: 'Turn page {{pageNumber}} around',
+    removePage: 'Remove page {{pageNumber}}',
+    preparing: 'Preparing page {{pageNumber}} of {{pageCount}}',
+    preview: 'Preview',
+    send: 'Send',
+    sendPages: 'Send {{pages}}',
+  },
+};
 
-export const faxErrors = {};
+export const faxErrors = {
+  cameraDenied: 'Boxline may not use the camera. Allow “Camera” in the phone’s settings.',
+  cameraUnavailable: 'No camera is available. Choose a picture or a PDF instead.',
+  faxFileTooLarge: 'This file is larger than {{megabytes}} MB. Choose a smaller one.',
+  faxMissing: 'This fax is no longer on the router or on this phone.',
+  faxNoAnswer: 'Nobody answered. Check the number, or try again later.',
+  faxNotAFaxMachine: 'The call was answered, but not by a fax machine. Check the number.',
+  faxNotSaved:
+    'A fax could not be saved on this phone, so the call list was kept. Open or remove it under Fax first.',
+  faxNotSetUp:
+    'The fax function is missing or not set up. Set it up under Telephony > Fax on the router’s own page.',
+  faxNotStarted: 'Boxline was closed before the sending began.',
+  faxNumberInvalid: 'This number cannot be reached. Check it.',
+  faxPdfDamaged: 'This PDF cannot be opened. It may be damaged.',
+  faxPdfEncrypted: 'This PDF is protected by a password. Save a copy without one, and choose that.',
+  faxPictureDamaged: 'A picture could not be opened. It may be damaged.',
+  faxRecipientBusy: 'The recipient’s line was busy.',
+  faxRouterBusy: 'The router is still sending another fax.',
+  faxTooManyPages: 'A fax can have up to {{maxCount}} pages. This one would have {{pageCount}}.',
+  faxTransmissionFailed: 'The transmission broke off (code {{reason}}).',
+};

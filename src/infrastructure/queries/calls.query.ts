@@ -12,6 +12,7 @@ import {
 } from '../../domain/calls/call-history';
 import { AppError } from '../../domain/errors';
 import { defineRouterSingleton, type AppContext } from '../app-context';
+import { saveReferencedFaxes } from '../services/fax/fax-archive.service';
 import { defineRouterQuery } from './router-query';
 
 const NEWEST_CALL_COUNT = 5;
@@ -30,15 +31,17 @@ async function fetchChangedCalls(client: RouterClient, history: CallHistory): Pr
   return fetchCallList(client, url);
 }
 
-function syncCallHistory(client: RouterClient, app: AppContext): Promise<null> {
+async function storeChangedCalls(client: RouterClient, app: AppContext): Promise<void> {
   const store = getCallHistoryStore(app.storage, client.routerId);
+  const calls = await fetchChangedCalls(client, store.getState());
+  // An unchanged history keeps its identity, so it is neither written nor rendered again.
+  await store.update(history => replaceEqualDeep(history, mergeCalls(history, calls)));
+}
+
+async function syncCallHistory(client: RouterClient, app: AppContext): Promise<null> {
   const runExclusively = getHistoryLock(app, client.routerId);
-  return runExclusively(async () => {
-    const calls = await fetchChangedCalls(client, store.getState());
-    // An unchanged history keeps its identity, so it is neither written nor rendered again.
-    await store.update(history => replaceEqualDeep(history, mergeCalls(history, calls)));
-    return null;
-  });
+  await runExclusively(() => storeChangedCalls(client, app));
+  return null;
 }
 
 /** Brings the call history store up to date. The calls are in that store, not in the query. */
@@ -62,6 +65,9 @@ export function clearCalls(app: AppContext, routerId: string): Promise<void> {
   const runExclusively = getHistoryLock(app, routerId);
   return app.connections.run(routerId, client =>
     runExclusively(async () => {
+      // Only the call list leads to a received fax, also to one that arrived since the last refresh.
+      await storeChangedCalls(client, app);
+      await saveReferencedFaxes(app, routerId);
       await clearCallList(client);
       const remainingCalls = await fetchCallList(client, await fetchCallListUrl(client));
       const finishedIds = new Set(

@@ -1,0 +1,3 @@
+export function toFilePath(fileUri: string): string {
+  return decodeURI(fileUri.replace('file://', ''));
+}
