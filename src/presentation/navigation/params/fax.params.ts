@@ -1,4 +1,6 @@
 export type FaxParams = {
   Faxes: undefined;
   FaxViewer: { faxId: string };
+  FaxCompose: undefined;
+  FaxPreview: { uri: string; pageNumber: number };
 };
