@@ -8,8 +8,8 @@ test('device list', async ({ phone, page, captureScreen }) => {
   await phone.pressButton('Heating mode of Living room');
   await captureScreen('smart-home-presets');
   await page.getByRole('radio', { name: /^Off/ }).click();
-  await phone.getButton(/^Mia’s room,/).hover();
-  await page.mouse.wheel(0, 680);
+  await phone.getButton(/^Shower room,/).hover();
+  await page.mouse.wheel(0, 420);
   await captureScreen('smart-home-switches');
   await page.mouse.wheel(0, 2000);
   await captureScreen('smart-home-sensors');
@@ -37,6 +37,32 @@ test('socket', async ({ phone, page, captureScreen }) => {
   await captureScreen('smart-home-socket-periods');
 });
 
+test('a month of temperatures with gaps', async ({ phone, page, router, captureScreen }) => {
+  router.smartHome.keepDevices('Hallway');
+  const values = Array.from({ length: 744 }, (_, hour) =>
+    hour > 300 && hour < 420 && hour !== 360
+      ? null
+      : 19 + Math.sin(hour / 3.82) + Math.sin(hour / 90),
+  );
+  await phone.launchWithRouter();
+  await page.evaluate(
+    async record => {
+      const { app, platform } = await window.preview;
+      const key = `routers/${app.routers.getState()[0]?.id}/temperature-history/09995 0700001`;
+      await platform.keyValueStore.write(key, record);
+    },
+    JSON.stringify({ version: 1, data: { values, recordedAt: Date.now() } }),
+  );
+  await phone.launch();
+  await phone.openTab('Smart Home');
+  await phone.pressButton(/^Hallway,/);
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await page
+    .getByRole('img', { name: 'Temperature, Last 31 days' })
+    .click({ position: { x: 60, y: 60 } });
+  await captureScreen('smart-home-sensor');
+});
+
 test('thermostat', async ({ phone, page, captureScreen }) => {
   await phone.launchWithRouter();
   await phone.openTab('Smart Home');
@@ -48,7 +74,7 @@ test('thermostat', async ({ phone, page, captureScreen }) => {
   await captureScreen('smart-home-thermostat');
   await phone.pressButton('Back');
   await captureScreen('smart-home-favorites');
-  await phone.pressButton(/^Upstairs,/);
+  await phone.pressButton(/^Whole house,/);
   await captureScreen('smart-home-group');
 });
 

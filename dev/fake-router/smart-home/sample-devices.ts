@@ -1,25 +1,7 @@
 import { PRODUCTS, type FakeSmartDevice } from './devices';
 
 export function createSampleDevices(): FakeSmartDevice[] {
-  const childrensThermostats: FakeSmartDevice[] = [
-    {
-      ain: '09995 0100002',
-      name: 'Mia’s room',
-      product: PRODUCTS.thermostat,
-      batteryPercent: 70,
-      decicelsius: 195,
-      targetCode: 40,
-    },
-    {
-      ain: '09995 0100003',
-      name: 'Playroom',
-      product: PRODUCTS.thermostat,
-      batteryPercent: 60,
-      decicelsius: 200,
-      targetCode: 40,
-    },
-  ];
-  return [
+  const thermostats: FakeSmartDevice[] = [
     {
       ain: '09995 0100001',
       name: 'Living room',
@@ -28,6 +10,17 @@ export function createSampleDevices(): FakeSmartDevice[] {
       decicelsius: 205,
       targetCode: 42,
     },
+    {
+      ain: '09995 0100004',
+      name: 'Shower room',
+      product: PRODUCTS.thermostat,
+      isDisconnected: true,
+      batteryPercent: 1,
+      decicelsius: 220,
+      targetCode: 42,
+    },
+  ];
+  return [
     {
       ain: '11630 0200001',
       name: 'Washing machine',
@@ -94,24 +87,15 @@ export function createSampleDevices(): FakeSmartDevice[] {
       isOn: false,
       levelPercent: 78,
     },
-    {
-      ain: '09995 0100004',
-      name: 'Shower room',
-      product: PRODUCTS.thermostat,
-      isDisconnected: true,
-      batteryPercent: 1,
-      decicelsius: 220,
-      targetCode: 44,
-    },
     { ain: '11324 0800001-1', name: 'Window star', product: PRODUCTS.hanFunSocket, isOn: true },
     { ain: '11657 0900001', name: 'DECT repeater', product: PRODUCTS.repeater },
-    ...childrensThermostats,
+    ...thermostats,
     {
       ain: 'grp1A2B3C-4D5E6F701',
-      name: 'Upstairs',
+      name: 'Whole house',
       product: PRODUCTS.thermostatGroup,
-      targetCode: 40,
-      members: childrensThermostats,
+      targetCode: 42,
+      members: thermostats,
     },
   ];
 }

@@ -30,8 +30,8 @@ const timedModeSchema = z.object({ endsAt: z.number().optional() }).optional();
 
 /** Times are Unix time in milliseconds. */
 export const thermostatSchema = z.object({
-  comfortC: z.number().optional(),
-  ecoC: z.number().optional(),
+  comfortTarget: targetSchema.optional(),
+  ecoTarget: targetSchema.optional(),
   nextChange: z.object({ startsAt: z.number(), target: targetSchema }).optional(),
   valveState: z.enum(VALVE_STATES).optional(),
   supportsTimedModes: z.boolean(),
@@ -48,15 +48,16 @@ export function roundTargetC(celsius: number): number {
 }
 
 /**
- * Returns the temperature one step up or down, or undefined at the end of the range. A step never
- * selects a valve mode; from a valve mode or an unknown target, it leads to `comfortC`.
+ * Returns the temperature one step up or down, or undefined at the end of the range. From a valve
+ * mode or an unknown target, a step leads to the comfort temperature.
  */
 export function stepTarget(
   target: ThermostatTarget | undefined,
   direction: 1 | -1,
-  comfortC = DEFAULT_COMFORT_C,
+  comfortTarget?: ThermostatTarget,
 ): number | undefined {
   if (typeof target !== 'number') {
+    const comfortC = typeof comfortTarget === 'number' ? comfortTarget : DEFAULT_COMFORT_C;
     return target === (direction === 1 ? 'on' : 'off') ? undefined : roundTargetC(comfortC);
   }
   const isAtLimit = direction === 1 ? target >= MAX_TARGET_C : target <= MIN_TARGET_C;
@@ -70,13 +71,17 @@ interface TargetPreset {
 
 /** Returns the valve modes, and between them the temperatures of the thermostat's schedule. */
 export function listPresets(thermostat: Thermostat | undefined): TargetPreset[] {
-  const presets: Partial<TargetPreset>[] = [
+  const schedulePresets: Partial<TargetPreset>[] = [
+    { name: 'eco', target: thermostat?.ecoTarget },
+    { name: 'comfort', target: thermostat?.comfortTarget },
+  ];
+  return [
     { name: 'off', target: 'off' },
-    { name: 'eco', target: thermostat?.ecoC },
-    { name: 'comfort', target: thermostat?.comfortC },
+    ...schedulePresets.filter(
+      (preset): preset is TargetPreset => typeof preset.target === 'number',
+    ),
     { name: 'on', target: 'on' },
   ];
-  return presets.filter((preset): preset is TargetPreset => preset.target !== undefined);
 }
 
 /** False for the states that a thermostat passes through while it is installed. */

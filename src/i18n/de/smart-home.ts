@@ -85,11 +85,11 @@ export const smartHome = {
     increase: '{{name}} wärmer stellen',
     decrease: '{{name}} kühler stellen',
     choosePreset: 'Heizmodus von {{name}}',
-    delay: 'Das Thermostat übernimmt Änderungen oft erst nach einigen Minuten.',
+    delay: 'Das Thermostat reagiert mit Verzögerung.',
   },
   presets: {
     title: 'Heizmodus',
-    custom: 'Eigene Temperatur',
+    custom: 'Individuell',
     comfort: 'Komfort',
     eco: 'Sparen',
     off: 'Aus',
@@ -100,7 +100,7 @@ export const smartHome = {
   timedModes: {
     unsupported: 'Erst ab FRITZ!OS 7.20 möglich',
     boost: 'Heizt eine Zeit lang mit voller Leistung',
-    windowOpen: 'Pausiert die Heizung, während du lüftest',
+    windowOpen: 'Pausiert die Heizung zum Lüften',
     until: 'Bis {{time}}',
   },
   group: 'Gruppe',
@@ -138,7 +138,7 @@ export const smartHome = {
   },
   tariff: {
     title: 'Strompreis',
-    message: 'Daraus berechnet Boxline die Kosten für alle Geräte dieses Routers.',
+    message: 'Er gilt für alle Geräte dieses Routers.',
     label: 'Preis in Euro pro kWh',
     placeholder: '0,35',
     hint: 'Lass das Feld leer, um die Kosten auszublenden.',

@@ -79,11 +79,11 @@ export const smartHome = {
     increase: 'Make {{name}} warmer',
     decrease: 'Make {{name}} cooler',
     choosePreset: 'Heating mode of {{name}}',
-    delay: 'The thermostat can take several minutes to apply a change.',
+    delay: 'The thermostat applies changes with a delay.',
   },
   presets: {
     title: 'Heating mode',
-    custom: 'Own temperature',
+    custom: 'Custom',
     comfort: 'Comfort',
     eco: 'Eco',
     off: 'Off',
@@ -94,7 +94,7 @@ export const smartHome = {
   timedModes: {
     unsupported: 'Needs FRITZ!OS 7.20 or later',
     boost: 'Heats at full power for a while',
-    windowOpen: 'Pauses the heating while you air the room',
+    windowOpen: 'Pauses the heating for airing',
     until: 'Until {{time}}',
   },
   group: 'Group',
@@ -132,7 +132,7 @@ export const smartHome = {
   },
   tariff: {
     title: 'Electricity price',
-    message: 'Boxline works out the cost for every device of this router from it.',
+    message: 'It applies to every device of this router.',
     label: 'Price in euros per kWh',
     placeholder: '0.35',
     hint: 'Leave it empty to hide the cost.',

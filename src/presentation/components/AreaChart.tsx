@@ -41,7 +41,9 @@ const AreaLine = memo(function AreaLineView({
 }: Pick<AreaChartProps, 'values'> & ValueRange & { width: number }) {
   const { accent } = useTheme();
   const hasValue = (index: number) => typeof values[index] === 'number';
-  const points = values.map((value, index) => ({
+  // LineChart fills no area under a line with gaps, so the area is a series of its own.
+  const areaPoints = values.map(value => ({ value: (value ?? bottom) - bottom }));
+  const linePoints = values.map((value, index) => ({
     value: value === null ? undefined : value - bottom,
     // A value between two gaps has no line, so it is drawn as a dot.
     hideDataPoint: hasValue(index - 1) || hasValue(index + 1),
@@ -49,8 +51,12 @@ const AreaLine = memo(function AreaLineView({
 
   return (
     <LineChart
-      areaChart
-      data={points}
+      data={areaPoints}
+      areaChart1
+      hideDataPoints1
+      color1="transparent"
+      data2={linePoints}
+      color2={accent}
       interpolateMissingValues={false}
       maxValue={span}
       width={width}
@@ -64,7 +70,6 @@ const AreaLine = memo(function AreaLineView({
       yAxisExtraHeight={0}
       disableScroll
       animationDuration={0}
-      color={accent}
       dataPointsColor={accent}
       dataPointsRadius={2}
       startFillColor={accent}

@@ -28,10 +28,13 @@ export function parseValveMode(text: string | undefined): 'off' | 'on' | undefin
   return code === ON_CODE ? 'on' : undefined;
 }
 
+function parseTarget(text: string | undefined): ThermostatTarget | undefined {
+  return parseValveMode(text) ?? parseHalfDegrees(text);
+}
+
 function parseNextChange(hkr: XmlElement | undefined): Thermostat['nextChange'] {
   const startsAt = parseUnixTime(getText(hkr, 'nextchange', 'endperiod'));
-  const code = getText(hkr, 'nextchange', 'tchange');
-  const target = parseValveMode(code) ?? parseHalfDegrees(code);
+  const target = parseTarget(getText(hkr, 'nextchange', 'tchange'));
   return startsAt && target ? { startsAt, target } : undefined;
 }
 
@@ -42,8 +45,8 @@ function parseTimedMode(flag: string | undefined, endTime: string | undefined) {
 export function parseThermostat(hkr: XmlElement | undefined): Thermostat {
   const fields = getFields(hkr);
   return {
-    comfortC: parseHalfDegrees(fields.komfort),
-    ecoC: parseHalfDegrees(fields.absenk),
+    comfortTarget: parseTarget(fields.komfort),
+    ecoTarget: parseTarget(fields.absenk),
     nextChange: parseNextChange(hkr),
     valveState: VALVE_STATES[Number(fields.errorcode) - 1],
     supportsTimedModes: fields.boostactive !== undefined,

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/routes';
 import { DeviceBadges } from './DeviceConditions';
-import { MeterReadings, PercentSlider, PrimaryControl } from './DeviceControls';
+import { BlindButtons, MeterReadings, PercentSlider, PowerSwitch } from './DeviceControls';
 import { DeviceIcon } from './DeviceIcon';
 import { DeviceListRow } from './DeviceListRow';
 import { PresetButton, TargetStepper } from './ThermostatControls';
@@ -49,18 +49,35 @@ function StandardCard(control: DeviceControl) {
   const { device } = control;
   return (
     <SurfaceCard style={styles.card}>
-      <DeviceListRow device={device} control={<PrimaryControl {...control} />} />
+      <DeviceListRow
+        device={device}
+        control={
+          device.kind === 'blind' ? <BlindButtons {...control} /> : <PowerSwitch {...control} />
+        }
+      />
       <DeviceBadges device={device} style={styles.section} />
-      {device.present && hasCapability(device, 'level') && (
+      {hasCapability(device, 'level') && (
         <View style={styles.slider}>
           <PercentSlider {...control} />
         </View>
       )}
-      {device.present && device.kind === 'meter' && (
+      {device.kind === 'meter' && (
         <View style={styles.section}>
           <MeterReadings device={device} />
         </View>
       )}
+    </SurfaceCard>
+  );
+}
+
+/** Without controls, the badges fit beside the name. */
+function UnreachableCard({ device }: DeviceControl) {
+  return (
+    <SurfaceCard style={styles.card}>
+      <DeviceListRow
+        device={device}
+        control={<DeviceBadges device={device} style={styles.badgeColumn} />}
+      />
     </SurfaceCard>
   );
 }
@@ -77,7 +94,7 @@ function HalfWidthCard(control: DeviceControl) {
         style={styles.halfWidthBody}
       >
         <DeviceIcon device={device} />
-        <AppText variant="bodyMedium" style={styles.halfWidthTitle}>
+        <AppText variant="bodyMedium" numberOfLines={2} style={styles.halfWidthTitle}>
           {device.name}
         </AppText>
         <AppText variant="detail" color="secondaryText">
@@ -86,7 +103,7 @@ function HalfWidthCard(control: DeviceControl) {
       </Touchable>
       <DeviceBadges device={device} style={styles.section} />
       <View style={styles.cornerControl}>
-        <PrimaryControl {...control} />
+        <PowerSwitch {...control} />
       </View>
     </SurfaceCard>
   );
@@ -107,13 +124,20 @@ export const DeviceCard = memo(function DeviceCardView({
   if (isHalfWidth) {
     return <HalfWidthCard {...control} />;
   }
-  const hasStepper = control.device.kind === 'thermostat' && control.device.present;
-  return hasStepper ? <ThermostatCard {...control} /> : <StandardCard {...control} />;
+  if (!control.device.present) {
+    return <UnreachableCard {...control} />;
+  }
+  return control.device.kind === 'thermostat' ? (
+    <ThermostatCard {...control} />
+  ) : (
+    <StandardCard {...control} />
+  );
 });
 
 const styles = StyleSheet.create({
   card: { flex: 1, paddingHorizontal: 0, paddingVertical: 6, gap: 0 },
   section: { paddingHorizontal: SPACING.md, paddingBottom: 10 },
+  badgeColumn: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
   slider: { paddingHorizontal: SPACING.md },
   halfWidthBody: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   halfWidthTitle: { marginTop: SPACING.gap },

@@ -21,7 +21,7 @@ const BLIND_BUTTONS: { direction: BlindDirection; icon: IconName }[] = [
 // At the left end, an unknown value would look like 0.
 const UNKNOWN_SLIDER_PERCENT = 50;
 
-function BlindButtons({ device: { ain, name }, isDisabled, onCommand }: DeviceControl) {
+export function BlindButtons({ device: { ain, name }, isDisabled, onCommand }: DeviceControl) {
   const { t } = useTranslation();
   const { haptics } = useApp().platform;
   return (
@@ -43,16 +43,9 @@ function BlindButtons({ device: { ain, name }, isDisabled, onCommand }: DeviceCo
   );
 }
 
-/** The control beside a device's name: a blind's buttons, a switch, or nothing. */
-export function PrimaryControl(control: DeviceControl) {
-  const { device, isDisabled, onCommand } = control;
-  if (!device.present) {
-    return null;
-  }
-  if (device.kind === 'blind') {
-    return <BlindButtons {...control} />;
-  }
-  return hasCapability(device, 'onOff') ? (
+/** Renders nothing for a device that cannot be switched or reached. */
+export function PowerSwitch({ device, isDisabled, onCommand }: DeviceControl) {
+  return device.present && hasCapability(device, 'onOff') ? (
     <ToggleSwitch
       label={device.name}
       isOn={device.on ?? false}

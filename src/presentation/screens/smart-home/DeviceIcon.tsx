@@ -13,6 +13,15 @@ const APPEARANCES: Record<SmartDeviceKind, { icon: IconName; activeTone: Tone }>
   other: { icon: 'device-hub', activeTone: 'primary' },
 };
 
+const DETECTOR_ICONS: Record<NonNullable<SmartDevice['detection']>, IconName> = {
+  open: 'meeting-room',
+  closed: 'sensor-door',
+  motion: 'directions-run',
+  noMotion: 'directions-walk',
+  alarm: 'warning',
+  noAlarm: 'shield',
+};
+
 function getTone(device: SmartDevice): Tone {
   if (!device.present || device.on === false || device.valveMode === 'off') {
     return 'neutral';
@@ -21,5 +30,6 @@ function getTone(device: SmartDevice): Tone {
 }
 
 export function DeviceIcon({ device, size }: { device: SmartDevice; size?: number }) {
-  return <IconBadge name={APPEARANCES[device.kind].icon} tone={getTone(device)} size={size} />;
+  const icon = device.detection ? DETECTOR_ICONS[device.detection] : APPEARANCES[device.kind].icon;
+  return <IconBadge name={icon} tone={getTone(device)} size={size} />;
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { hasCapability } from '../../../domain/smart-home/smart-device';
 import { TIMED_MODES } from '../../../domain/smart-home/thermostat';
 import { AppText } from '../../components/AppText';
@@ -7,7 +8,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { joinDetails } from '../../hooks/useFormat';
 import { DeviceNotices } from './DeviceConditions';
-import { MeterReadings, PercentSlider, PrimaryControl } from './DeviceControls';
+import { BlindButtons, MeterReadings, PercentSlider, PowerSwitch } from './DeviceControls';
 import { DeviceIcon } from './DeviceIcon';
 import { PresetRow, TargetStepper } from './ThermostatControls';
 import { TimedModeRow } from './TimedModeRow';
@@ -36,8 +37,23 @@ function ThermostatSettings(control: DeviceControl) {
   );
 }
 
-function DeviceSettings(control: DeviceControl) {
+function LevelSettings(control: DeviceControl) {
   const { t } = useTranslation();
+  const isBlind = control.device.kind === 'blind';
+  return (
+    <SurfaceCard>
+      <View style={styles.heading}>
+        <AppText variant="bodyStrong" role="heading">
+          {t(isBlind ? 'smartHome.details.position' : 'smartHome.details.brightness')}
+        </AppText>
+        {isBlind && <BlindButtons {...control} />}
+      </View>
+      <PercentSlider {...control} />
+    </SurfaceCard>
+  );
+}
+
+function DeviceSettings(control: DeviceControl) {
   const { device } = control;
   if (device.kind === 'thermostat') {
     return <ThermostatSettings {...control} />;
@@ -49,14 +65,7 @@ function DeviceSettings(control: DeviceControl) {
       </SurfaceCard>
     );
   }
-  return hasCapability(device, 'level') ? (
-    <SurfaceCard>
-      <AppText variant="bodyStrong" role="heading">
-        {t(device.kind === 'blind' ? 'smartHome.details.position' : 'smartHome.details.brightness')}
-      </AppText>
-      <PercentSlider {...control} />
-    </SurfaceCard>
-  ) : null;
+  return hasCapability(device, 'level') ? <LevelSettings {...control} /> : null;
 }
 
 /** The top of the detail screen: the state, what is wrong, and the controls. */
@@ -69,10 +78,14 @@ export function DeviceOverview(control: DeviceControl) {
         leading={<DeviceIcon device={device} size={56} />}
         title={stateText ?? device.name}
         subtitle={joinDetails(groupText, scheduleText ?? device.productName)}
-        trailing={<PrimaryControl {...control} />}
+        trailing={<PowerSwitch {...control} />}
       />
       <DeviceNotices device={device} />
       {device.present && <DeviceSettings {...control} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -10,10 +10,7 @@ export function DeviceProperties({ device }: { device: SmartDevice }) {
   const { batteryPercent, energyWh, productName } = device;
   return (
     <>
-      <SectionTitle
-        variant="label"
-        title={t(device.memberAins ? 'smartHome.group' : 'smartHome.details.title')}
-      />
+      <SectionTitle variant="label" title={t('smartHome.details.title')} />
       <RowGroup>
         {batteryPercent !== undefined && (
           <SettingsRow

@@ -56,7 +56,7 @@ function DeviceDetails({ control, devices }: { control: DeviceControl; devices: 
           </RowGroup>
         </>
       )}
-      <DeviceProperties device={device} />
+      {!device.memberAins && <DeviceProperties device={device} />}
     </>
   );
 }

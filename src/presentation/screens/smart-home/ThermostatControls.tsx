@@ -25,7 +25,7 @@ export function TargetStepper({ device, isDisabled, onCommand }: DeviceControl) 
   const target = getTarget(device);
 
   function createStep(name: 'increase' | 'decrease', direction: 1 | -1): LabeledAction {
-    const nextTarget = stepTarget(target, direction, device.thermostat?.comfortC);
+    const nextTarget = stepTarget(target, direction, device.thermostat?.comfortTarget);
     return {
       label: t(`smartHome.thermostat.${name}`, { name: device.name }),
       isDisabled: isDisabled || nextTarget === undefined,
