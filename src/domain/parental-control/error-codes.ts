@@ -1,1 +1,10 @@
-export type FamilyErrorCode = 'timeout';
+export type FamilyErrorCode =
+  | 'deviceAddressMissing'
+  | 'deviceNameAmbiguous'
+  | 'deviceNotRestrictable'
+  | 'duplicateFilterEntry'
+  | 'duplicateProfileName'
+  | 'extraTimeUnavailable'
+  | 'filterListFull'
+  | 'noTicketLeft'
+  | 'unexpectedProfileForm';
