@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  filterEntryFormSchema,
+  type FilterList,
+} from '../../../domain/parental-control/filter-entry';
+import { describeError } from '../../../i18n/describe-error';
+import { addFilterDomains } from '../../../infrastructure/queries/filter-lists.query';
+import { ActionButton } from '../../components/ActionButton';
+import { FormField } from '../../components/FormField';
+import { VERBATIM_INPUT } from '../../components/TextField';
+import { useRouterMutation } from '../../hooks/useAppMutation';
+import { useIsOffline } from '../../hooks/useConnectionState';
+
+export function FilterEntryField({ list }: { list: FilterList }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const form = useForm({
+    resolver: zodResolver(filterEntryFormSchema),
+    defaultValues: { domains: '' },
+  });
+  const addition = useRouterMutation(addFilterDomains, {
+    showsErrorInline: true,
+    successMessage: t('family.filters.added'),
+    onSuccess: () => form.reset(),
+  });
+
+  function submitForm() {
+    if (!isOffline && !addition.isPending) {
+      void form.handleSubmit(({ domains }) => addition.mutate({ list, domains }))();
+    }
+  }
+
+  return (
+    <FormField
+      {...VERBATIM_INPUT}
+      form={form}
+      name="domains"
+      label={t(`family.filters.${list}.field`)}
+      placeholder={t('family.filters.placeholder')}
+      hint={t(`family.filters.${list}.hint`)}
+      error={addition.error ? describeError(t, addition.error) : undefined}
+      icon="link"
+      inputMode="url"
+      enterKeyHint="done"
+      readOnly={addition.isPending}
+      onChange={addition.reset}
+      onSubmitEditing={submitForm}
+      control={
+        <ActionButton
+          variant="text"
+          label={t('family.filters.add')}
+          isDisabled={isOffline}
+          isLoading={addition.isPending}
+          onPress={submitForm}
+        />
+      }
+    />
+  );
+}
