@@ -12,7 +12,7 @@ test('network tab', async ({ phone, page, router, captureScreen }) => {
   await captureScreen('network-reconnect');
   router.internet.reconnectDurationMs = Infinity;
   await phone.pressButton('Reconnect now');
-  await phone.getText('No internet').waitFor();
+  await phone.getText('No internet').scrollIntoViewIfNeeded();
   await captureScreen('network-reconnecting');
   router.internet.connectedAt = Date.now();
   await phone.getText('Back online').waitFor();
@@ -64,7 +64,7 @@ test('guest access and WPS', async ({ phone, page, router, captureScreen }) => {
   await captureScreen('guest-edit');
 });
 
-test('devices', async ({ phone, router, captureScreen }) => {
+test('devices', async ({ phone, page, router, captureScreen }) => {
   router.hosts.getByName('Jonas’s console').isBlocked = true;
   await phone.launchWithRouter();
   await phone.openTab('Network');
@@ -75,12 +75,18 @@ test('devices', async ({ phone, router, captureScreen }) => {
   await captureScreen('network-device');
   await phone.pressButton(/^Icon/);
   await captureScreen('network-device-icon');
-  await phone.pressButton('Choose automatically');
+  await page.getByRole('radio', { name: 'Console' }).click();
   await phone.pressButton('Back');
   await phone.getField('Name or address').fill('178.3');
   await captureScreen('network-devices-search');
   await phone.pressButton(/^Media server/);
   await captureScreen('network-device-offline');
+  await phone.launch();
+  await phone.openTab('More');
+  await phone.pressButton(/^Settings/);
+  await phone.pressButton(/^Device icons/);
+  await phone.getText('Chosen by you').waitFor();
+  await captureScreen('network-device-icons');
 });
 
 test('devices on FRITZ!OS 7', async ({ phone, captureScreen }) => {
