@@ -65,6 +65,14 @@ test('fills an empty number element before adding another', () => {
   expect(xml).toContain('<telephony nid="1"><number type="home" prio="1" id="0">0309</number>');
 });
 
+test('adds a number once when the same edit is applied twice', () => {
+  const values = toContactFormValues(ORIGINAL, { number: '0309', type: 'work' });
+
+  const xml = editEntry(values, editEntry(values));
+
+  expect(parseEntry(xml).numbers).toHaveLength(3);
+});
+
 test('writes the type fax as fax_work', () => {
   const xml = encodeNewContact({
     name: 'A',
@@ -78,12 +86,12 @@ test('writes the type fax as fax_work', () => {
 test('reads every new contact back unchanged', () => {
   const contactArbitrary = fc.record({
     name: fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })).map(text => `A${text}z`),
-    numbers: fc.array(
+    numbers: fc.uniqueArray(
       fc.record({
         number: fc.stringMatching(/^\+?[\d*#]{2,20}$/),
         type: fc.constantFrom(...NUMBER_TYPES),
       }),
-      { minLength: 1, maxLength: 9 },
+      { minLength: 1, maxLength: 9, selector: ({ number }) => number },
     ),
     isVip: fc.boolean(),
   });

@@ -45,10 +45,13 @@ function matchNumberElements(
   });
 }
 
-/** Fills an empty element first, because those count towards the router's limit. */
 function addNumber(telephony: XmlElement, { number, type }: ContactNumber): void {
+  const elements = findChildren(telephony, 'number');
   const element =
-    findChildren(telephony, 'number').find(child => parseNumber(child).number === '') ??
+    // A retry after a lost reply finds the number already there.
+    elements.find(child => isSameNumber(parseNumber(child), { number, type })) ??
+    // An empty element takes up one of the nine numbers.
+    elements.find(child => parseNumber(child).number === '') ??
     appendChild(telephony, 'number');
   element.attributes.type = encodeNumberType(type);
   setChildren(element, [number]);

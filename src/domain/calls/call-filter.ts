@@ -16,15 +16,14 @@ export const NO_CALL_FILTER: CallFilter = { type: 'all', ownNumber: undefined, q
 export function createCallSearch(
   calls: CallEntry[],
   region: Region,
-  findName: (number: string) => string | undefined,
+  findName: (call: CallEntry) => string | undefined,
 ): (filter: CallFilter) => CallEntry[] {
   const searchKeys = new Map<string, SearchKey>();
 
-  function getSearchKey({ name = '', number }: CallEntry): SearchKey {
-    const party = `${number} ${name}`;
+  function getSearchKey(call: CallEntry): SearchKey {
+    const party = `${call.number} ${call.name}`;
     const searchKey =
-      searchKeys.get(party) ??
-      createSearchKey(`${findName(number) ?? ''} ${name}`, [number], region);
+      searchKeys.get(party) ?? createSearchKey(findName(call) ?? '', [call.number], region);
     searchKeys.set(party, searchKey);
     return searchKey;
   }

@@ -1,6 +1,7 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { subDays } from 'date-fns/subDays';
 import { groupByNumber } from '../phonebook/number-index';
 import type { Region } from '../routers/region';
 import type { RouterDateTime } from '../routers/router-time';
@@ -9,16 +10,18 @@ import type { CallEntry } from './call';
 export const STATISTICS_PERIODS = ['week', 'month', 'all'] as const;
 export type StatisticsPeriod = (typeof STATISTICS_PERIODS)[number];
 
-const DAY_COUNT_BY_PERIOD: Record<StatisticsPeriod, number> = { week: 7, month: 30, all: Infinity };
+const DAY_COUNT_BY_PERIOD = { week: 7, month: 30 };
 
 export function listCallsInPeriod(
   calls: CallEntry[],
   period: StatisticsPeriod,
   now: RouterDateTime,
 ): CallEntry[] {
-  return calls.filter(
-    call => differenceInCalendarDays(now, call.date) < DAY_COUNT_BY_PERIOD[period],
-  );
+  if (period === 'all') {
+    return calls;
+  }
+  const firstDay = lightFormat(subDays(now, DAY_COUNT_BY_PERIOD[period] - 1), 'yyyy-MM-dd');
+  return calls.filter(call => call.date >= firstDay);
 }
 
 /** Recordings and fax transmissions have a duration too, but nobody talked. */

@@ -84,6 +84,11 @@ export class CallerDirectory {
     return this.calls.listMatches(number).find(call => call.name)?.name;
   }
 
+  /** A contact's current name replaces the name that the router stored with the call. */
+  findCallName({ number, name }: CallEntry): string | undefined {
+    return this.findContact(number)?.contact.name ?? name ?? this.findName(number);
+  }
+
   /** Undefined while the lookup is off, for a short code, and when the lookup fails. */
   findInfo(number: string): CallerInfo | undefined {
     const normalized = normalizePhoneNumber(number, this.region);

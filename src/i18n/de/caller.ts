@@ -16,7 +16,7 @@ export const caller = {
     called: 'Dein Haushalt hat diese Nummer schon angerufen.',
     refused: 'Der Router hat den letzten Anruf dieser Nummer abgewiesen.',
     withheld: 'Ohne Nummer kannst du diese Anrufer nicht zurückrufen, speichern oder sperren.',
-    noEvidence: 'Nicht im Telefonbuch und nie von zu Hause angerufen.',
+    noEvidence: 'Nicht gespeichert und nie angerufen.',
   },
   actions: {
     callBack: 'Rückruf',

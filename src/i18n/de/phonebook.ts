@@ -35,7 +35,7 @@ export const phonebook = {
     removeNumber: 'Nummer {{position}} entfernen',
     numberLimit: 'Ein Kontakt hat höchstens {{count}} Nummern.',
     invalidNumber: 'Gib eine Rufnummer ein, etwa 030 1234567.',
-    vipHint: 'Kann auch bei Klingelsperre durchklingeln',
+    vipHint: 'Kann die Klingelsperre umgehen',
     saved: 'Kontakt gespeichert',
   },
   deletion: {

@@ -16,7 +16,7 @@ export const caller = {
     called: 'Your household has called this number.',
     refused: 'The router refused the last call from this number.',
     withheld: 'These callers hid their number, so you cannot call, save or block them.',
-    noEvidence: 'Not in your phone book, and never called from home.',
+    noEvidence: 'Not saved, and never called from home.',
   },
   actions: {
     callBack: 'Call back',

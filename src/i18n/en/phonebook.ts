@@ -35,7 +35,7 @@ export const phonebook = {
     removeNumber: 'Remove number {{position}}',
     numberLimit: 'A contact holds up to {{count}} numbers.',
     invalidNumber: 'Enter a phone number, such as 030 1234567.',
-    vipHint: 'Can ring even while your phones are muted',
+    vipHint: 'Can bypass do not disturb',
     saved: 'Contact saved',
   },
   deletion: {

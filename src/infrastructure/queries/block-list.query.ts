@@ -32,7 +32,13 @@ async function changeBlockList(
 ): Promise<void> {
   const region = await regionQuery.fetch(app, routerId);
   const runExclusively = getWriteLock(app, routerId);
-  await runExclusively(() => app.connections.run(routerId, client => write(client, region)));
+  try {
+    await runExclusively(() => app.connections.run(routerId, client => write(client, region)));
+  } catch (error) {
+    // The write can have taken effect although its reply was lost.
+    void blockListQuery.invalidate(app, routerId);
+    throw error;
+  }
 }
 
 async function reloadRules(app: AppContext, client: RouterClient): Promise<BlockRule[]> {

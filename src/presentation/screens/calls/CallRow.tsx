@@ -24,19 +24,21 @@ function CallRowView({ call, directory, onDelete }: CallRowProps) {
   const navigation = useAppNavigation();
   const { formatPhoneNumber, formatDuration, formatTime } = useFormat();
   const { number, faxId } = call;
-  const { name = call.name, numberType, city } = directory.identifyCaller(number);
+  const name = directory.findCallName(call);
+  const { numberType, city } = directory.identifyCaller(number);
   const isUnreturned = directory.isUnreturned(call);
   const title = name ?? formatPhoneNumber(number);
   const time = formatTime(call.date);
-  const subtitle = joinDetails(
-    isUnreturned && t('calls.notReturned'),
-    numberType
-      ? t(`phonebook.numberTypes.${numberType}`)
-      : (city ?? (name && formatPhoneNumber(number))),
+  const numberDetails = numberType
+    ? t(`phonebook.numberTypes.${numberType}`)
+    : (city ?? (name && formatPhoneNumber(number)));
+  const deviceDetails =
     call.deviceKind === 'phone'
       ? joinDetails(call.durationSec > 0 && formatDuration(call.durationSec), call.device)
-      : t(`calls.deviceKinds.${call.deviceKind}`),
-  );
+      : t(`calls.deviceKinds.${call.deviceKind}`);
+  const subtitle = isUnreturned
+    ? joinDetails(t('calls.notReturned'), numberDetails)
+    : joinDetails(numberDetails, deviceDetails);
   const openCaller = () => navigation.navigate('Caller', { number });
 
   function renderControl() {

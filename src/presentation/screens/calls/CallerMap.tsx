@@ -7,20 +7,20 @@ import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 
 const LABEL_FONT = Platform.select({ ios: 'System', default: 'sans-serif' });
 
-/** An offline map around `position`. The halo grows with the uncertainty of the position. */
+/** An offline map around `position`. Only an exact position has a dot inside its halo. */
 export function CallerMap({ position, label }: { position: CallerPosition; label: string }) {
   const { i18n } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
   const { viewBox, svgPath, marker, cities } = createMapView(position);
-  const haloRadius = { city: 16, area: 24, country: 20 }[position.precision];
+  const isExact = position.precision === 'city';
 
   return (
     <View accessible role="img" aria-label={label} style={styles.map}>
       <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMidYMid slice">
         <Path
           d={svgPath}
-          fill={theme.background}
+          fill={theme.isDark ? theme.surface : theme.background}
           stroke={theme.inactiveTrack}
           strokeOpacity={0.6}
           strokeWidth={0.7}
@@ -34,20 +34,30 @@ export function CallerMap({ position, label }: { position: CallerPosition; label
             </Text>
           </G>
         ))}
-        <Circle cx={marker.x} cy={marker.y} r={haloRadius} fill={theme.primary} opacity={0.2} />
         <Circle
           cx={marker.x}
           cy={marker.y}
-          r={6}
+          r={17}
           fill={theme.primary}
-          stroke={theme.surface}
-          strokeWidth={2}
+          fillOpacity={0.2}
+          stroke={isExact ? 'none' : theme.primary}
+          strokeWidth={1.5}
         />
+        {isExact && (
+          <Circle
+            cx={marker.x}
+            cy={marker.y}
+            r={6}
+            fill={theme.primary}
+            stroke={theme.surface}
+            strokeWidth={2}
+          />
+        )}
       </Svg>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(theme => ({
-  map: { aspectRatio: MAP_WIDTH / MAP_HEIGHT, backgroundColor: theme.tint.primary },
+  map: { aspectRatio: MAP_WIDTH / MAP_HEIGHT, backgroundColor: theme.water },
 }));

@@ -172,3 +172,71 @@ describe('actions', () => {
     expect(await screen.findByText('Anna Weber')).toBeOnTheScreen();
   });
 });
+
+describe('callers', () => {
+  async function renderWithMissedCall(number: string) {
+    const context = await startTestApp();
+    context.router.calls.clear();
+    context.router.calls.add({ number });
+    await renderApp(context.app);
+    return context;
+  }
+
+  test('requests the call list before anything else', async () => {
+    const { router } = await renderWithMissedCall('23125103');
+
+    await screen.findByText('Anna Weber');
+
+    const requestNames = new Set(router.requests.entries.map(request => request.name));
+    expect([...requestNames].slice(0, 2)).toEqual(['GetCallList', '/calllist.lua']);
+  });
+
+  test('marks a missed call that nobody returned, and shows its city', async () => {
+    await renderWithMissedCall('04066969123');
+
+    expect(await screen.findByText('Not returned · Hamburg')).toBeOnTheScreen();
+  });
+
+  test('searches by a name that only the phone book has', async () => {
+    const { app, router } = await startWithCachedCalls();
+    router.calls.add({ number: '04066969310' });
+    await renderApp(app);
+
+    await pressButton('Search');
+    await fillField('Name or number', 'fischer');
+
+    await waitForRemoval('Anna Weber');
+    expect(await screen.findByText('Tom Fischer')).toBeOnTheScreen();
+  });
+
+  test('disables the actions for a withheld caller', async () => {
+    await renderWithMissedCall('');
+
+    await pressButton(/^Withheld number/);
+
+    expect(await screen.findByRole('button', { name: 'Call back' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Block' })).toBeDisabled();
+  });
+
+  test('allows calling back but not blocking while offline', async () => {
+    const { app, network } = await startWithCachedCalls();
+    network.moveTo('away');
+    await renderApp(app);
+    await screen.findByText('Router not reachable');
+
+    await pressButton(/^Grandma/);
+
+    expect(await screen.findByRole('button', { name: 'Call back' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Block' })).toBeDisabled();
+  });
+
+  test('opens the statistics from the menu', async () => {
+    await renderWithCalls();
+
+    await pressButton('More actions');
+    await pressButton('Statistics');
+
+    expect(await screen.findByText('1 call · 1 missed')).toBeOnTheScreen();
+  });
+});

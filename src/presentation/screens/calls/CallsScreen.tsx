@@ -56,7 +56,7 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   const updateFilter = (changes: Partial<CallFilter>) => setFilter({ ...filter, ...changes });
   const appliedFilter = useDeferredValue(filter);
   const searchCalls = useMemo(
-    () => createCallSearch(calls ?? [], region, number => directory.findName(number)),
+    () => createCallSearch(calls ?? [], region, call => directory.findCallName(call)),
     [calls, region, directory],
   );
   const matchingCalls = useMemo(() => searchCalls(appliedFilter), [searchCalls, appliedFilter]);

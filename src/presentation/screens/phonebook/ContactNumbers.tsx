@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { parseTypedNumber } from '../../../domain/phone-number';
 import type { PhonebookEntry } from '../../../domain/phonebook/phonebook';
 import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
@@ -24,6 +25,11 @@ export function ContactNumbers({ contact }: { contact: PhonebookEntry }) {
         {contact.numbers.map(({ number, type }, index) => {
           const title = formatPhoneNumber(number);
           const subtitle = t(`phonebook.numberTypes.${type}`);
+          // A phone book can also hold SIP addresses and notes, which cannot be dialled.
+          if (!parseTypedNumber(number)) {
+            const icon = <IconBadge name="notes" tone="neutral" />;
+            return <ListRow key={index} leading={icon} title={number} subtitle={subtitle} />;
+          }
           return (
             <ListRow
               key={index}
