@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import {
-  systemActionSchema,
+  AGENT_ACTIONS,
   type AgentAction,
   type AgentStatus,
   type CommandResult,
@@ -13,7 +13,6 @@ import { ACTION_COMMANDS, SCREENSHOT_FILE } from './action-commands';
 import type { Executor, ProgramCommand } from './executor';
 import { RequestError } from './request-error';
 
-const ALL_ACTIONS: AgentAction[] = [...systemActionSchema.options, 'screenshot'];
 const MAX_REASON_LENGTH = 200;
 
 export interface ControllerOptions {
@@ -35,7 +34,7 @@ export class ComputerController {
   getStatus(): AgentStatus {
     return {
       operatingSystem: this.options.operatingSystem,
-      supportedActions: ALL_ACTIONS.filter(action => this.listCommands(action).length > 0),
+      supportedActions: AGENT_ACTIONS.filter(action => this.listCommands(action).length > 0),
       allowsCommands: this.options.allowsCommands,
     };
   }

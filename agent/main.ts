@@ -1,7 +1,7 @@
 import { runCli } from './cli';
-import { createProcessExecutor } from './process-executor';
+import { processExecutor } from './process-executor';
 
-runCli(process.argv.slice(2), { executor: createProcessExecutor(), printLine: console.log }).catch(
+runCli(process.argv.slice(2), { executor: processExecutor, printLine: console.log }).catch(
   (error: NodeJS.ErrnoException) => {
     console.error(error.message);
     if (error.code === 'EADDRINUSE') {

@@ -29,7 +29,6 @@ function killProcessTree(pid: number): void {
 function runProcess(
   [program, ...args]: ProgramCommand,
   options: Pick<SpawnOptions, 'cwd' | 'shell'>,
-  timeoutMs: number,
 ): Promise<CommandResult> {
   return new Promise(resolve => {
     const child = spawn(program, args, {
@@ -65,7 +64,7 @@ function runProcess(
         killProcessTree(child.pid);
       }
       resolveResult(null, true);
-    }, timeoutMs);
+    }, COMMAND_TIMEOUT_MS);
 
     child.stdout.on('data', collectOutput);
     child.stderr.on('data', collectOutput);
@@ -82,11 +81,8 @@ function runProcess(
   });
 }
 
-export function createProcessExecutor(timeoutMs = COMMAND_TIMEOUT_MS): Executor {
-  return {
-    isInstalled: program => which.sync(program, { nothrow: true }) !== null,
-    runProgram: (command, workingDirectory) =>
-      runProcess(command, { cwd: workingDirectory }, timeoutMs),
-    runShell: commandLine => runProcess([commandLine], { cwd: homedir(), shell: true }, timeoutMs),
-  };
-}
+export const processExecutor: Executor = {
+  isInstalled: program => which.sync(program, { nothrow: true }) !== null,
+  runProgram: (command, workingDirectory) => runProcess(command, { cwd: workingDirectory }),
+  runShell: commandLine => runProcess([commandLine], { cwd: homedir(), shell: true }),
+};

@@ -17,6 +17,8 @@ export const systemActionSchema = z.enum([
   'shutDown',
 ]);
 
+export const AGENT_ACTIONS = [...systemActionSchema.options, 'screenshot'] as const;
+
 export const agentStatusSchema = z.object({
   operatingSystem: z.enum(['windows', 'macos', 'linux']),
   /** Strings, because a newer agent can list actions that this release does not know. */
@@ -33,8 +35,14 @@ export const commandResultSchema = z.object({
   isTruncated: z.boolean(),
 });
 
+/** In pixels. */
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
 export type SystemAction = z.infer<typeof systemActionSchema>;
-export type AgentAction = SystemAction | 'screenshot';
+export type AgentAction = (typeof AGENT_ACTIONS)[number];
 export type AgentStatus = z.infer<typeof agentStatusSchema>;
 export type OperatingSystem = AgentStatus['operatingSystem'];
 export type CommandResult = z.infer<typeof commandResultSchema>;

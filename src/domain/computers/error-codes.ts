@@ -1,1 +1,12 @@
-export type ComputersErrorCode = 'timeout';
+export type ComputersErrorCode =
+  | 'agentActionFailed'
+  | 'agentActionUnsupported'
+  | 'agentCertificateChanged'
+  | 'agentCommandsDisabled'
+  | 'agentNotPaired'
+  | 'agentOutcomeUnknown'
+  | 'agentRateLimited'
+  | 'agentSecretRejected'
+  | 'agentUnexpectedReply'
+  | 'agentUnreachable'
+  | 'duplicateComputer';
