@@ -107,11 +107,11 @@ function toRequestError(error: Error): RequestError {
 function createErrorHandler(writeLog: LogWriter): ErrorRequestHandler {
   return (error: Error, { ip }, response, _next) => {
     const { status, code, message } = toRequestError(error);
+    response.status(status).json({ error: code, message });
     // A blocked client must not be able to fill the disk.
     if (code !== 'rateLimited') {
       writeLog(`${ip} ${code}: ${message}`);
     }
-    response.status(status).json({ error: code, message });
   };
 }
 

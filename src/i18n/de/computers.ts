@@ -1,7 +1,5 @@
 const AGENT_UNREACHABLE_HINT =
   'Prüfe, ob der Computer an ist, der Agent läuft und die Firewall ihn zulässt. Unterwegs brauchst du ein VPN.';
-const ALLOW_COMMANDS_HINT =
-  'Zum Einschalten starte den Agenten auf dem Computer mit der Option\n--allow-commands';
 const UNSAVED_WORK_WARNING =
   'Offene Programme werden beendet. Ungespeicherte Arbeit kann verloren gehen.';
 
@@ -96,8 +94,7 @@ export const computers = {
     searching: 'Suche den Agenten unter {{ip}}, Port {{port}} …',
     fingerprint: 'Fingerabdruck',
     code: 'Kopplungscode',
-    codeHint:
-      'Der Agent zeigt ihn beim ersten Start, später mit\nnode boxline-agent.cjs --show-code',
+    codeHint: 'Der Agent zeigt den Code beim ersten Start. So siehst du ihn erneut:',
     action: 'Vertrauen und koppeln',
     paired: 'Mit {{name}} gekoppelt',
   },
@@ -160,7 +157,10 @@ export const computers = {
     commandLineHint:
       'Wie in der Eingabeaufforderung oder im Terminal des Computers. Er darf 60 Sekunden laufen.',
     needsConfirmation: 'Vor dem Ausführen fragen',
-    disabled: { title: 'Befehle sind ausgeschaltet', message: ALLOW_COMMANDS_HINT },
+    disabled: {
+      title: 'Befehle sind ausgeschaltet',
+      message: 'Zum Einschalten starte den Agenten auf dem Computer mit dieser Option:',
+    },
     run: 'Ausführen',
     runNamed: '{{name}} ausführen',
     question: '„{{name}}“ auf {{computer}} ausführen?',
@@ -189,8 +189,9 @@ export const computersErrors = {
   agentActionFailed: 'Der Computer konnte das nicht ausführen: {{reason}}',
   agentActionUnsupported: 'Dieser Computer unterstützt diese Aktion nicht.',
   agentCertificateChanged:
-    'Der Fingerabdruck des Agenten hat sich geändert, daher wurde nichts gesendet. Prüfe ihn und kopple neu.',
-  agentCommandsDisabled: `Befehle sind ausgeschaltet. ${ALLOW_COMMANDS_HINT}`,
+    'Der Fingerabdruck des Agenten hat sich geändert, daher wurde nichts gesendet. Prüfe ihn auf der Seite des Computers.',
+  agentCommandsDisabled:
+    'Befehle sind ausgeschaltet. Starte den Agenten auf dem Computer mit der Option --allow-commands.',
   agentNotPaired: 'Kopple zuerst den Agenten auf diesem Computer.',
   agentOutcomeUnknown:
     'Der Computer hat das nicht bestätigt. Prüfe, ob es ausgeführt wurde, bevor du es erneut versuchst.',

@@ -1,8 +1,6 @@
 const AGENT_UNREACHABLE_HINT =
   'Check that the computer is on, the agent is running and the firewall allows it. Away from home, you need a VPN.';
-const ALLOW_COMMANDS_HINT =
-  'To turn them on, start the agent on the computer with the option\n--allow-commands';
-const UNSAVED_WORK_WARNING = 'Open programs are closed. Unsaved work may be lost.';
+const UNSAVED_WORK_WARNING = 'All open programs are closed, so work that is not saved may be lost.';
 
 export const computers = {
   title: 'Computers',
@@ -94,8 +92,7 @@ export const computers = {
     searching: 'Looking for the agent at {{ip}}, port {{port}}…',
     fingerprint: 'Fingerprint',
     code: 'Pairing code',
-    codeHint:
-      'The agent shows it on its first start, and later with\nnode boxline-agent.cjs --show-code',
+    codeHint: 'The agent shows the code on its first start. To see it again, run:',
     action: 'Trust and pair',
     paired: 'Paired with {{name}}',
   },
@@ -157,7 +154,10 @@ export const computers = {
     commandLineHint:
       'As you would type it in the computer’s Command Prompt or Terminal. It may run for 60 seconds.',
     needsConfirmation: 'Ask before running',
-    disabled: { title: 'Commands are turned off', message: ALLOW_COMMANDS_HINT },
+    disabled: {
+      title: 'Commands are turned off',
+      message: 'To turn them on, start the agent on the computer with this option:',
+    },
     run: 'Run',
     runNamed: 'Run {{name}}',
     question: 'Run “{{name}}” on {{computer}}?',
@@ -183,8 +183,9 @@ export const computersErrors = {
   agentActionFailed: 'The computer could not do this: {{reason}}',
   agentActionUnsupported: 'This computer does not support this action.',
   agentCertificateChanged:
-    'The agent’s fingerprint changed, so nothing was sent. Check it and pair again.',
-  agentCommandsDisabled: `Commands are turned off. ${ALLOW_COMMANDS_HINT}`,
+    'The agent’s fingerprint changed, so nothing was sent. Go to the computer’s page to check it.',
+  agentCommandsDisabled:
+    'Commands are turned off. Start the agent on the computer with the option --allow-commands.',
   agentNotPaired: 'Pair with the agent on this computer first.',
   agentOutcomeUnknown:
     'The computer did not confirm this. Check whether it took effect before you try again.',

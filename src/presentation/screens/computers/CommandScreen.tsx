@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import type { CommandRun } from '../../../infrastructure/services/command-runs.service';
 import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { ErrorNotice, NoticeCard } from '../../components/NoticeCard';
 import { ProgressLabel } from '../../components/ProgressLabel';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
-import { SurfaceCard } from '../../components/SurfaceCard';
 import type { ScreenProps } from '../../navigation/routes';
+import { CommandLineCard } from './CommandLineCard';
 import { CommandOutput } from './CommandOutput';
 import { useCommandRun } from './useCommandRun';
 import { useComputer, useSavedCommand } from './useComputers';
@@ -71,14 +70,7 @@ export function CommandScreen({ navigation, route }: ScreenProps<'ComputerComman
       }
     >
       <CommandOutput output={latestRun?.status === 'finished' ? latestRun.result.output : ''}>
-        <SurfaceCard>
-          <AppText variant="detail" color="secondaryText">
-            {computer.name}
-          </AppText>
-          <AppText isMonospace numberOfLines={6}>
-            {command.commandLine}
-          </AppText>
-        </SurfaceCard>
+        <CommandLineCard description={computer.name} commandLine={command.commandLine} />
         <RunStatus run={latestRun} />
       </CommandOutput>
       {confirmationSheet}

@@ -4,10 +4,10 @@ import type { Computer, SavedCommand } from '../../../domain/computers/computer'
 import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { NoticeCard } from '../../components/NoticeCard';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAppNavigation } from '../../navigation/routes';
+import { CommandLineCard } from './CommandLineCard';
 import { useCommandRun } from './useCommandRun';
 import { useRunSummary } from './useRunSummary';
 
@@ -72,7 +72,11 @@ export function CommandsSection({ computer, agentStatus }: CommandsSectionProps)
     <>
       <SectionTitle title={t('commands.title')} action={hasCommands ? addAction : undefined} />
       {agentStatus && !agentStatus.allowsCommands && (
-        <NoticeCard title={t('commands.disabled.title')} message={t('commands.disabled.message')} />
+        <CommandLineCard
+          title={t('commands.disabled.title')}
+          description={t('commands.disabled.message')}
+          commandLine="--allow-commands"
+        />
       )}
       <RowGroup>
         {computer.commands.map(command => (

@@ -21,6 +21,7 @@ import { VERBATIM_INPUT } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
 import { useAppMutation } from '../../hooks/useAppMutation';
 import type { ScreenProps } from '../../navigation/routes';
+import { CommandLineCard } from './CommandLineCard';
 import { useComputer } from './useComputers';
 
 export function PairingScreen({ route }: ScreenProps<'ComputerPairing'>) {
@@ -79,7 +80,6 @@ export function PairingScreen({ route }: ScreenProps<'ComputerPairing'>) {
           form={form}
           name="pairingCode"
           label={t('computers.pairing.code')}
-          hint={t('computers.pairing.codeHint')}
           error={pairing.error ? describeError(t, pairing.error) : undefined}
           placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
           icon="key"
@@ -87,6 +87,10 @@ export function PairingScreen({ route }: ScreenProps<'ComputerPairing'>) {
           autoComplete="off"
           keyboardType="ascii-capable"
           enterKeyHint="done"
+        />
+        <CommandLineCard
+          description={t('computers.pairing.codeHint')}
+          commandLine="node boxline-agent.cjs --show-code"
         />
       </ScrollContent>
       <FormExitGuard isDirty={form.formState.isDirty} isSaved={pairing.isSuccess} />

@@ -58,6 +58,7 @@ export function ZoomableImage({ uri, size, label }: ZoomableImageProps) {
     },
   });
   const pan = usePanGesture({
+    averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       const { scale, x, y } = zoom.get();
       zoom.set(clampToFrame(scale, x + changeX, y + changeY));
