@@ -26,7 +26,8 @@ export function NativeAudioPlayer({
       ref={videoRef}
       source={source}
       paused={isPaused}
-      audioOutput={output}
+      // The earpiece puts the whole phone into call mode, which a paused player must not keep.
+      audioOutput={isPaused ? 'speaker' : output}
       ignoreSilentSwitch="ignore"
       onLoad={({ duration }) => onLoad(duration)}
       onProgress={({ currentTime }) => onProgress(currentTime)}

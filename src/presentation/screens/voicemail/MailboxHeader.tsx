@@ -28,7 +28,7 @@ export function MailboxHeader({ mailbox }: { mailbox: Mailbox }) {
     <>
       {mailbox.isStorageFull && (
         <NoticeCard
-          icon="disc-full"
+          icon="warning-amber"
           tone="warning"
           title={t('voicemail.storageFull.title')}
           message={t('voicemail.storageFull.message')}

@@ -26,6 +26,7 @@ interface PlaybackState {
   positionSec: number;
   /** Undefined until the file is loaded. */
   durationSec?: number;
+  hasEnded?: boolean;
   error?: Error | null;
 }
 
@@ -93,14 +94,14 @@ export function PlaybackProvider({
 
   function seek(positionSec: number) {
     playerRef.current?.seek(positionSec);
-    updateState({ positionSec });
+    updateState({ positionSec, hasEnded: positionSec === state.durationSec });
   }
 
   function play() {
     if (recording.isError) {
       void recording.refetch();
     }
-    if (state.durationSec !== undefined && state.positionSec >= state.durationSec) {
+    if (state.hasEnded) {
       seek(0);
     }
     updateState({ isPaused: false, error: undefined });
@@ -126,7 +127,7 @@ export function PlaybackProvider({
           output={output}
           onLoad={durationSec => updateState({ durationSec })}
           onProgress={positionSec => updateState({ positionSec })}
-          onEnd={() => updateState({ isPaused: true, positionSec: state.durationSec ?? 0 })}
+          onEnd={() => updateState({ isPaused: true, hasEnded: true })}
           onInterrupt={pause}
           onError={() =>
             setState({

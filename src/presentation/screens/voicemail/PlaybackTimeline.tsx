@@ -69,7 +69,7 @@ export function PlaybackTimeline() {
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', justifyContent: 'space-between' },
+  times: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   time: { fontVariant: ['tabular-nums'] },
   output: { flexShrink: 1 },
 });
