@@ -70,6 +70,7 @@ export const dialing = {
       noRing:
         'Prüfe Einwahlnummer, PIN und die Einstellungen im Router. Klappt Callthrough mit sichtbarer Festnetznummer, kann dein Router sie so nicht unterdrücken.',
     },
+    editSettings: 'Einstellungen ändern',
     confirmed: 'Callthrough unterdrückt jetzt deine Nummer',
   },
   helper: {
@@ -77,7 +78,7 @@ export const dialing = {
     phones: 'Welches Telefon soll klingeln?',
     kinds: {
       cordless: 'Schnurlostelefon',
-      corded: 'Telefonbuchse',
+      corded: 'Analoges Telefon',
       isdn: 'ISDN',
       other: 'Telefon',
     },
@@ -85,7 +86,7 @@ export const dialing = {
     dial: 'Jetzt wählen',
     dialing: {
       title: 'Der Router wählt',
-      message: 'Nimm „{{phone}}“ ab. Es klingelt, sobald der Anruf angenommen wird.',
+      message: '„{{phone}}“ klingelt, sobald die Gegenseite abnimmt.',
     },
     done: 'Fertig',
     cancel: 'Wählen abbrechen',

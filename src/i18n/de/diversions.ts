@@ -24,7 +24,7 @@ export const diversions = {
     delay: 'Wenn niemand abnimmt',
     busy: 'Wenn besetzt ist',
     delayOrBusy: 'Wenn besetzt ist oder niemand abnimmt',
-    parallel: 'Gleichzeitig mit deinen Telefonen',
+    parallel: 'Gleichzeitig',
     directCall: 'Als Direktruf',
     doNotDisturb: 'Während der Klingelsperre',
     vip: 'Für VIP-Kontakte',

@@ -69,17 +69,18 @@ export const dialing = {
       noRing:
         'Check the access number, the PIN and the router’s settings. If callthrough works with your landline number shown, your router cannot hide it this way.',
     },
+    editSettings: 'Change the settings',
     confirmed: 'Callthrough now hides your number',
   },
   helper: {
     title: 'Call from a home phone',
     phones: 'Which phone should ring?',
-    kinds: { cordless: 'Cordless phone', corded: 'Phone socket', isdn: 'ISDN', other: 'Phone' },
+    kinds: { cordless: 'Cordless phone', corded: 'Analogue phone', isdn: 'ISDN', other: 'Phone' },
     changeNeedsConfirmation: 'The router may ask you to confirm this choice of phone.',
     dial: 'Dial now',
     dialing: {
       title: 'The router is dialling',
-      message: 'Pick up “{{phone}}”. It rings once the call is answered.',
+      message: '“{{phone}}” rings as soon as the other side answers.',
     },
     done: 'Done',
     cancel: 'Stop dialling',

@@ -82,7 +82,14 @@ export function CallthroughTestScreen({ navigation }: ScreenProps<'CallthroughTe
           </>
         )}
         {result && result !== 'pending' && (
-          <NoticeCard tone="warning" message={t(`dialing.test.advice.${result}`)} />
+          <>
+            <NoticeCard tone="warning" message={t(`dialing.test.advice.${result}`)} />
+            <ActionButton
+              variant="text"
+              label={t('dialing.test.editSettings')}
+              onPress={() => navigation.replace('Callthrough')}
+            />
+          </>
         )}
       </ScrollContent>
     </StackScreen>
