@@ -7,7 +7,7 @@ import type { RouterClient } from './router-client';
 const MONITOR_PATH = '/api/v0/monitor';
 
 /** Where a router serves rates per device: `online` on FRITZ!OS 8.40, `macaddrs` on earlier 8.x. */
-export interface TrafficSource {
+interface TrafficSource {
   dataset: 'online' | 'macaddrs';
   subsetId: string | number;
 }

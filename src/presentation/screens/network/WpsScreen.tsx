@@ -38,7 +38,7 @@ function WpsSummary({ result }: { result: WpsResult | undefined }) {
     return (
       <EmptyView
         icon="wifi-protected-setup"
-        tone="primary"
+        tone="success"
         title={t('network.wps.heading')}
         message={t('network.wps.intro')}
       />
