@@ -48,7 +48,12 @@ function CallBanner({ alert: { id, routerId, number, caller } }: { alert: CallAl
           openAppLink(app, { routerId, target: 'live-calls' });
         }}
       >
-        <CallHeadline icon="ring-volume" caption={caption} party={party} city={caller.city} />
+        <CallHeadline
+          icon="ring-volume"
+          caption={caption}
+          party={party}
+          city={caller.name ? undefined : caller.city}
+        />
       </Touchable>
       <IconButton
         icon={isVoiceOn ? 'volume-up' : 'volume-off'}

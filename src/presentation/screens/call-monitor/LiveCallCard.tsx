@@ -19,7 +19,7 @@ function RunningDuration({ startedAt }: { startedAt: number }) {
     return () => clearInterval(timer);
   }, []);
   return (
-    <AppText variant="heading" color="onHero" style={styles.duration}>
+    <AppText role="timer" variant="heading" color="onHero" style={styles.duration}>
       {formatClock(Math.max(nowMs - startedAt, 0) / 1000)}
     </AppText>
   );
