@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Platform } from './src/domain/platform/platform';
@@ -11,20 +11,30 @@ import { AppProviders } from './src/presentation/providers/AppProviders';
 import { CallBanners } from './src/presentation/screens/call-monitor/CallBanners';
 import { CrashScreen } from './src/presentation/screens/crash/CrashScreen';
 
-interface StartupProps {
+interface AppProps {
+  platform: Platform;
   loadApp: AppLoader;
-  onLoad: (app: AppContext) => void;
 }
 
 /** An effect and not Suspense, which holds back resolved content for up to 300 ms. */
-function Startup({ loadApp, onLoad }: StartupProps) {
+function Startup({
+  platform: { lifecycle },
+  loadApp,
+  onLoad,
+}: AppProps & { onLoad: (app: AppContext) => void }) {
   const { showBoundary } = useErrorBoundary();
-  useEffect(() => void loadApp().then(onLoad, showBoundary), [loadApp, onLoad, showBoundary]);
+  // iOS also mounts the root for a background poll, which must not fetch what the screens show.
+  const isVisible = useSyncExternalStore(lifecycle.subscribe, () => lifecycle.isForeground());
+  useEffect(() => {
+    if (isVisible) {
+      loadApp().then(onLoad, showBoundary);
+    }
+  }, [isVisible, loadApp, onLoad, showBoundary]);
   return null;
 }
 
 /** The entry point provides the safe area insets around it. */
-export function App({ platform, loadApp }: { platform: Platform; loadApp: AppLoader }) {
+export function App({ platform, loadApp }: AppProps) {
   const [app, setApp] = useState<AppContext>();
   // Outside the boundary, so that a restart does not return to a linked screen that crashed.
   useEffect(() => void (app && openInitialLink(app)), [app]);
@@ -40,7 +50,7 @@ export function App({ platform, loadApp }: { platform: Platform; loadApp: AppLoa
             <RootNavigator />
           </AppProviders>
         ) : (
-          <Startup loadApp={loadApp} onLoad={setApp} />
+          <Startup platform={platform} loadApp={loadApp} onLoad={setApp} />
         )}
       </ErrorBoundary>
     </GestureHandlerRootView>

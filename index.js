@@ -9,7 +9,7 @@ import { registerHeadlessTask } from './src/infrastructure/native/scheduler';
 import { runBackgroundTask } from './src/infrastructure/services/background-task.service';
 import { createAppLoader } from './src/infrastructure/start-app';
 
-installCrashHandlers();
+void installCrashHandlers();
 
 const loadApp = createAppLoader(nativePlatform);
 // A notification tap needs its listener at once. `App` shows a failure.

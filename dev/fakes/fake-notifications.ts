@@ -49,8 +49,11 @@ export class FakeForegroundService implements ForegroundService {
     if (this.failure) {
       return Promise.reject(this.failure);
     }
+    if (!this.notification) {
+      this.activity.record('foreground service', 'started');
+    }
     this.notification = notification;
-    return Promise.resolve(this.activity.record('foreground service', 'started'));
+    return Promise.resolve();
   }
 
   stop(): Promise<void> {

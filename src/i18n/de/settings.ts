@@ -8,7 +8,7 @@ export const settings = {
       title: 'Alle eingehenden Anrufe',
       subtitle: 'Auch wenn jemand abnimmt',
     },
-    notifyVoicemail: { title: 'Sprachnachrichten', subtitle: 'Wenn jemand aufspricht' },
+    notifyVoicemail: { title: 'Sprachnachrichten', subtitle: 'Wenn jemand eine hinterlässt' },
     notifyFax: { title: 'Faxe', subtitle: 'Wenn ein Fax ankommt' },
     voiceAnnounce: { title: 'Anrufer ansagen', subtitle: 'Sagt beim Klingeln den Namen' },
     monitorInBackground: {

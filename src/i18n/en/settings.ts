@@ -22,7 +22,7 @@ export const settings = {
     android: 'While Boxline is closed, it checks your routers about every 15 minutes.',
     ios: 'While Boxline is closed, iOS decides when it checks your routers: every 15 minutes at best.',
   },
-  notificationsOff: 'Your phone does not let Boxline notify you.',
+  notificationsOff: 'Notifications are not allowed.',
   theme: { title: 'Theme', light: 'Light', dark: 'Dark' },
   language: 'Language',
   followsSystem: 'Same as your phone',

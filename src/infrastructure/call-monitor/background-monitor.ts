@@ -19,12 +19,12 @@ async function startOrStopService(app: AppContext, state: ServiceState): Promise
     device.operatingSystem === 'android' && app.preferences.getState().monitorInBackground;
 
   if (!isEnabled || !defaultRouter) {
-    if (state === 'running') {
+    if (state !== 'stopped') {
       await foregroundService.stop();
     }
     return 'stopped';
   }
-  if (state !== 'running' && lifecycle.isForeground()) {
+  if (lifecycle.isForeground()) {
     await foregroundService.start(createMonitorNotification(app, defaultRouter.id));
     return 'running';
   }

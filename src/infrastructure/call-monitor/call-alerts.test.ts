@@ -7,7 +7,6 @@ import {
 import { addSecondRouter, startTestApp, type TestApp } from '../../../dev/testing/test-app';
 import { waitUntil } from '../../../dev/testing/wait-until';
 import { blockListQuery } from '../queries/block-list.query';
-import { phonebookQuery } from '../queries/phonebook.query';
 import { deleteRouter } from '../services/routers.service';
 import { updateSettings } from '../services/settings.service';
 import { syncForegroundService } from './background-monitor';
@@ -168,6 +167,15 @@ describe('background monitor', () => {
     await syncForegroundService(headless.app);
 
     expect(headless.platform.activity.listTexts('foreground service')).toEqual([]);
+  });
+
+  test('updates the notification of the service to a new language', async () => {
+    const { app, platform } = await startMonitoringApp(SERVICE_ON);
+
+    await updateSettings(app, { language: 'de' });
+    await syncForegroundService(app);
+
+    expect(platform.foregroundService.notification?.title).toBe('Live-Anrufe sind an');
   });
 
   test('stops the service when the last router is deleted', async () => {

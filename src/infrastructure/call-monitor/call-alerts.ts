@@ -66,8 +66,17 @@ async function identifyAndAnnounce(app: AppContext, alert: CallAlert): Promise<v
   }
 }
 
+async function notifyRinging(app: AppContext, alert: CallAlert): Promise<void> {
+  const { notifier } = app.platform;
+  await notifier.display(createRingingNotification(app, alert));
+  // A cancellation can overtake the display, which takes longer.
+  const alerts = getCallAlertStore(app).getState();
+  if (!alerts.some(({ id }) => id === alert.id)) {
+    await notifier.cancel(alert.id);
+  }
+}
+
 function raiseCallAlert(app: AppContext, routerId: string, call: LiveCall): void {
-  const { lifecycle, notifier } = app.platform;
   const caller = identifyCaller(app, routerId, call.number);
   if (caller.isBlocked) {
     return;
@@ -77,7 +86,7 @@ function raiseCallAlert(app: AppContext, routerId: string, call: LiveCall): void
   // A phone without a speech engine still shows the banner and the notification.
   void Promise.allSettled([
     caller.name ? announceCaller(app, call.number, caller) : identifyAndAnnounce(app, alert),
-    !lifecycle.isForeground() && notifier.display(createRingingNotification(app, alert)),
+    !app.platform.lifecycle.isForeground() && notifyRinging(app, alert),
   ]);
 }
 

@@ -4,7 +4,7 @@ import { startMonitoringApp, waitForMonitorStatus } from '../../../dev/testing/r
 import { startTestApp, type TestApp } from '../../../dev/testing/test-app';
 import { waitUntil } from '../../../dev/testing/wait-until';
 import { getCallHistoryStore } from '../../data/store/call-history.store';
-import { deleteRouter } from '../services/routers.service';
+import { deleteRouter, updateRouter } from '../services/routers.service';
 import { startServices } from '../start-app';
 import { getCallMonitor } from './call-monitor';
 
@@ -113,6 +113,19 @@ describe('reconnecting', () => {
     await waitForMonitorStatus(context, 'portClosed');
 
     expect(Date.now() - startTime).toBe(121_000);
+  });
+
+  test('replaces its socket when the router returns from a long outage', async () => {
+    enableFakeTimeouts();
+    const context = await startMonitoringApp();
+    const { server } = context.router.callMonitor;
+    server.silenceClients();
+    await updateRouter(context.app, context.routerId, { restartEndsAt: Date.now() + 60_000 });
+
+    jest.advanceTimersByTime(60_000);
+    await waitForMonitorStatus(context, 'connected');
+
+    expect(server.attemptCount).toBe(2);
   });
 
   test('keeps a call that is still in progress after a reconnection', async () => {

@@ -2,7 +2,7 @@ import { getCallHistoryStore } from '../../data/store/call-history.store';
 import { createCallMonitorStore } from '../../data/store/call-monitor.store';
 import { applyMonitorEvent, findActiveEntry } from '../../domain/call-monitor/live-calls';
 import type { MonitorEvent, MonitorStatus } from '../../domain/call-monitor/monitor-event';
-import { isDisconnected } from '../../domain/routers/connection-state';
+import { isDisconnected, type ConnectionState } from '../../domain/routers/connection-state';
 import { defineRouterSingleton, type AppContext } from '../app-context';
 import { callsQuery } from '../queries/calls.query';
 import { MonitorConnection } from './monitor-connection';
@@ -10,6 +10,8 @@ import { findVerifiedHost } from './monitor-host';
 
 // The router can finish a call's list entry and its recording after the DISCONNECT line.
 const FOLLOW_UP_SYNC_DELAY_MS = 5000;
+// An outage of this length can have been a restart, which drops the socket without notice.
+const MIN_RESTART_DURATION_MS = 10_000;
 
 /** One router's live calls. It keeps the call history up to date with them. */
 class CallMonitor {
@@ -17,6 +19,7 @@ class CallMonitor {
   private readonly connection: MonitorConnection;
   /** Empty while the monitor is stopped. */
   private subscriptions: (() => void)[] = [];
+  private outageStartedAt: number | undefined;
   private followUpTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -40,11 +43,9 @@ class CallMonitor {
         this.connection.disconnect();
         void this.reconnect();
       }),
-      connections.getConnection(this.routerId).state.subscribe((state, previous) => {
-        if (isDisconnected(state) !== isDisconnected(previous)) {
-          void this.reconnect();
-        }
-      }),
+      connections
+        .getConnection(this.routerId)
+        .state.subscribe(state => this.handleRouterState(state)),
     ];
     void this.reconnect();
   }
@@ -59,6 +60,18 @@ class CallMonitor {
   async reconnect(): Promise<void> {
     if (this.subscriptions.length > 0) {
       await this.connection.connect();
+    }
+  }
+
+  private handleRouterState(state: ConnectionState): void {
+    if (isDisconnected(state)) {
+      this.outageStartedAt ??= Date.now();
+    } else if (this.outageStartedAt !== undefined) {
+      const mayHaveRestarted = Date.now() - this.outageStartedAt >= MIN_RESTART_DURATION_MS;
+      this.outageStartedAt = undefined;
+      if (mayHaveRestarted || this.state.getState().status !== 'connected') {
+        void this.reconnect();
+      }
     }
   }
 

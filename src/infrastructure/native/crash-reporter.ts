@@ -1,4 +1,3 @@
-import type * as CrashlyticsModule from '@react-native-firebase/crashlytics';
 import { TurboModuleRegistry } from 'react-native';
 import type { CrashReporter } from '../../domain/platform/crash-reporter';
 import { redactError } from '../../domain/redact-error';
@@ -13,22 +12,27 @@ interface HermesRuntime {
 
 // A build without a configuration file has no Firebase, and the import would throw.
 // A debug build keeps React Native's own handlers, which show the messages.
-const firebase =
-  !__DEV__ && TurboModuleRegistry.get('NativeRNFBTurboApp')
-    ? (require('@react-native-firebase/crashlytics') as typeof CrashlyticsModule)
-    : undefined;
+const isEnabled = !__DEV__ && Boolean(TurboModuleRegistry.get('NativeRNFBTurboApp'));
+
+const importCrashlytics = () => import('@react-native-firebase/crashlytics');
+
+async function uploadError(error: Error): Promise<void> {
+  const { getCrashlytics, recordError } = await importCrashlytics();
+  recordError(getCrashlytics(), error);
+}
 
 export const nativeCrashReporter: CrashReporter = {
-  recordError: error => firebase?.recordError(firebase.getCrashlytics(), error),
+  recordError: error => void Promise.allSettled([isEnabled && uploadError(error)]),
 };
 
-export function installCrashHandlers(): void {
-  if (!firebase) {
+export async function installCrashHandlers(): Promise<void> {
+  if (!isEnabled) {
     return;
   }
+  const { getCrashlytics } = await importCrashlytics();
   // This installs the library's global handler, which uploads an error with its message and then
   // crashes natively with it. Its replacement passes on only the redacted error.
-  firebase.getCrashlytics();
+  getCrashlytics();
   const uploadAndCrash = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => uploadAndCrash(redactError(error), isFatal));
 

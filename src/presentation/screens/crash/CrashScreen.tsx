@@ -1,6 +1,7 @@
 import { useErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 import { resolveLanguage, settingsSchema } from '../../../domain/settings';
 import { de } from '../../../i18n/de';
 import { en } from '../../../i18n/en';
@@ -10,6 +11,8 @@ import { EmptyView } from '../../components/EmptyView';
 import { ScrollContent } from '../../components/ScrollContent';
 import { DARK_THEME, LIGHT_THEME } from '../../constants/theme';
 import { ThemeContext } from '../../providers/contexts';
+
+const DEFAULT_PREFERENCES = createStore(() => settingsSchema.parse({}));
 
 interface CrashScreenProps {
   /** Undefined when the app failed to start. */
@@ -22,7 +25,7 @@ export function CrashScreen({ app, deviceLocale }: CrashScreenProps) {
   const { resetBoundary } = useErrorBoundary();
   const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   const systemScheme = useColorScheme();
-  const settings = app?.preferences.getState() ?? settingsSchema.parse({});
+  const settings = useStore(app?.preferences ?? DEFAULT_PREFERENCES);
   const scheme = settings.theme === 'system' ? systemScheme : settings.theme;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const translations = { en, de }[resolveLanguage(settings.language, deviceLocale)];

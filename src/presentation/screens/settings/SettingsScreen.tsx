@@ -7,12 +7,12 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { SettingsRow } from '../../components/SettingsRow';
 import { StackScreen } from '../../components/StackScreen';
 import { useApp } from '../../hooks/useApp';
+import { useSetting } from '../../hooks/useSetting';
 import type { ScreenProps } from '../../navigation/routes';
 import { MonitorSettings } from './MonitorSettings';
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 import { SettingChoiceRow } from './SettingChoiceRow';
 import { SettingSwitchRow } from './SettingSwitchRow';
-import { useSetting } from '../../hooks/useSetting';
 
 function NotificationSettings() {
   const { t } = useTranslation();
