@@ -7,8 +7,6 @@ import { ChartFrame } from './ChartFrame';
 
 const PLOT_HEIGHT = 120;
 const MARKER_SIZE = 10;
-/** The distance from the top of `LineChart` to the top of its value axis. */
-const LINE_CHART_TOP_INSET = 10;
 
 interface ValueRange {
   bottom: number;
@@ -136,13 +134,7 @@ export function AreaChart({
 const useStyles = createThemedStyles(theme => ({
   plot: { flex: 1, justifyContent: 'center' },
   middleRule: { height: 1, backgroundColor: theme.border },
-  line: {
-    position: 'absolute',
-    top: -LINE_CHART_TOP_INSET,
-    left: 0,
-    right: 0,
-    pointerEvents: 'none',
-  },
+  line: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   cursor: {
     position: 'absolute',
     top: 0,

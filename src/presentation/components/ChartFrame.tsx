@@ -2,9 +2,11 @@ import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
-import { SPACING } from '../constants/theme';
+import { SPACING, TEXT_VARIANTS } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
+
+const LABEL_HEIGHT = TEXT_VARIANTS.caption.lineHeight;
 
 interface ChartFrameProps {
   height: number;
@@ -83,7 +85,7 @@ export function ChartFrame({
           </View>
         </View>
         {valueLabels && (
-          <View aria-hidden style={[styles.valueAxis, { height }]}>
+          <View aria-hidden style={[styles.valueAxis, { height: height + LABEL_HEIGHT }]}>
             {valueLabels.map(renderLabel)}
           </View>
         )}
@@ -94,12 +96,17 @@ export function ChartFrame({
 
 const useStyles = createThemedStyles(theme => ({
   column: { gap: SPACING.xs },
-  body: { flexDirection: 'row', gap: SPACING.sm },
+  body: { marginTop: SPACING.xs, flexDirection: 'row', gap: SPACING.sm },
   fill: { flex: 1 },
   labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
   selectionText: { flexShrink: 1 },
   centeredLabel: { flex: 1, textAlign: 'center' },
-  valueAxis: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  // The margin centres the first label on the top of the plot.
+  valueAxis: {
+    marginTop: -LABEL_HEIGHT / 2,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   plot: {
     flexDirection: 'row',
     borderTopWidth: 1,
