@@ -69,6 +69,12 @@ describe('values', () => {
     expect(device).toMatchObject({ on: undefined, powerW: undefined, tempC: undefined });
   });
 
+  test('reads the power 0 of a house meter as unknown', () => {
+    const device = parseEntry(MASKS.meter, '<powermeter><power>0</power></powermeter>');
+
+    expect(device).toMatchObject({ powerW: undefined });
+  });
+
   test('reads the humidity -9999 as unknown', () => {
     const device = parseEntry(1048864, '<humidity><rel_humidity>-9999</rel_humidity></humidity>');
 

@@ -96,6 +96,7 @@ export function parseDevice(element: XmlElement, routerId: string): SmartDevice 
   const fields = getFields(element);
   const hkr = getSection(element, 'hkr');
   const powerMeter = getSection(element, 'powermeter');
+  const powerW = parseScaledInteger(powerMeter.power, 1000);
   const percent = parsePercent(getSection(element, 'levelcontrol').levelpercentage);
 
   return {
@@ -108,7 +109,8 @@ export function parseDevice(element: XmlElement, routerId: string): SmartDevice 
     present: parseFlag(fields.present) ?? false,
     isTransmitting: parseFlag(fields.txbusy) ?? false,
     on: parseFlag(getSection(element, 'switch').state || getSection(element, 'simpleonoff').state),
-    powerW: parseScaledInteger(powerMeter.power, 1000),
+    // A house meter that withholds its power, such as one without its PIN, can report 0.
+    powerW: kind === 'meter' && powerW === 0 ? undefined : powerW,
     energyWh: parseScaledInteger(powerMeter.energy),
     tempC:
       parseScaledInteger(getSection(element, 'temperature').celsius, 10) ??
