@@ -6,7 +6,7 @@ import {
   type SmartDeviceKind,
 } from './smart-device';
 
-export interface DeviceFilter {
+interface DeviceFilter {
   kind: SmartDeviceKind | 'all';
   query: string;
 }

@@ -19,7 +19,7 @@ export const statSeriesSchema = z.object({
 });
 
 export type StatSeries = z.infer<typeof statSeriesSchema>;
-export type StatValues = StatSeries['values'];
+type StatValues = StatSeries['values'];
 
 /** Returns the Unix time in milliseconds of the value at `index`. */
 export function getSampleTime({ values, stepSec, endsAt }: StatSeries, index: number): number {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   pressButton,
@@ -9,6 +9,7 @@ import {
 } from '../../../../dev/testing/render-app';
 import { startSmartHomeApp } from '../../../../dev/testing/smart-home-app';
 import { startTestApp } from '../../../../dev/testing/test-app';
+import { waitUntil } from '../../../../dev/testing/wait-until';
 import type { AppContext } from '../../../infrastructure/app-context';
 
 async function renderTab(app: AppContext): Promise<void> {
@@ -123,6 +124,29 @@ describe('the device screen', () => {
     await pressButton(/^Living room,/);
 
     expect(await screen.findByText(/The valve does not move/)).toBeOnTheScreen();
+  });
+
+  test('starts a boost with an end time', async () => {
+    const { router, pollDevices } = await renderDevices('Living room');
+    await pressButton(/^Living room,/);
+
+    await pressControl('switch', 'Boost');
+    await pressButton(/30 min/);
+    await waitUntil(() => router.smartHome.getDevice('Living room').boostEndSec);
+    await pollDevices();
+
+    expect(screen.getByRole('switch', { name: 'Boost' })).toBeChecked();
+  });
+
+  test('ends the window-open mode', async () => {
+    const { router, pollDevices, listSentValues } = await renderDevices('Living room');
+    router.smartHome.getDevice('Living room').windowOpenEndSec = 4_000_000_000;
+    await pollDevices();
+    await pressButton(/^Living room,/);
+
+    await pressControl('switch', 'Window open');
+
+    await waitFor(() => expect(listSentValues('sethkrwindowopen', 'endtimestamp')).toEqual(['0']));
   });
 
   test('says that a removed device no longer exists', async () => {
