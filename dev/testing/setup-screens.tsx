@@ -13,3 +13,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// The sheet and chart libraries leave timeouts running after unmount, which would fail the next file.
+const timeouts: NodeJS.Timeout[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(target, thisArgument, args) {
+    const timeout = Reflect.apply(target, thisArgument, args) as NodeJS.Timeout;
+    timeouts.push(timeout);
+    return timeout;
+  },
+});
+afterAll(() => timeouts.forEach(timeout => clearTimeout(timeout)));
