@@ -1,3 +1,4 @@
+import { generateContacts } from '../dev/fake-router/phonebook/sample-contacts';
 import { test } from './support/screenshots';
 
 test('phone book', async ({ phone, page, router, captureScreen }) => {
@@ -31,6 +32,17 @@ test('empty phone book', async ({ phone, router, captureScreen }) => {
   await phone.getButton('Add contact').first().click();
   await phone.pressButton('Save');
   await captureScreen('contact-invalid');
+});
+
+test('contact picker', async ({ phone, router, captureScreen }) => {
+  router.phonebook.mainBook.replaceContacts(generateContacts(5000));
+  await phone.launchWithRouter();
+  await phone.openTab('More');
+  await phone.pressButton(/^Dial a number/);
+  await phone.pressButton('Choose from the phone book');
+  await phone.getField('Name or number').fill('zoe 499');
+  await phone.getText('Zoë Schmidt 4999').waitFor();
+  await captureScreen('contact-picker');
 });
 
 test('block list', async ({ phone, captureScreen }) => {

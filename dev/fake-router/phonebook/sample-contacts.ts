@@ -3,7 +3,7 @@ import type { FakeContact, FakeContactFields } from './contact';
 
 const { anna, arne, bakery, dentist, deniz, garage, grandma, school } = KNOWN_PARTIES;
 
-export function createFakeContact(
+function createFakeContact(
   { name, number }: { name: string; number: string },
   type = 'home',
 ): FakeContactFields {

@@ -134,6 +134,16 @@ describe('writing', () => {
     expect(mainBook.contacts).toHaveLength(9);
   });
 
+  test('sends nothing after the certificate has changed', async () => {
+    const { addContact, router } = await startWithPhonebook();
+    await router.changeCertificate();
+    router.requests.clear();
+
+    await expect(addContact()).rejects.toMatchObject({ code: 'certificateMismatch' });
+
+    expect(router.requests.entries).toEqual([]);
+  });
+
   test('leaves the cache unchanged without the phone right', async () => {
     const { renameAnna, router, getCachedEntries } = await startWithPhonebook();
     router.accounts.owner.rights = ['NAS'];

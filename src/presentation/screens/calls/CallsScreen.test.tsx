@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   pressButton,
@@ -231,6 +231,28 @@ describe('callers', () => {
     expect(screen.getByRole('button', { name: 'Block' })).toBeDisabled();
   });
 
+  test('shows the location after the lookup is turned on', async () => {
+    const { app } = await renderWithMissedCall('04066969123');
+    await app.preferences.update(settings => ({ ...settings, lookupEnabled: false }));
+    await pressButton(/^040 66969123/);
+
+    await pressButton('Turn on');
+
+    expect(await screen.findByRole('img', { name: 'Map of Hamburg, Germany' })).toBeOnTheScreen();
+  });
+
+  test('downloads the document when the row of a fax is pressed', async () => {
+    const { app, router } = await startTestApp();
+    router.calls.entries = router.calls.entries
+      .filter(call => call.port === 5 && call.path)
+      .slice(0, 1);
+    await renderApp(app);
+
+    await pressButton(/, Incoming, .*Fax$/);
+
+    await waitFor(() => expect(router.requests.findByName('/download.lua')).toHaveLength(1));
+  });
+
   test('opens the statistics from the menu', async () => {
     await renderWithCalls();
 
@@ -238,5 +260,11 @@ describe('callers', () => {
     await pressButton('Statistics');
 
     expect(await screen.findByText('1 call · 1 missed')).toBeOnTheScreen();
+    // The menu closes in a timeout, which must not outlive the test file.
+    await waitFor(() =>
+      expect(screen.queryAllByText('Clear call list', { includeHiddenElements: true }).length).toBe(
+        0,
+      ),
+    );
   });
 });
