@@ -36,12 +36,17 @@ export class FakeFamily {
   private readonly staleBlockStates = new Map<string, { isBlocked: boolean; endsAt: number }>();
 
   constructor(readonly hosts: FakeHosts) {
+    this.assignSampleMembers();
+    hosts.getAccess = host => this.getListedAccess(host);
+  }
+
+  /** Call it again after `hosts.loadSamples`, which replaces the hosts. */
+  assignSampleMembers(): void {
     for (const { hostName, profileId, usedMinutes } of SAMPLE_MEMBERS) {
-      const host = hosts.getByName(hostName);
+      const host = this.hosts.getByName(hostName);
       host.profileId = profileId;
       this.usedMinutes.set(host.mac, usedMinutes);
     }
-    hosts.getAccess = host => this.getListedAccess(host);
   }
 
   findProfile(id: string | null): FakeProfile | undefined {

@@ -29,9 +29,11 @@ export function installParentalControl(core: RouterCore, hosts: FakeHosts) {
     installSiteLists(core, siteLists);
   }
 
-  core.triggers.set('Use up Mia’s time', () =>
-    family.usedMinutes.set(hosts.getByName('Mia’s tablet').mac, 120),
-  );
+  core.triggers.set('Use up Mia’s time', () => {
+    const tablet = hosts.getByName('Mia’s tablet');
+    family.listMembers(tablet.profileId).forEach(({ mac }) => family.usedMinutes.set(mac, 0));
+    family.usedMinutes.set(tablet.mac, family.getUsage(tablet).maxMinutes);
+  });
   core.triggers.set('Redeem the issued tickets', () =>
     tickets.redeem(
       ...tickets.entries.filter(({ status }) => status === 'marked').map(({ code }) => code),

@@ -37,10 +37,10 @@ function findDenialReason({ usage, timePlan, now }: AccessContext): AccessState 
   if (usage?.extraSec) {
     return undefined;
   }
-  if (timePlan && !isAllowedAt(timePlan, now)) {
-    return 'outsideHours';
+  if (usage?.limitSec && usage.usedSec >= usage.limitSec) {
+    return 'budgetExhausted';
   }
-  return usage?.limitSec && usage.usedSec >= usage.limitSec ? 'budgetExhausted' : undefined;
+  return timePlan && !isAllowedAt(timePlan, now) ? 'outsideHours' : undefined;
 }
 
 /** Says why a device has no internet now. The router reports only whether it has. */

@@ -17,7 +17,7 @@ export type TimeWindow = z.infer<typeof timeWindowSchema>;
 export type TimePlan = z.infer<typeof timePlanSchema>;
 
 /** The router's form of a time plan: a state that holds until the next switch point. */
-export interface SwitchPoint {
+interface SwitchPoint {
   minuteOfWeek: number;
   isAllowed: boolean;
 }

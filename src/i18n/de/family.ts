@@ -151,7 +151,7 @@ export const family = {
     count_other: '{{count}} Geräte',
     blockedCount: '{{blockedCount}} gesperrt',
     search: 'Gerätename',
-    hint: 'Schalte ein Gerät aus, um sein Internet zu sperren.',
+    hint: 'Ist ein Schalter aus, hat das Gerät kein Internet.',
     noMatches: 'Ein Gerät erscheint hier, nachdem es einmal verbunden war.',
     withoutProfile: 'Weitere Geräte',
     unknownProfile: 'Vom Router nicht gemeldet',

@@ -149,7 +149,7 @@ export const family = {
     count_other: '{{count}} devices',
     blockedCount: '{{blockedCount}} blocked',
     search: 'Device name',
-    hint: 'Switch a device off to block its internet.',
+    hint: 'Turn a switch off to block that device’s internet.',
     noMatches: 'A device appears here after it has connected once.',
     withoutProfile: 'Other devices',
     unknownProfile: 'Not reported by the router',

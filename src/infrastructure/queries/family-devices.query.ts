@@ -80,9 +80,15 @@ export async function resolveDevices(
   const currentDevices = await app.connections.run(routerId, client =>
     fetchDevices(app, client, fetchWriteTargets),
   );
-  return devices.map(
-    device => currentDevices.find(({ mac }) => mac === device.mac) ?? { ...device, ip: '' },
+  const devicesByMac = new Map(currentDevices.map(device => [device.mac, device]));
+  // A change from elsewhere shows even if it leaves nothing to write.
+  await familyDevicesQuery.setData(app, routerId, cachedDevices =>
+    cachedDevices.map(device => {
+      const { ip, isBlocked, isPaused } = devicesByMac.get(device.mac) ?? device;
+      return { ...device, ip, isBlocked, isPaused };
+    }),
   );
+  return devices.map(device => devicesByMac.get(device.mac) ?? { ...device, ip: '' });
 }
 
 /** Shows a write that the router accepted, and keeps it until the host list has caught up. */

@@ -95,6 +95,16 @@ test('a refused block leaves the cache unchanged', async () => {
   expect(familyDevicesQuery.getData(app, routerId)).toContainEqual(device);
 });
 
+test('a pause with nothing to write shows the block that was set elsewhere', async () => {
+  const { app, router, routerId, fetchDevice } = await startTestFamily();
+  const device = await fetchDevice('Mia’s tablet');
+  router.hosts.getByName('Mia’s tablet').isBlocked = true;
+
+  await pauseDevices(app, routerId, [device]);
+
+  expect(familyDevicesQuery.getData(app, routerId)).toContainEqual({ ...device, isBlocked: true });
+});
+
 test('resumes after a relaunch', async () => {
   const { app, phone, routerId, family, fetchDevices } = await startTestFamily();
   const devices = await fetchDevices('Mia');

@@ -34,7 +34,13 @@ export async function fetchDevicesWithProfiles(client: RouterClient): Promise<Ne
   if (hosts.length === 0 || hosts.some(host => host.filterProfileId)) {
     return hosts;
   }
-  const accessByMac = await ignoreRefusal(fetchAccessByMac(client));
+  const accessByMac = await fetchAccessByMac(client).catch(error => {
+    // Without the device table, the devices have no profile but can still be blocked.
+    if (hasErrorCode(error, 'featureUnavailable', 'permissionDenied')) {
+      return undefined;
+    }
+    throw error;
+  });
   return hosts.map(host => {
     const access = accessByMac?.get(host.mac);
     return {

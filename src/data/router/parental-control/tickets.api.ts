@@ -18,7 +18,7 @@ const ticketPoolSchema = z
   .array(z.object({ id: z.string().regex(TICKET_CODE), assigned: z.string() }))
   .min(1);
 
-export interface PoolTicket {
+interface PoolTicket {
   code: string;
   /** Marked or redeemed: no source says which. */
   isAssigned: boolean;

@@ -8,6 +8,7 @@ import {
 import { describeError } from '../../../i18n/describe-error';
 import { addFilterDomains } from '../../../infrastructure/queries/filter-lists.query';
 import { ActionButton } from '../../components/ActionButton';
+import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormField } from '../../components/FormField';
 import { VERBATIM_INPUT } from '../../components/TextField';
 import { useRouterMutation } from '../../hooks/useAppMutation';
@@ -33,29 +34,36 @@ export function FilterEntryField({ list }: { list: FilterList }) {
   }
 
   return (
-    <FormField
-      {...VERBATIM_INPUT}
-      form={form}
-      name="domains"
-      label={t(`family.filters.${list}.field`)}
-      placeholder={t('family.filters.placeholder')}
-      hint={t(`family.filters.${list}.hint`)}
-      error={addition.error ? describeError(t, addition.error) : undefined}
-      icon="link"
-      inputMode="url"
-      enterKeyHint="done"
-      readOnly={addition.isPending}
-      onChange={addition.reset}
-      onSubmitEditing={submitForm}
-      control={
-        <ActionButton
-          variant="text"
-          label={t('family.filters.add')}
-          isDisabled={isOffline}
-          isLoading={addition.isPending}
-          onPress={submitForm}
-        />
-      }
-    />
+    <>
+      <FormField
+        {...VERBATIM_INPUT}
+        form={form}
+        name="domains"
+        label={t(`family.filters.${list}.field`)}
+        placeholder={t('family.filters.placeholder')}
+        hint={t(`family.filters.${list}.hint`)}
+        error={
+          addition.isError && addition.variables.list === list
+            ? describeError(t, addition.error)
+            : undefined
+        }
+        icon="link"
+        inputMode="url"
+        enterKeyHint="done"
+        readOnly={addition.isPending}
+        onChange={addition.reset}
+        onSubmitEditing={submitForm}
+        control={
+          <ActionButton
+            variant="text"
+            label={t('family.filters.add')}
+            isDisabled={isOffline}
+            isLoading={addition.isPending}
+            onPress={submitForm}
+          />
+        }
+      />
+      <FormExitGuard isDirty={form.formState.isDirty} isSaved={false} />
+    </>
   );
 }

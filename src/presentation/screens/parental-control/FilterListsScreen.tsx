@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../domain/errors';
 import {
   FILTER_LISTS,
   formatDomain,
@@ -12,6 +13,7 @@ import {
   filterListQueries,
   removeFilterEntry,
 } from '../../../infrastructure/queries/filter-lists.query';
+import { ActionButton } from '../../components/ActionButton';
 import { EmptyView } from '../../components/EmptyView';
 import { FilterTabs } from '../../components/FilterTabs';
 import { GroupedList } from '../../components/GroupedList';
@@ -25,8 +27,6 @@ import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
 import { useToast } from '../../providers/ToastProvider';
-import { hasErrorCode } from '../../../domain/errors';
-import { ActionButton } from '../../components/ActionButton';
 import { FilterEntryField } from './FilterEntryField';
 import { useRouterPageAction } from './RouterPageNotice';
 

@@ -10,11 +10,11 @@ import { ActionButton } from '../../components/ActionButton';
 import { EmptyView } from '../../components/EmptyView';
 import { HeaderCard } from '../../components/HeaderCard';
 import { IconBadge } from '../../components/IconBadge';
-import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SettingsRow } from '../../components/SettingsRow';
 import { StackScreen } from '../../components/StackScreen';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useApp, useRouterId } from '../../hooks/useApp';
@@ -61,14 +61,6 @@ export function TicketsScreen() {
   return (
     <StackScreen
       title={t('family.tickets.title')}
-      action={
-        <IconButton
-          icon="autorenew"
-          label={t('family.tickets.renewal.action')}
-          isDisabled={isOffline || actions.isPending}
-          onPress={actions.requestRenewal}
-        />
-      }
       footer={
         <ActionButton
           icon="add"
@@ -106,6 +98,14 @@ export function TicketsScreen() {
                   {tickets.map(ticket => (
                     <TicketRow key={ticket.code} ticket={ticket} onOpen={actions.showTicket} />
                   ))}
+                  <SettingsRow
+                    icon="autorenew"
+                    title={t('family.tickets.renewal.action')}
+                    subtitle={isOffline ? t('common.needsConnection') : undefined}
+                    isDestructive
+                    isDisabled={isOffline || actions.isPending}
+                    onPress={actions.requestRenewal}
+                  />
                 </RowGroup>
               )}
             </>
