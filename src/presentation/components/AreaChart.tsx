@@ -93,7 +93,7 @@ export function AreaChart({
   const lastIndex = values.length - 1;
   const selectedIndex =
     touchedFraction === undefined
-      ? values.findLastIndex(value => value !== null)
+      ? values.map(value => value !== null).lastIndexOf(true)
       : Math.round(touchedFraction * lastIndex);
   const selectedValue = values[selectedIndex];
   const left = (selectedIndex / Math.max(lastIndex, 1)) * width;
