@@ -26,15 +26,16 @@ export function listAppFaxes({ app, routerId }: AppWithRouter): Fax[] {
   );
 }
 
-/** Composes a fax of one page, and queues it. */
-export async function queueFax(
-  { app, platform, routerId }: TestApp,
-  number = '03023125199',
-): Promise<void> {
+/** Returns an addressed draft of one page. */
+export async function composeFax({ app, platform, routerId }: TestApp, number = '03023125199') {
   const draft = new FaxDraft(app, routerId);
   platform.filePicker.selection = [FAKE_PICTURE];
   await draft.addPages('pictures');
-  await sendDraft(app, { draft, number, ownNumber: OWN_NUMBERS.fax });
+  return { draft, number, ownNumber: OWN_NUMBERS.fax };
+}
+
+export async function queueFax(context: TestApp, number?: string): Promise<void> {
+  await sendDraft(context.app, await composeFax(context, number));
 }
 
 export function waitForFaxJobs({ app, routerId }: AppWithRouter): Promise<void> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
 import { createParsedField } from '../form-fields';
-import { parsePhoneNumber, stripFormatting } from '../phone-number';
+import { parsePhoneNumber, parseTypedNumber, stripFormatting } from '../phone-number';
 import type { Region } from '../routers/region';
 
 export const MAX_PAGE_COUNT = 10;
@@ -12,10 +12,9 @@ const MAX_FILE_MEGABYTES = 50;
  * code, because the router demands the second factor for every other form.
  */
 export function parseFaxNumber(text: string, region: Region): string | undefined {
-  const input = text.replace(/^\s*(telefax|fax|tel)\b/i, '');
-  const digits = stripFormatting(input);
+  const digits = parseTypedNumber(text.replace(/^\s*(telefax|fax|tel)[.:]*/i, '')) ?? '';
   // `*` and `#` are refused: with them, a number is a code that changes the router's settings.
-  if (/[a-z,;]/i.test(input) || !/^\+?\d{3,20}$/.test(digits)) {
+  if (!/^\+?\d{3,20}$/.test(digits)) {
     return undefined;
   }
   const number = parsePhoneNumber(digits, region);

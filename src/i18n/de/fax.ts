@@ -10,7 +10,7 @@ export const fax = {
   },
   statuses: {
     received: 'Empfangen',
-    queued: 'Wartet',
+    queued: 'In Warteschlange',
     sending: 'Wird gesendet',
     sent: 'Gesendet',
     failed: 'Nicht gesendet',

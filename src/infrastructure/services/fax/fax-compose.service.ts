@@ -14,6 +14,8 @@ interface AddressedDraft extends Pick<Fax, 'number' | 'ownNumber'> {
   draft: FaxDraft;
 }
 
+const submissions = new WeakMap<FaxDraft, Promise<void>>();
+
 /** The preview, the sent copy and the upload all get their pages from here, so they cannot differ. */
 async function renderDraft(
   app: AppContext,
@@ -38,8 +40,7 @@ export async function createDraftPreview(app: AppContext, input: AddressedDraft)
   return app.platform.files.getUri(await input.draft.createFile('pdf', pdf));
 }
 
-/** Stores the draft as a fax, and queues it. */
-export async function sendDraft(app: AppContext, input: AddressedDraft): Promise<void> {
+async function storeAndEnqueue(app: AppContext, input: AddressedDraft): Promise<void> {
   const { draft, ...parties } = input;
   const sffPages: Uint8Array[] = [];
   const { date, pdf } = await renderDraft(app, input, page => sffPages.push(encodeSffPage(page)));
@@ -59,6 +60,18 @@ export async function sendDraft(app: AppContext, input: AddressedDraft): Promise
     await enqueueFax(app, fax);
   } catch (error) {
     await Promise.allSettled([app.platform.files.remove(getFaxDirectory(fax))]);
+    throw error;
+  }
+}
+
+/** Stores the draft as a fax, and queues it. A double tap still yields one fax. */
+export async function sendDraft(app: AppContext, input: AddressedDraft): Promise<void> {
+  const submission = submissions.get(input.draft) ?? storeAndEnqueue(app, input);
+  submissions.set(input.draft, submission);
+  try {
+    await submission;
+  } catch (error) {
+    submissions.delete(input.draft);
     throw error;
   }
 }

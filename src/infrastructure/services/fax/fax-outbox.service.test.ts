@@ -1,11 +1,17 @@
 import { inflateSync } from 'node:zlib';
 import type { Fault } from '../../../../dev/fake-router/core/faults';
 import { decodeSff } from '../../../../dev/testing/fax-bitmaps';
-import { listAppFaxes, queueFax, waitForFaxJobs } from '../../../../dev/testing/fax-fixtures';
+import {
+  composeFax,
+  listAppFaxes,
+  queueFax,
+  waitForFaxJobs,
+} from '../../../../dev/testing/fax-fixtures';
 import { launchApp, startTestApp, type TestApp } from '../../../../dev/testing/test-app';
 import { waitUntil } from '../../../../dev/testing/wait-until';
 import { getFaxPdfPath } from '../../../domain/fax/fax';
 import { removeFax, saveFax } from './fax-archive.service';
+import { sendDraft } from './fax-compose.service';
 import { enqueueFax } from './fax-outbox.service';
 
 const UPLOAD_PATH = '/cgi-bin/firmwarecfg';
@@ -78,6 +84,15 @@ test('sends a second fax only after the first', async () => {
   expect(listAppFaxes(context).map(fax => fax.status)).toEqual(['queued', 'sending']);
   await releaseLine(context);
   expect(listDestinations(context)).toEqual(['03023125199', '08999998120']);
+});
+
+test('a draft that is submitted twice becomes one fax', async () => {
+  const context = await startWithFastLine();
+  const input = await composeFax(context);
+
+  await Promise.all([sendDraft(context.app, input), sendDraft(context.app, input)]);
+
+  expect(listAppFaxes(context)).toHaveLength(1);
 });
 
 test('does not send a fax that was removed while it was queued', async () => {

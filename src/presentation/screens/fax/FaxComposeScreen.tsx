@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { faxNumbersQuery } from '../../../infrastructure/queries/fax.query';
+import { regionQuery } from '../../../infrastructure/queries/region.query';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyView } from '../../components/EmptyView';
 import { FormExitGuard } from '../../components/FormExitGuard';
@@ -44,6 +45,8 @@ export function FaxComposeScreen() {
   const { t } = useTranslation();
   const { formatPhoneNumber } = useFormat();
   const numbersQuery = useRouterQuery(faxNumbersQuery);
+  // The area code decides how a number is dialled, and the Calls tab may not have fetched it yet.
+  useRouterQuery(regionQuery);
   const sendingNumbers = numbersQuery.data ?? [];
   const composer = useFaxComposer(sendingNumbers);
 

@@ -13,7 +13,7 @@ import { FaxStatusIcon } from './FaxStatusIcon';
 import { RemoveFaxSheet } from './RemoveFaxSheet';
 import { useFaxTexts } from './useFaxTexts';
 
-export function FaxSummaryCard({ fax }: { fax: Fax }) {
+export function FaxSummaryCard({ fax, isDownloading }: { fax: Fax; isDownloading: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDateTime, formatPhoneNumber } = useFormat();
@@ -31,7 +31,7 @@ export function FaxSummaryCard({ fax }: { fax: Fax }) {
             icon="delete-outline"
             color="secondaryText"
             label={t('fax.remove.action')}
-            isDisabled={fax.status === 'sending'}
+            isDisabled={isDownloading || fax.status === 'sending'}
             onPress={() => setIsRemoving(true)}
           />
         }

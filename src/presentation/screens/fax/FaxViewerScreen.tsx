@@ -87,7 +87,7 @@ function FaxViewer({ fax }: { fax: Fax }) {
         )
       }
     >
-      <FaxSummaryCard fax={fax} />
+      <FaxSummaryCard fax={fax} isDownloading={!uri && !error} />
       {uri ? <FaxPages uri={uri} /> : <DocumentPlaceholder error={error} onRetry={refetch} />}
     </StackScreen>
   );
