@@ -102,7 +102,7 @@ export function Workbench({ query }: { query: URLSearchParams }) {
             Pairing code: <code>{agent.pairingCode}</code>
           </p>
           <TriggerButtons labels={agent.triggers} onTrigger={runServerTrigger} />
-          <pre>Fingerprint: {agent.fingerprint}</pre>
+          <pre>{`Fingerprint:\n${agent.fingerprint.replace(/.{48}/, '$&\n')}`}</pre>
         </section>
         <LogSection title="Commands that the agent recorded" lines={agent.commands} />
         <LogSection
