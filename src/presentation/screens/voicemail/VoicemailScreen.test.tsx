@@ -9,6 +9,7 @@ import {
 import { startTestApp, type TestApp } from '../../../../dev/testing/test-app';
 import { waitUntil } from '../../../../dev/testing/wait-until';
 import { voicemailQuery } from '../../../infrastructure/queries/voicemail.query';
+import { getPendingLinkStore } from '../../../infrastructure/services/links.service';
 
 /** One unheard message, and an empty call list, which keeps the rendered tree small. */
 async function startWithMessage() {
@@ -97,6 +98,31 @@ describe('states', () => {
     await pullToRefresh();
 
     expect(await screen.findByRole('button', { name: 'Voicemail, 2' })).toBeOnTheScreen();
+  });
+});
+
+describe('links', () => {
+  async function openLink({ app, routerId }: TestApp, itemId: string) {
+    getPendingLinkStore(app).setState({ link: { target: 'voicemail', routerId, itemId } });
+    await renderApp(app);
+  }
+
+  test('opens the linked message without playing it', async () => {
+    const context = await startWithMessage();
+    const { messages } = await voicemailQuery.fetch(context.app, context.routerId);
+
+    await openLink(context, messages[0]!.id);
+
+    await screen.findByText('0:42');
+    expect(context.platform.audio.player?.isPaused).toBe(true);
+  });
+
+  test('says that the linked message was deleted', async () => {
+    const context = await startWithMessage();
+
+    await openLink(context, 'deleted-message');
+
+    expect(await screen.findByText('That message is no longer on the router.')).toBeOnTheScreen();
   });
 });
 
