@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { needsTestCall } from '../../../domain/dialing/callthrough';
@@ -11,15 +11,13 @@ import {
 } from '../../../infrastructure/services/callthrough.service';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DestructiveRow } from '../../components/DestructiveRow';
 import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormField } from '../../components/FormField';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { OptionRow } from '../../components/OptionRow';
-import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SettingsRow } from '../../components/SettingsRow';
 import { StackScreen } from '../../components/StackScreen';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useRouterMutation } from '../../hooks/useAppMutation';
@@ -28,33 +26,6 @@ import { useRegion } from '../../hooks/useRegion';
 import type { ScreenProps } from '../../navigation/routes';
 
 const ROUTER_STEPS = ['open', 'numbers', 'pin'] as const;
-
-function RemovalRow({ onRemove }: { onRemove: () => void }) {
-  const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <RowGroup>
-        <SettingsRow
-          icon="delete"
-          title={t('dialing.callthrough.remove.action')}
-          isDestructive
-          onPress={() => setIsConfirming(true)}
-        />
-      </RowGroup>
-      {isConfirming && (
-        <ConfirmSheet
-          icon="delete"
-          title={t('dialing.callthrough.remove.title')}
-          message={t('dialing.callthrough.remove.message')}
-          confirmLabel={t('dialing.callthrough.remove.action')}
-          onConfirm={onRemove}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function CallthroughScreen({ navigation }: ScreenProps<'Callthrough'>) {
   const { t } = useTranslation();
@@ -142,7 +113,15 @@ export function CallthroughScreen({ navigation }: ScreenProps<'Callthrough'>) {
             steps={ROUTER_STEPS.map(step => t(`dialing.callthrough.routerSteps.${step}`))}
           />
         </SurfaceCard>
-        {config && <RemovalRow onRemove={removal.mutate} />}
+        {config && (
+          <DestructiveRow
+            label={t('dialing.callthrough.remove.action')}
+            title={t('dialing.callthrough.remove.title')}
+            message={t('dialing.callthrough.remove.message')}
+            confirmLabel={t('dialing.callthrough.remove.action')}
+            onConfirm={removal.mutate}
+          />
+        )}
       </ScrollContent>
       <FormExitGuard
         isDirty={form.formState.isDirty && !save.isSuccess}

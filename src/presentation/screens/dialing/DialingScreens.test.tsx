@@ -6,6 +6,7 @@ import {
   renderApp,
 } from '../../../../dev/testing/render-app';
 import { startTestApp } from '../../../../dev/testing/test-app';
+import { saveCallthrough } from '../../../infrastructure/services/callthrough.service';
 
 async function openMoreTab() {
   const context = await startTestApp();
@@ -72,6 +73,22 @@ test('keeps the landline number when the test call shows it', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('They see your landline number')).toBeOnTheScreen();
+});
+
+test('removes callthrough after a confirmation', async () => {
+  const { app, routerId } = await openMoreTab();
+  await saveCallthrough(app, routerId, {
+    accessNumber: '+493023125901',
+    pin: '0815',
+    showLandline: true,
+  });
+  await pressButton(/^Callthrough/);
+
+  await pressButton('Remove callthrough');
+  await screen.findByText('Remove callthrough?');
+  await pressButton('Remove callthrough');
+
+  expect(await screen.findByText('Not set up')).toBeOnTheScreen();
 });
 
 test('explains that no phone suits the dial helper', async () => {
