@@ -57,3 +57,25 @@ test('has no default host', async () => {
 
   await expect(runCommand('calls')).rejects.toThrow('--host must be');
 });
+
+test.each([
+  ['phonebook', { name: 'Anna Weber', isVip: true }],
+  ['voicemails', { number: '01713920042', heard: false }],
+  ['diversions', { toNumber: '01713920042', enabled: false }],
+  ['wifi', { band: 'guest', ssid: 'Lindenweg Guests' }],
+  ['hosts', { name: 'Study PC', ip: '192.168.178.30' }],
+  ['smart-devices', { name: 'Washing machine', kind: 'socket' }],
+  ['profiles', { name: 'Jonas', filterMode: 'blacklist' }],
+])('reads %s', async (resource, expectedItem) => {
+  const { router, runCommand } = await startInspection();
+
+  const items = await runCommand(
+    resource,
+    '--host',
+    'fritz.box',
+    '--fingerprint',
+    router.fingerprint,
+  );
+
+  expect(items).toContainEqual(expect.objectContaining(expectedItem));
+});
