@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CallEntry } from '../../../domain/calls/call';
 import {
@@ -54,12 +54,11 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
 
   const [filter, setFilter] = useState(NO_CALL_FILTER);
   const updateFilter = (changes: Partial<CallFilter>) => setFilter({ ...filter, ...changes });
-  const appliedFilter = useDeferredValue(filter);
   const searchCalls = useMemo(
     () => createCallSearch(calls ?? [], region, call => directory.findCallName(call)),
     [calls, region, directory],
   );
-  const matchingCalls = useMemo(() => searchCalls(appliedFilter), [searchCalls, appliedFilter]);
+  const matchingCalls = useMemo(() => searchCalls(filter), [searchCalls, filter]);
 
   // A notification or a shortcut asks for a filter. Clearing the parameter lets it ask again.
   const requestedType = route.params?.filter;
@@ -134,7 +133,7 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
         formatSection={formatDay}
         renderRow={renderRow}
         placeholder={renderPlaceholder()}
-        scrollResetKey={appliedFilter}
+        scrollResetKey={filter}
         onRefresh={sync.refetch}
         header={
           <>

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   DEVICE_SORT_ORDERS,
@@ -41,10 +41,9 @@ export function NetworkDevicesScreen({ route }: ScreenProps<'NetworkDevices'>) {
     order => order !== 'traffic' || !traffic.isUnsupported,
   );
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
-  const appliedQuery = useDeferredValue(query);
   const shownDevices = useMemo(
-    () => sortDevices(searchDevices(devices.data ?? [], appliedQuery), sortOrder),
-    [devices.data, appliedQuery, sortOrder],
+    () => sortDevices(searchDevices(devices.data ?? [], query), sortOrder),
+    [devices.data, query, sortOrder],
   );
   const getSection = useCallback(
     ({ active }: MonitoredDevice) =>

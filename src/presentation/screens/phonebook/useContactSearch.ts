@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { createContactSearch } from '../../../domain/phonebook/contact-search';
 import { listContacts, type Phonebook } from '../../../domain/phonebook/phonebook';
 import { useRegion } from '../../hooks/useRegion';
@@ -7,11 +7,10 @@ import { useRegion } from '../../hooks/useRegion';
 export function useContactSearch(phonebooks: Phonebook[] | undefined) {
   const region = useRegion();
   const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query);
   const searchContacts = useMemo(
     () => createContactSearch(listContacts(phonebooks ?? []), region),
     [phonebooks, region],
   );
-  const contacts = useMemo(() => searchContacts(appliedQuery), [searchContacts, appliedQuery]);
+  const contacts = useMemo(() => searchContacts(query), [searchContacts, query]);
   return { query, setQuery, contacts };
 }

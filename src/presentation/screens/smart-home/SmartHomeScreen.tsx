@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -41,12 +41,10 @@ export function SmartHomeScreen() {
   const socketsPerRow = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
 
   const [filter, setFilter] = useState(NO_DEVICE_FILTER);
-  const appliedFilter = useDeferredValue(filter);
   const kindFilters = listKindFilters(devices ?? [], filter);
   const rows = useMemo(
-    () =>
-      createDeviceRows(filterDevices(devices ?? [], appliedFilter), favoriteAins, socketsPerRow),
-    [devices, appliedFilter, favoriteAins, socketsPerRow],
+    () => createDeviceRows(filterDevices(devices ?? [], filter), favoriteAins, socketsPerRow),
+    [devices, filter, favoriteAins, socketsPerRow],
   );
   const getSectionTitle = useCallback(
     (row: DeviceRow) => t(`smartHome.sections.${row.section}`),
@@ -107,7 +105,7 @@ export function SmartHomeScreen() {
         renderRow={renderRow}
         header={devices && <RefreshErrorNotice query={query} />}
         placeholder={renderPlaceholder()}
-        scrollResetKey={appliedFilter}
+        scrollResetKey={filter}
         onRefresh={query.refetch}
       />
     </TabScreen>
