@@ -7,7 +7,14 @@ const routerLinkSchema = z.object({ routerId: z.string() });
 /** `itemId` is the caller's number, the fax's id, the device's AIN or the voicemail's id. */
 const appLinkSchema = z.discriminatedUnion('target', [
   routerLinkSchema.extend({
-    target: z.enum(['calls', 'missed-calls', 'live-calls', 'guest-access', 'smart-home']),
+    target: z.enum([
+      'calls',
+      'missed-calls',
+      'live-calls',
+      'diversions',
+      'guest-access',
+      'smart-home',
+    ]),
   }),
   routerLinkSchema.extend({
     target: z.enum(['caller', 'fax', 'smart-device']),

@@ -15,7 +15,8 @@ import { nativeSockets } from './sockets';
 import { nativeViewCapturePlatform } from './view-capture-platform';
 import { nativeWidgetsPlatform } from './widgets-platform';
 
-export const nativePlatform: Platform = {
+/** index.js adds `widgetHost`, which needs the layouts of the presentation layer. */
+export const nativePlatform: Omit<Platform, 'widgetHost'> = {
   ...nativeAudioPlatform,
   ...nativeBackgroundPlatform,
   ...nativeFaxPlatform,

@@ -19,6 +19,8 @@ function getDestination(
       return ['CallsTab', { screen: 'Calls', params: { filter: 'missed' } }];
     case 'live-calls':
       return ['CallsTab', { screen: 'CallMonitor' }];
+    case 'diversions':
+      return ['CallsTab', { screen: 'Diversions' }];
     case 'caller':
       return ['CallsTab', { screen: 'Caller', params: { number: link.itemId } }];
     case 'voicemail':

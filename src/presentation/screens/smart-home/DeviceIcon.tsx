@@ -22,14 +22,20 @@ const DETECTOR_ICONS: Record<NonNullable<SmartDevice['detection']>, IconName> = 
   noAlarm: 'shield',
 };
 
-function getTone(device: SmartDevice): Tone {
+type DeviceState = Pick<SmartDevice, 'kind' | 'present' | 'on' | 'valveMode' | 'detection'>;
+
+function getTone(device: DeviceState): Tone {
   if (!device.present || device.on === false || device.valveMode === 'off') {
     return 'neutral';
   }
   return device.detection === 'alarm' ? 'error' : APPEARANCES[device.kind].activeTone;
 }
 
+export function getDeviceBadge(device: DeviceState): { name: IconName; tone: Tone } {
+  const name = device.detection ? DETECTOR_ICONS[device.detection] : APPEARANCES[device.kind].icon;
+  return { name, tone: getTone(device) };
+}
+
 export function DeviceIcon({ device, size }: { device: SmartDevice; size?: number }) {
-  const icon = device.detection ? DETECTOR_ICONS[device.detection] : APPEARANCES[device.kind].icon;
-  return <IconBadge name={icon} tone={getTone(device)} size={size} />;
+  return <IconBadge {...getDeviceBadge(device)} size={size} />;
 }
