@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Platform } from './src/domain/platform/platform';
@@ -33,8 +33,8 @@ function Startup({
   return null;
 }
 
-/** The entry point provides the safe area insets around it. */
-export function App({ platform, loadApp }: AppProps) {
+/** The entry point provides the safe area insets around it. `children` replace the navigator. */
+export function App({ platform, loadApp, children }: PropsWithChildren<AppProps>) {
   const [app, setApp] = useState<AppContext>();
   // Outside the boundary, so that a restart does not return to a linked screen that crashed.
   useEffect(() => void (app && openInitialLink(app)), [app]);
@@ -47,7 +47,7 @@ export function App({ platform, loadApp }: AppProps) {
       >
         {app ? (
           <AppProviders app={app} overlay={<CallBanners />}>
-            <RootNavigator />
+            {children ?? <RootNavigator />}
           </AppProviders>
         ) : (
           <Startup platform={platform} loadApp={loadApp} onLoad={setApp} />
