@@ -26,6 +26,10 @@ export class FakeNotifier implements Notifier {
     return this.replace(notificationId, []);
   }
 
+  listDisplayedIds(): Promise<string[]> {
+    return Promise.resolve(this.listDisplayed().map(({ id }) => id));
+  }
+
   /** Oldest first. */
   listDisplayed(): LocalNotification[] {
     return JSON.parse(this.tray.get('displayed') ?? '[]') as LocalNotification[];

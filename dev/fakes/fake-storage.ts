@@ -45,6 +45,10 @@ export class FakeCredentialStore implements CredentialStore {
   }
 }
 
+function toDirectoryPrefix(path: string): string {
+  return path.replace(/\/?$/, '/');
+}
+
 export class FakeFileStore implements FileStore {
   readonly contents = new Map<string, Uint8Array>();
   writeFailure: Error | undefined;
@@ -62,8 +66,16 @@ export class FakeFileStore implements FileStore {
     return Promise.resolve(this.contents.has(path));
   }
 
+  listDirectory(path: string): Promise<string[]> {
+    const directory = toDirectoryPrefix(path);
+    const names = [...this.contents.keys()]
+      .filter(key => key.startsWith(directory))
+      .map(key => key.slice(directory.length).replace(/\/.*/, ''));
+    return Promise.resolve([...new Set(names)]);
+  }
+
   remove(path: string): Promise<void> {
-    const directory = path.replace(/\/?$/, '/');
+    const directory = toDirectoryPrefix(path);
     const paths = [...this.contents.keys()].filter(
       key => key === path || key.startsWith(directory),
     );

@@ -52,6 +52,7 @@ const serverFileStore: FileStore = {
   write: async (path, content) =>
     void (await fetch(getUri(path), { method: 'PUT', body: new Uint8Array(content) })),
   exists: async path => (await fetch(getUri(path), { method: 'HEAD' })).status === 200,
+  listDirectory: async path => (await (await fetch(`${getUri(path)}?list`)).json()) as string[],
   remove: async path => void (await fetch(getUri(path), { method: 'DELETE' })),
 };
 

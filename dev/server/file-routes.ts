@@ -7,9 +7,11 @@ export function createFileRoutes(getFiles: () => FileStore): Router {
   const routes = express.Router();
   routes
     .route('/*segments')
-    .get(async ({ params }, response) => {
+    .get(async ({ params, query }, response) => {
       const filePath = params.segments.join('/');
-      if (await getFiles().exists(filePath)) {
+      if ('list' in query) {
+        response.json(await getFiles().listDirectory(filePath));
+      } else if (await getFiles().exists(filePath)) {
         response.type(path.extname(filePath)).send(Buffer.from(await getFiles().read(filePath)));
       } else {
         // Not 404, which the browser would log as an error for each existence check.

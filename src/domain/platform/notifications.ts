@@ -12,6 +12,7 @@ export interface LocalNotification {
 export interface Notifier {
   display(notification: LocalNotification): Promise<void>;
   cancel(notificationId: string): Promise<void>;
+  listDisplayedIds(): Promise<string[]>;
 }
 
 /** Keeps the process, its sockets and its timers running in the background. Android only. */

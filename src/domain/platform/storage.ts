@@ -19,6 +19,8 @@ export interface FileStore {
   /** Creates missing parent directories. An interrupted write leaves no partial file at `path`. */
   write(path: string, content: Uint8Array): Promise<void>;
   exists(path: string): Promise<boolean>;
+  /** Returns the names of a directory's entries. A missing directory has none. */
+  listDirectory(path: string): Promise<string[]>;
   /** Removes a file, or a directory with its content. A missing path is not an error. */
   remove(path: string): Promise<void>;
   /** Returns the URI that players, viewers and the share sheet open. */

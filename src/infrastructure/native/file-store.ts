@@ -3,6 +3,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readdir,
   readFile,
   unlink,
   writeFile,
@@ -36,6 +37,8 @@ export const nativeFileStore: FileStore = {
   },
 
   exists: path => exists(resolvePath(path)),
+  listDirectory: async path =>
+    (await exists(resolvePath(path))) ? readdir(resolvePath(path)) : [],
   remove: path => removeIfExists(resolvePath(path)),
   getUri: path => `file://${encodeURI(resolvePath(path))}`,
 };

@@ -48,6 +48,11 @@ export const nativeNotifier: Notifier = {
   },
 
   cancel: notificationId => notifee.cancelDisplayedNotification(notificationId),
+
+  async listDisplayedIds() {
+    const entries = await notifee.getDisplayedNotifications();
+    return entries.flatMap(({ notification }) => notification.id ?? []);
+  },
 };
 
 function getUrl(notification: Notification | undefined): string | undefined {
