@@ -1,3 +1,4 @@
+import type { Buffer } from 'buffer';
 import UdpSockets from 'react-native-udp';
 import Zeroconf from 'react-native-zeroconf';
 import { waitMs } from '../../domain/delay';
@@ -21,9 +22,9 @@ export const nativeServiceDiscovery: ServiceDiscovery = {
 
   async searchSsdp(request, durationMs) {
     const replies: string[] = [];
-    const socket = UdpSockets.createSocket({ type: 'udp4' }, reply =>
-      replies.push(reply.toString()),
-    );
+    // Unlike Node's, this `createSocket` ignores a callback argument.
+    const socket = UdpSockets.createSocket({ type: 'udp4' });
+    socket.on('message', (reply: Buffer) => replies.push(reply.toString()));
     socket.on('error', ignoreError);
     socket.once('listening', () =>
       socket.send(request, undefined, undefined, SSDP_PORT, SSDP_GROUP, ignoreError),
