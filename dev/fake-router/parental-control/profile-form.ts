@@ -1,7 +1,7 @@
 import { createJsonReply, createReply } from '../core/http';
 import type { RouterCore } from '../core/router-core';
 import { escapeText } from '../core/xml';
-import type { FakeFamily } from './family-state';
+import { listTimeValues, type FakeFamily } from './family-state';
 import { BUILT_IN_TYPES, createProfile, type FakeProfile } from './sample-family';
 
 const DAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
@@ -22,6 +22,25 @@ function renderRadios(name: string, values: readonly string[], selectedValue: st
   );
 }
 
+/** A real page has its time plan only in a script, as the allowed periods of each day. */
+function renderTimerScript(profile: FakeProfile): string {
+  const timeValues = listTimeValues(profile);
+  const getAction = (minuteOfWeek: number) =>
+    (timeValues.findLast(([time]) => time <= minuteOfWeek) ?? timeValues.at(-1))?.[1];
+  const days = DAYS.map((_day, dayIndex) => {
+    const renderMoment = (minutes: number) =>
+      `new Moment(${dayIndex},${Math.floor(minutes / 60)},${minutes % 60})`;
+    const actions = Array.from({ length: 1440 }, (_, minutes) =>
+      getAction(dayIndex * 1440 + minutes),
+    );
+    const periods = [...actions.join('').matchAll(/1+/g)].map(
+      run => `new Period(${renderMoment(run.index)}, ${renderMoment(run.index + run[0].length)})`,
+    );
+    return `[${periods.join(',')}]`;
+  });
+  return `<script>gTimer = new Timer("uiTimer", [${days.join(',')}]);</script>`;
+}
+
 function renderForm(profile: FakeProfile, sid: string): string {
   const isPersonal = !BUILT_IN_TYPES[profile.id];
   const controls = [
@@ -30,7 +49,6 @@ function renderForm(profile: FakeProfile, sid: string): string {
     renderInput('hidden', 'edit', profile.id),
     isPersonal ? renderInput('text', 'name', profile.name) : '',
     ...renderRadios('time', TIME_RULES, profile.time),
-    ...profile.timerItems.map((item, index) => renderInput('hidden', `timer_item_${index}`, item)),
     ...renderRadios(
       'budget',
       ['unlimited', 'limited'],
@@ -52,7 +70,7 @@ function renderForm(profile: FakeProfile, sid: string): string {
     '<select name="choosenetapps"><option value="choose">Bitte wählen ...</option><option value="3">FTP</option></select>',
     '<button type="submit" name="apply">OK</button><button type="submit" name="cancel">Abbrechen</button>',
   ];
-  return `<form method="POST" action="/internet/kids_profileedit.lua">\n${controls.join('\n')}\n</form>`;
+  return `${renderTimerScript(profile)}\n<form method="POST" action="/internet/kids_profileedit.lua">\n${controls.join('\n')}\n</form>`;
 }
 
 /** As on a real router, every omitted field returns to its default, except for `netappschosen`. */

@@ -13,7 +13,7 @@ import {
   type TimePlan,
 } from '../../../domain/parental-control/time-plan';
 import { listControls, parseClosedElements, serializeForm } from './html';
-import { encodeTimerItems, parseTimerItems } from './timer-items';
+import { encodeTimerItems, parseScriptPlan, parseTimerItems } from './timer-items';
 
 const DAY_NAMES = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 // The web client supplies these. The form's own session id can be outdated by the time of the write.
@@ -54,7 +54,9 @@ export function parseProfileForm(html: string, profileId: string): ProfileForm {
   if (entries.some(([name, value]) => fields[name] !== value)) {
     throwUnexpectedForm('has a field with several values');
   }
-  return { fields, controlNames };
+  // The HTML has no timer inputs. The page's script adds them when the form is submitted.
+  const plan = parseScriptPlan(html);
+  return { fields: plan ? writeTimerItems(fields, plan) : fields, controlNames };
 }
 
 function readBudget(fields: Fields): number[] {
@@ -121,14 +123,17 @@ function getTimeRule(plan: TimePlan, isBudgetLimited: boolean): string {
   return !isBudgetLimited && isAlwaysAllowed(plan) ? 'unlimited' : 'limited';
 }
 
-function writeTimePlan(fields: Fields, plan: TimePlan): Fields {
+function writeTimerItems(fields: Fields, plan: TimePlan): Fields {
   const items = encodeTimerItems(plan);
   return {
     ...omitFields(fields, /^timer_(item_|complete)/),
     ...Object.fromEntries(items.map((item, index) => [`timer_item_${index}`, item])),
     ...(items.length === 1 && { timer_complete: '1' }),
-    time: getTimeRule(plan, fields.budget === 'limited'),
   };
+}
+
+function writeTimePlan(fields: Fields, plan: TimePlan): Fields {
+  return { ...writeTimerItems(fields, plan), time: getTimeRule(plan, fields.budget === 'limited') };
 }
 
 function writeFilterMode(fields: Fields, filterMode: FilterMode): Fields {

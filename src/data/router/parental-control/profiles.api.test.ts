@@ -8,7 +8,7 @@ import { createProfile, deleteProfile, fetchAccessProfiles, updateProfile } from
 const NINETY_MINUTES = { budgetMinutes: repeatForWeek(90) };
 const MIA_MACS = ['02:1A:2B:3C:00:16', '02:1A:2B:3C:00:15'];
 
-const removeTimerItems = (html: string) => html.replace(/<input[^>]*timer_item[^>]*>/g, '');
+const removeTimerScript = (html: string) => html.replace(/<script>.*<\/script>/, '');
 
 async function startProfileTest(options?: Parameters<typeof startTestClient>[0]) {
   const { client, router } = await startTestClient(options);
@@ -128,12 +128,12 @@ test('preserves a time plan with two windows a day', async () => {
 
   await updateProfile(client, MIA_PROFILE_ID, NINETY_MINUTES);
 
-  expect(mia.timerItems).toEqual(['1400;1;127', '0800;0;127', '0700;1;127', '2400;0;127']);
+  expect(mia.timerItems).toEqual(['0000;0;127', '0700;1;127', '0800;0;127', '1400;1;127']);
 });
 
-test('rebuilds timer items that the form lacks from the profile list', async () => {
+test('rebuilds a time plan that the page lacks from the profile list', async () => {
   const { client, family, mia } = await startProfileTest();
-  family.transformForm = removeTimerItems;
+  family.transformForm = removeTimerScript;
 
   await updateProfile(client, MIA_PROFILE_ID, NINETY_MINUTES);
 
@@ -141,7 +141,7 @@ test('rebuilds timer items that the form lacks from the profile list', async () 
 });
 
 test.each([
-  ['its timer items', removeTimerItems],
+  ['its time plan', removeTimerScript],
   ['the site filter control', (html: string) => html.replace('"parental"', '"webfilter"')],
   ['its second half', (html: string) => html.slice(0, html.indexOf('name="bpjm"'))],
 ])('refuses to write a form that lacks %s', async (_part, transformForm) => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { repeatForWeek, WHOLE_DAY } from '../../../domain/parental-control/time-plan';
-import { encodeTimerItems, parseTimerItems } from './timer-items';
+import { encodeTimerItems, parseScriptPlan, parseTimerItems } from './timer-items';
 
 const windowArbitrary = fc
   .uniqueArray(fc.integer({ min: 0, max: 96 }), { minLength: 2, maxLength: 2 })
@@ -40,4 +40,27 @@ test('every editable plan survives encoding and parsing', () => {
       expect(parseTimerItems(encodeTimerItems(plan))).toEqual(plan);
     }),
   );
+});
+
+test('reads the plan from the script of the profile page', () => {
+  const html = `<script>gTimer = new Timer("uiTimer",
+    [[],[new Period(new Moment(1,7,0), new Moment(1,20,30))],[],[],[],[],
+    [new Period(new Moment(6,0,0), new Moment(6,24,0))]]
+    );</script>`;
+
+  expect(parseScriptPlan(html)).toEqual([
+    [],
+    [{ start: 420, end: 1230 }],
+    [],
+    [],
+    [],
+    [],
+    [{ start: 0, end: 1440 }],
+  ]);
+});
+
+test('reads no plan from a truncated script', () => {
+  const html = '<script>[[new Period(new Moment(0,7,0), new Moment(0,20,30))],[';
+
+  expect(parseScriptPlan(html)).toBeUndefined();
 });
