@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, type Tone } from '../constants/theme';
 import { useRequiredContext } from '../providers/contexts';
 import { SheetHostContext } from '../providers/SheetProvider';
+import { useToast } from '../providers/ToastProvider';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -30,6 +31,7 @@ export function BottomSheet({
   children,
 }: PropsWithChildren<BottomSheetProps>) {
   const id = useId();
+  const showToast = useToast();
   const { showSheet, closeSheet } = useRequiredContext(SheetHostContext, 'SheetHostContext');
   const isCentered = icon !== undefined;
 
@@ -52,6 +54,8 @@ export function BottomSheet({
 
   useLayoutEffect(() => showSheet({ id, label: title, content, onClose }));
   useLayoutEffect(() => () => closeSheet(id), [closeSheet, id]);
+  // An earlier toast would cover the buttons.
+  useLayoutEffect(() => showToast(undefined), [showToast]);
   return null;
 }
 

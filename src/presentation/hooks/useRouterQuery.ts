@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { hasErrorCode } from '../../domain/errors';
 import type { RouterQuery } from '../../infrastructure/queries/router-query';
 import { useApp, useRouterId } from './useApp';
+import { useRetainedError } from './useRetainedError';
 
 interface RouterQueryOptions {
   isEnabled?: boolean;
@@ -18,13 +19,14 @@ export function useRouterQuery<T>(
   { isEnabled = true, pollIntervalMs }: RouterQueryOptions = {},
 ): UseQueryResult<T> {
   const isFocused = useIsFocused();
-  return useQuery({
+  const result = useQuery({
     ...query.getOptions(useApp(), useRouterId()),
     enabled: isEnabled && isFocused,
-    // A poll cannot resolve these errors, and would replace their message with a skeleton each time.
+    // A poll cannot resolve these errors.
     refetchInterval: ({ state }) =>
       hasErrorCode(state.error, 'permissionDenied', 'featureUnavailable') ? false : pollIntervalMs,
   });
+  return useRetainedError(result);
 }
 
 /** Follows a resource's cached data without fetching it. Also works outside the navigator. */

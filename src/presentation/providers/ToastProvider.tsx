@@ -6,10 +6,12 @@ import { useRequiredContext } from './contexts';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 
-const ToastContext = createContext<((toast: Toast) => void) | undefined>(undefined);
+type ShowToast = (toast: Toast | undefined) => void;
 
-/** Returns the function that shows a toast in place of the current one. */
-export function useToast(): (toast: Toast) => void {
+const ToastContext = createContext<ShowToast | undefined>(undefined);
+
+/** Returns the function that shows a toast in place of the current one. Undefined hides it. */
+export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
 }
 
