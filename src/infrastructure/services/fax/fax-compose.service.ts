@@ -25,13 +25,13 @@ async function renderDraft(
   const region = regionQuery.getData(app, draft.routerId) ?? {};
   const date = toRouterDateTime(Date.now(), region.utcOffsetMinutes);
   const header = createPageHeader({ ...parties, date }, region);
-  const pdf = await createFaxPdf();
+  const pdf = createFaxPdf();
   await draft.readPages((body, pageLabel) => {
     const page = addPageHeader(body, header, pageLabel);
     pdf.addPage(page);
     onPage?.(page);
   });
-  return { date, pdf: await pdf.serialize() };
+  return { date, pdf: pdf.serialize() };
 }
 
 /** Returns the URI of a PDF with the pages as they will be sent. */

@@ -16,13 +16,14 @@ import { smartHomeScreens } from './smart-home.screens';
 import { voicemailScreens } from './voicemail.screens';
 import { widgetsScreens } from './widgets.screens';
 
+/** With Metro's inline requires, `getComponent` loads a screen's modules when it first opens. */
 export function TabStack({ firstScreen }: { firstScreen: keyof StackParamList }) {
   return (
     <Stack.Navigator initialRouteName={firstScreen} screenOptions={{ headerShown: false }}>
       {/* A new key closes every screen of the previous router. */}
       <Stack.Group navigationKey={useRouterId()}>
-        <Stack.Screen name="Calls" component={CallsScreen} />
-        <Stack.Screen name="More" component={MoreScreen} />
+        <Stack.Screen name="Calls" getComponent={() => CallsScreen} />
+        <Stack.Screen name="More" getComponent={() => MoreScreen} />
         {callMonitorScreens}
         {computersScreens}
         {dialingScreens}

@@ -10,13 +10,13 @@ import { Stack } from '../routes';
 
 export const computersScreens = (
   <>
-    <Stack.Screen name="ComputerPicker" component={ComputerPickerScreen} />
-    <Stack.Screen name="ComputerAdd" component={ComputerAddScreen} />
-    <Stack.Screen name="Computer" component={ComputerScreen} />
-    <Stack.Screen name="ComputerEdit" component={ComputerEditScreen} />
-    <Stack.Screen name="ComputerPairing" component={PairingScreen} />
-    <Stack.Screen name="ComputerScreenshot" component={ScreenshotScreen} />
-    <Stack.Screen name="ComputerCommand" component={CommandScreen} />
-    <Stack.Screen name="ComputerCommandEdit" component={CommandEditScreen} />
+    <Stack.Screen name="ComputerPicker" getComponent={() => ComputerPickerScreen} />
+    <Stack.Screen name="ComputerAdd" getComponent={() => ComputerAddScreen} />
+    <Stack.Screen name="Computer" getComponent={() => ComputerScreen} />
+    <Stack.Screen name="ComputerEdit" getComponent={() => ComputerEditScreen} />
+    <Stack.Screen name="ComputerPairing" getComponent={() => PairingScreen} />
+    <Stack.Screen name="ComputerScreenshot" getComponent={() => ScreenshotScreen} />
+    <Stack.Screen name="ComputerCommand" getComponent={() => CommandScreen} />
+    <Stack.Screen name="ComputerCommandEdit" getComponent={() => CommandEditScreen} />
   </>
 );

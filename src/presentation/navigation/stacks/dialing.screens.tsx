@@ -6,9 +6,9 @@ import { Stack } from '../routes';
 
 export const dialingScreens = (
   <>
-    <Stack.Screen name="Callthrough" component={CallthroughScreen} />
-    <Stack.Screen name="CallthroughTest" component={CallthroughTestScreen} />
-    <Stack.Screen name="DialHelper" component={DialHelperScreen} />
-    <Stack.Screen name="DialNumber" component={DialNumberScreen} />
+    <Stack.Screen name="Callthrough" getComponent={() => CallthroughScreen} />
+    <Stack.Screen name="CallthroughTest" getComponent={() => CallthroughTestScreen} />
+    <Stack.Screen name="DialHelper" getComponent={() => DialHelperScreen} />
+    <Stack.Screen name="DialNumber" getComponent={() => DialNumberScreen} />
   </>
 );

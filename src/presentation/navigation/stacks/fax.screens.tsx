@@ -6,9 +6,9 @@ import { Stack } from '../routes';
 
 export const faxScreens = (
   <>
-    <Stack.Screen name="Faxes" component={FaxesScreen} />
-    <Stack.Screen name="FaxViewer" component={FaxViewerScreen} />
-    <Stack.Screen name="FaxCompose" component={FaxComposeScreen} />
-    <Stack.Screen name="FaxPreview" component={FaxPreviewScreen} />
+    <Stack.Screen name="Faxes" getComponent={() => FaxesScreen} />
+    <Stack.Screen name="FaxViewer" getComponent={() => FaxViewerScreen} />
+    <Stack.Screen name="FaxCompose" getComponent={() => FaxComposeScreen} />
+    <Stack.Screen name="FaxPreview" getComponent={() => FaxPreviewScreen} />
   </>
 );

@@ -9,12 +9,12 @@ import { Stack } from '../routes';
 
 export const networkScreens = (
   <>
-    <Stack.Screen name="Network" component={NetworkScreen} />
-    <Stack.Screen name="GuestAccess" component={GuestAccessScreen} />
-    <Stack.Screen name="GuestAccessEdit" component={GuestAccessEditScreen} />
-    <Stack.Screen name="Wps" component={WpsScreen} />
-    <Stack.Screen name="NetworkDevices" component={NetworkDevicesScreen} />
-    <Stack.Screen name="NetworkDevice" component={NetworkDeviceScreen} />
-    <Stack.Screen name="DeviceIcons" component={DeviceIconsScreen} />
+    <Stack.Screen name="Network" getComponent={() => NetworkScreen} />
+    <Stack.Screen name="GuestAccess" getComponent={() => GuestAccessScreen} />
+    <Stack.Screen name="GuestAccessEdit" getComponent={() => GuestAccessEditScreen} />
+    <Stack.Screen name="Wps" getComponent={() => WpsScreen} />
+    <Stack.Screen name="NetworkDevices" getComponent={() => NetworkDevicesScreen} />
+    <Stack.Screen name="NetworkDevice" getComponent={() => NetworkDeviceScreen} />
+    <Stack.Screen name="DeviceIcons" getComponent={() => DeviceIconsScreen} />
   </>
 );

@@ -10,13 +10,13 @@ import { Stack } from '../routes';
 
 export const parentalControlScreens = (
   <>
-    <Stack.Screen name="Family" component={FamilyScreen} />
-    <Stack.Screen name="FamilyDevice" component={FamilyDeviceScreen} />
-    <Stack.Screen name="FamilyDevices" component={FamilyDevicesScreen} />
-    <Stack.Screen name="FilterLists" component={FilterListsScreen} />
-    <Stack.Screen name="NewProfile" component={NewProfileScreen} />
-    <Stack.Screen name="Profile" component={ProfileScreen} />
-    <Stack.Screen name="ProfileAssignment" component={ProfileAssignmentScreen} />
-    <Stack.Screen name="Tickets" component={TicketsScreen} />
+    <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
+    <Stack.Screen name="FamilyDevice" getComponent={() => FamilyDeviceScreen} />
+    <Stack.Screen name="FamilyDevices" getComponent={() => FamilyDevicesScreen} />
+    <Stack.Screen name="FilterLists" getComponent={() => FilterListsScreen} />
+    <Stack.Screen name="NewProfile" getComponent={() => NewProfileScreen} />
+    <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+    <Stack.Screen name="ProfileAssignment" getComponent={() => ProfileAssignmentScreen} />
+    <Stack.Screen name="Tickets" getComponent={() => TicketsScreen} />
   </>
 );

@@ -10,13 +10,13 @@ import { Stack } from '../routes';
 
 export const phonebookScreens = (
   <>
-    <Stack.Screen name="Phonebook" component={PhonebookScreen} />
-    <Stack.Screen name="Contact" component={ContactScreen} />
-    <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
-    <Stack.Screen name="BlockList" component={BlockListScreen} />
-    <Stack.Screen name="BlockNumber" component={BlockNumberScreen} />
-    <Stack.Screen name="Caller" component={CallerScreen} />
-    <Stack.Screen name="CallerHistory" component={CallerHistoryScreen} />
-    <Stack.Screen name="CallStatistics" component={CallStatisticsScreen} />
+    <Stack.Screen name="Phonebook" getComponent={() => PhonebookScreen} />
+    <Stack.Screen name="Contact" getComponent={() => ContactScreen} />
+    <Stack.Screen name="ContactEdit" getComponent={() => ContactEditScreen} />
+    <Stack.Screen name="BlockList" getComponent={() => BlockListScreen} />
+    <Stack.Screen name="BlockNumber" getComponent={() => BlockNumberScreen} />
+    <Stack.Screen name="Caller" getComponent={() => CallerScreen} />
+    <Stack.Screen name="CallerHistory" getComponent={() => CallerHistoryScreen} />
+    <Stack.Screen name="CallStatistics" getComponent={() => CallStatisticsScreen} />
   </>
 );

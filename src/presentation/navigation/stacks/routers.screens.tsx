@@ -6,9 +6,9 @@ import { SetupStack } from './SetupStack';
 
 export const routerScreens = (
   <>
-    <Stack.Screen name="Routers" component={RoutersScreen} />
-    <Stack.Screen name="RouterEdit" component={RouterEditScreen} />
-    <Stack.Screen name="RouterLogin" component={RouterLoginScreen} />
-    <Stack.Screen name="Setup" component={SetupStack} />
+    <Stack.Screen name="Routers" getComponent={() => RoutersScreen} />
+    <Stack.Screen name="RouterEdit" getComponent={() => RouterEditScreen} />
+    <Stack.Screen name="RouterLogin" getComponent={() => RouterLoginScreen} />
+    <Stack.Screen name="Setup" getComponent={() => SetupStack} />
   </>
 );

@@ -5,8 +5,8 @@ import { Stack } from '../routes';
 
 export const settingsScreens = (
   <>
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="Permissions" component={PermissionsScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
   </>
 );

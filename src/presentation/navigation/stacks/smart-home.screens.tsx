@@ -4,11 +4,11 @@ import { Stack } from '../routes';
 
 export const smartHomeScreens = (
   <>
-    <Stack.Screen name="SmartHome" component={SmartHomeScreen} />
+    <Stack.Screen name="SmartHome" getComponent={() => SmartHomeScreen} />
     {/* With an id, a group's member opens above the group instead of replacing it. */}
     <Stack.Screen
       name="SmartDevice"
-      component={SmartDeviceScreen}
+      getComponent={() => SmartDeviceScreen}
       getId={({ params }) => params.ain}
     />
   </>

@@ -1,4 +1,6 @@
 import { VoicemailScreen } from '../../screens/voicemail/VoicemailScreen';
 import { Stack } from '../routes';
 
-export const voicemailScreens = <Stack.Screen name="Voicemail" component={VoicemailScreen} />;
+export const voicemailScreens = (
+  <Stack.Screen name="Voicemail" getComponent={() => VoicemailScreen} />
+);
