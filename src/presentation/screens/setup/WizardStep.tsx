@@ -9,6 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SPACING } from '../../constants/theme';
+import { AppMark } from './AppMark';
 
 const STEP_COUNT = 5;
 
@@ -52,6 +53,7 @@ export function WizardStep({
   return (
     <ScreenFrame header={header} footer={<ActionButton {...action} />}>
       <ScrollContent>
+        {step === 1 && <AppMark />}
         <View style={styles.heading}>
           <AppText variant="title" role="heading">
             {title}
