@@ -78,14 +78,15 @@ function readSubmittedProfile(previous: FakeProfile, fields: URLSearchParams): F
   const timerItems = [...fields].flatMap(([name, item]) =>
     /^timer_item_\d+$/.test(name) ? item : [],
   );
+  // A budget of 0 means no limit.
   const readMinutes = (day: string) =>
-    Number(fields.get(`hours_${day}`) ?? 24) * 60 + Number(fields.get(`minutes_${day}`));
+    Number(fields.get(`hours_${day}`)) * 60 + Number(fields.get(`minutes_${day}`)) || 1440;
   return createProfile(previous.id, {
     name: BUILT_IN_TYPES[previous.id] ? previous.name : (fields.get('name') ?? ''),
     time: TIME_RULES.find(rule => rule === fields.get('time')) ?? 'unlimited',
     ...(timerItems.length > 0 && { timerItems }),
     ...(fields.get('budget') === 'limited' && { budgetMinutes: DAYS.map(readMinutes) }),
-    isBudgetShared: fields.has('share_budget'),
+    isBudgetShared: fields.has('share_budget') && fields.get('budget') === 'limited',
     isGuestNetworkDenied: fields.has('disallow_guest'),
     ...(fields.has('parental') && {
       filterType: fields.get('filtertype') === 'white' ? 'white' : 'black',

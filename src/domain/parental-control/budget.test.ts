@@ -11,7 +11,7 @@ test.each([
 
 test.each([
   [50, 45],
-  [0, 0],
+  [15, 15],
 ])('decreases %i minutes to %i', (minutes, expected) => {
   expect(decreaseBudget(minutes)).toBe(expected);
 });

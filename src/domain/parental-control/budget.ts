@@ -1,8 +1,9 @@
 import { UNLIMITED_MINUTES } from './profile';
 import { isSameEveryDay } from './time-plan';
 
+// There is no step 0, because the router stores a budget of 0 as no limit.
 const BUDGET_STEPS = [
-  ...[0, 15, 30, 45, 60, 75, 90, 105, 120, 150, 180, 210, 240, 300, 360, 420, 480, 600, 720],
+  ...[15, 30, 45, 60, 75, 90, 105, 120, 150, 180, 210, 240, 300, 360, 420, 480, 600, 720],
   UNLIMITED_MINUTES,
 ];
 

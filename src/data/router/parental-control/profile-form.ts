@@ -94,10 +94,12 @@ function readFilterMode({ parental, filtertype }: Fields): FilterMode {
 }
 
 export function readSettings({ fields, controlNames }: ProfileForm): ProfileSettings {
+  // The router ignores `share_budget` without a limited budget.
+  const isBudgetShared = 'share_budget' in fields && fields.budget === 'limited';
   return {
     name: fields.name ?? '',
     budgetMinutes: controlNames.has('budget') ? readBudget(fields) : undefined,
-    isBudgetShared: controlNames.has('share_budget') ? 'share_budget' in fields : undefined,
+    isBudgetShared: controlNames.has('share_budget') ? isBudgetShared : undefined,
     timePlan: readTimePlan(fields),
     filterMode: readFilterMode(fields),
   };
