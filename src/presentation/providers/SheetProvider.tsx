@@ -36,7 +36,8 @@ export function SheetProvider({ children }: PropsWithChildren) {
 
   return (
     <SheetHostContext value={host}>
-      <View style={styles.content} aria-hidden={topSheet !== undefined}>
+      {/* On a collapsable view, each change of `aria-hidden` would detach the native screens. */}
+      <View collapsable={false} style={styles.content} aria-hidden={topSheet !== undefined}>
         {children}
       </View>
       {sheets.map(sheet => (
