@@ -2,23 +2,42 @@ import { AppRegistry } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';
 import { name as appName } from './app.json';
+import {
+  createNativeWidgetHost,
+  registerWidgetConfiguration,
+  registerWidgetTask,
+} from './src/infrastructure/native/android-widgets';
 import { installCrashHandlers } from './src/infrastructure/native/crash-reporter';
 import { registerForegroundServiceTask } from './src/infrastructure/native/notifications';
 import { nativePlatform } from './src/infrastructure/native/platform';
 import { registerHeadlessTask } from './src/infrastructure/native/scheduler';
 import { runBackgroundTask } from './src/infrastructure/services/background-task.service';
 import { createAppLoader } from './src/infrastructure/start-app';
+import { handleWidgetEvent } from './src/infrastructure/widgets/widgets.service';
+import { WidgetConfigScreen } from './src/presentation/screens/widgets/WidgetConfigScreen';
+import { renderWidget } from './src/presentation/widgets/WidgetLayout';
 
 void installCrashHandlers();
 
-const loadApp = createAppLoader(nativePlatform);
+const platform = { ...nativePlatform, widgetHost: createNativeWidgetHost(renderWidget) };
+const loadApp = createAppLoader(platform);
 // A notification tap needs its listener at once. `App` shows a failure.
 void Promise.allSettled([loadApp()]);
 
 function Root() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App platform={nativePlatform} loadApp={loadApp} />
+      <App platform={platform} loadApp={loadApp} />
+    </SafeAreaProvider>
+  );
+}
+
+function WidgetConfigurationRoot(props) {
+  return (
+    <SafeAreaProvider>
+      <App platform={platform} loadApp={loadApp}>
+        <WidgetConfigScreen {...props} />
+      </App>
     </SafeAreaProvider>
   );
 }
@@ -26,3 +45,5 @@ function Root() {
 AppRegistry.registerComponent(appName, () => Root);
 registerHeadlessTask(async signal => runBackgroundTask(await loadApp(), signal));
 registerForegroundServiceTask();
+registerWidgetTask(async (widget, event) => handleWidgetEvent(await loadApp(), widget, event));
+registerWidgetConfiguration(WidgetConfigurationRoot);

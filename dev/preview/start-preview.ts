@@ -11,9 +11,10 @@ import type { PreviewHandle } from './preview-handle';
 /** The preview's counterpart of index.js: it hands fakes to the app. */
 export async function startPreview(query: URLSearchParams): Promise<PreviewHandle> {
   const platform = createFakePlatform(await createBrowserPhone(query));
-  // `?link=<url>` and `?notification=<url>` are cold starts by a link and by a notification.
+  // `?link=<url>`, `?notification=<url>` and `?shortcut=<url>` are cold starts from these sources.
   platform.links.initialUrl = query.get('link') ?? undefined;
   platform.notificationTaps.initialUrl = query.get('notification') ?? undefined;
+  platform.shortcutMenu.initialUrl = query.get('shortcut') ?? undefined;
   const loadApp = createAppLoader({
     ...platform,
     ...createBrowserAudioPlatform(platform),

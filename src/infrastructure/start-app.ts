@@ -6,6 +6,7 @@ import { startNotifications } from './notifications/notifications.service';
 import { getPollingPushChannel } from './notifications/polling-push-channel';
 import { runBackgroundTask } from './services/background-task.service';
 import { subscribeToLinks } from './services/links.service';
+import { getHomeScreenPublisher } from './widgets/home-screen-publisher';
 
 export type AppLoader = () => Promise<AppContext>;
 
@@ -14,6 +15,7 @@ export function startServices(app: AppContext): void {
   subscribeToLinks(app);
   void startNotifications(app, getPollingPushChannel(app));
   superviseCallMonitors(app);
+  getHomeScreenPublisher(app).start();
   // The permissions screen shows when the system refuses background tasks.
   void Promise.allSettled([
     app.platform.scheduler.schedule(signal => runBackgroundTask(app, signal)),

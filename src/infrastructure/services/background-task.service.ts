@@ -1,11 +1,13 @@
 import type { AppContext } from '../app-context';
 import { getPollingPushChannel } from '../notifications/polling-push-channel';
+import { getHomeScreenPublisher } from '../widgets/home-screen-publisher';
+import { refreshWidgetData } from '../widgets/widgets.service';
 import { recordTemperatureHistoryIfDue } from './temperature-history.service';
 
 type RouterTask = (app: AppContext, routerId: string) => Promise<void>;
 
 /** These run in order after a router's poll has succeeded, outside the poll's request budget. */
-const FOLLOW_UP_TASKS: RouterTask[] = [recordTemperatureHistoryIfDue];
+const FOLLOW_UP_TASKS: RouterTask[] = [refreshWidgetData, recordTemperatureHistoryIfDue];
 
 async function runRouterTasks(app: AppContext, routerId: string, signal: AbortSignal) {
   const { lifecycle } = app.platform;
@@ -31,4 +33,6 @@ async function runRouterTasks(app: AppContext, routerId: string, signal: AbortSi
 /** What the system runs every 15 minutes. Routers run in parallel, so none delays another. */
 export async function runBackgroundTask(app: AppContext, signal: AbortSignal): Promise<void> {
   await Promise.allSettled(app.routers.getState().map(({ id }) => runRouterTasks(app, id, signal)));
+  // The system can suspend the process as soon as this task settles.
+  await getHomeScreenPublisher(app).publishChanges();
 }

@@ -18,7 +18,11 @@ function openUrl(app: AppContext, url: string | undefined): void {
   }
 }
 
-const listLinkSources = ({ platform }: AppContext) => [platform.links, platform.notificationTaps];
+const listLinkSources = ({ platform }: AppContext) => [
+  platform.links,
+  platform.notificationTaps,
+  platform.shortcutMenu,
+];
 
 export function subscribeToLinks(app: AppContext): void {
   listLinkSources(app).forEach(source => source.subscribe(url => openUrl(app, url)));

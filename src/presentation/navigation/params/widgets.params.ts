@@ -1,1 +1,1 @@
-export type WidgetsParams = Record<never, never>;
+export type WidgetsParams = { WidgetsHelp: undefined };

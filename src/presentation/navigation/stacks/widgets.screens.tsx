@@ -1,1 +1,4 @@
-export const widgetsScreens = <></>;
+import { WidgetsHelpScreen } from '../../screens/widgets/WidgetsHelpScreen';
+import { Stack } from '../routes';
+
+export const widgetsScreens = <Stack.Screen name="WidgetsHelp" component={WidgetsHelpScreen} />;

@@ -1,3 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { SettingsRow } from '../../components/SettingsRow';
+import { useAppNavigation } from '../../navigation/routes';
+
 export function WidgetsEntryRow() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <SettingsRow
+      icon="widgets"
+      title={t('widgets.title')}
+      subtitle={t('widgets.summary')}
+      onPress={() => navigation.navigate('WidgetsHelp')}
+    />
+  );
 }
