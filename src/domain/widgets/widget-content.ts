@@ -50,7 +50,8 @@ export type WidgetContent =
   | { layout: 'counters'; counters: WidgetCounter[]; status: WidgetStatus }
   | { layout: 'message'; title: string; message: string };
 
-/** In density-independent pixels. No layout depends on the width. */
+/** In density-independent pixels. */
 export interface WidgetSize {
+  width: number;
   height: number;
 }

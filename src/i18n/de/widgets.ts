@@ -62,9 +62,10 @@ export const widgets = {
         'Schalter wirken direkt auf dem Startbildschirm. Widgets aktualisieren sich etwa alle 15 Minuten oder wenn du auf ihre Uhrzeit tippst.',
     },
     ios: {
-      open: 'Halte eine freie Stelle auf deinem Home-Bildschirm gedrückt.',
+      open: 'Halte eine freie Stelle auf deinem Home-Bildschirm gedrückt (ab iOS 17).',
       add: 'Tippe auf „Bearbeiten“ und „Widget hinzufügen“ oder auf das Plus, und wähle Boxline.',
-      configure: 'Markiere Geräte in Smart Home als Favoriten, damit sie zuerst erscheinen.',
+      configure:
+        'Halte das Widget gedrückt und wähle sein Gerät unter „Widget bearbeiten“. Die Liste zeigt deine Favoriten zuerst.',
       usage:
         'Widgets zeigen den zuletzt geladenen Zustand. Tippe auf ein Gerät, um es in der App zu steuern.',
     },

@@ -62,9 +62,10 @@ export const widgets = {
         'Switches work right on the home screen. Widgets update about every 15 minutes, or when you tap their time.',
     },
     ios: {
-      open: 'Touch and hold an empty spot on your Home Screen.',
+      open: 'Touch and hold an empty spot on your Home Screen (iOS 17 or later).',
       add: 'Tap Edit and Add Widget, or the plus, then choose Boxline.',
-      configure: 'Mark devices as favourites in Smart Home to see them first.',
+      configure:
+        'To choose its device, touch and hold the widget and tap Edit Widget. The list shows your favourites first.',
       usage:
         'Widgets show the last state that Boxline loaded. Tap a device to control it in the app.',
     },

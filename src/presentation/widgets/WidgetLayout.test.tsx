@@ -18,7 +18,7 @@ function runHeadlessTask(data: object): Promise<void> {
 /** Rejects for a layout that the library cannot convert, such as one with a hook or a fragment. */
 function convertLayout(content: WidgetContent, height: number): Promise<void> {
   registerWidgetTaskHandler(props =>
-    Promise.resolve(props.renderWidget(renderWidget(content, { height }))),
+    Promise.resolve(props.renderWidget(renderWidget(content, { width: 300, height }))),
   );
   return runHeadlessTask({ widgetAction: 'WIDGET_UPDATE' });
 }

@@ -92,7 +92,7 @@ export function WidgetLayout({ content, size, theme }: WidgetLayoutProps) {
       const Tile = selectTileLayout(size);
       return (
         <Card color={theme.surface}>
-          <Tile tile={content.tile} theme={theme} />
+          <Tile tile={content.tile} size={size} theme={theme} />
           <StatusLine status={content.status} colors={theme} />
         </Card>
       );
@@ -103,7 +103,7 @@ export function WidgetLayout({ content, size, theme }: WidgetLayoutProps) {
           <FlexWidget style={{ ...FILL_COLUMN, paddingTop: SPACING.xs }}>
             <ListWidget>
               {content.tiles.map((tile, index) => (
-                <TileRow key={index} tile={tile} theme={theme} />
+                <TileRow key={index} tile={tile} size={size} theme={theme} />
               ))}
             </ListWidget>
           </FlexWidget>

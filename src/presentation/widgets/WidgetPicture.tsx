@@ -1,5 +1,5 @@
 import { MaterialIcons } from '@react-native-vector-icons/material-icons/static';
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, useState, type ReactElement, type ReactNode } from 'react';
 import {
   StyleSheet,
   Text,
@@ -64,7 +64,7 @@ function convertNodes(nodes: unknown): ReactNode {
       return <MaterialIcons {...node.props} />;
     }
     if (isElementOf(node, ListWidget)) {
-      return convertNodes(node.props.children);
+      return <View style={styles.list}>{convertNodes(node.props.children)}</View>;
     }
     return (
       isValidElement(node) && convertNodes((node.type as (props: unknown) => ReactNode)(node.props))
@@ -83,12 +83,22 @@ interface WidgetPictureProps {
 /** Shows a widget's own layout inside the app. The library's preview works only on Android. */
 export function WidgetPicture({ content, height, label, style }: WidgetPictureProps) {
   const theme = useTheme();
+  const [width, setWidth] = useState(0);
   return (
-    <View accessible role="img" aria-label={label} style={[{ height }, style]}>
-      {convertNodes(<WidgetLayout content={content} size={{ height }} theme={theme} />)}
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[{ height }, style]}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {convertNodes(<WidgetLayout content={content} size={{ width, height }} theme={theme} />)}
     </View>
   );
 }
 
-// An Android view never grows wider than its parent.
-const styles = StyleSheet.create({ bounded: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  // An Android view never grows wider than its parent.
+  bounded: { maxWidth: '100%' },
+  list: { flex: 1, overflow: 'hidden' },
+});

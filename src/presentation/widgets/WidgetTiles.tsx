@@ -1,10 +1,12 @@
 import { FlexWidget, type HexColor } from 'react-native-android-widget';
-import type { WidgetTile } from '../../domain/widgets/widget-content';
+import type { WidgetSize, WidgetTile } from '../../domain/widgets/widget-content';
 import { SPACING, type Theme } from '../constants/theme';
 import { createLinkProps } from './click-props';
 import { FILL_COLUMN, FULL_ROW, GROW } from './widget-styles';
 import { ButtonRow, ControlView, WidgetSwitch } from './WidgetControls';
 import { Spacer, WidgetBadge, WidgetText } from './WidgetParts';
+
+const MIN_WIDE_ROW_WIDTH = 320;
 
 const ROW_STYLE = { ...FULL_ROW, height: 60, paddingHorizontal: SPACING.gap, borderBottomWidth: 1 };
 const CARD_STYLE = {
@@ -84,13 +86,15 @@ export function TallTile({ tile, theme }: TileProps) {
   );
 }
 
-export function TileRow({ tile, theme }: TileProps) {
+export function TileRow({ tile, size, theme }: TileProps & { size: WidgetSize }) {
+  const hasButtons = tile.control !== undefined && tile.control.type !== 'switch';
+  const hasRoomForBadge = !hasButtons || size.width >= MIN_WIDE_ROW_WIDTH;
   return (
     <FlexWidget
       {...createTileLinkProps(tile)}
       style={{ ...ROW_STYLE, borderBottomColor: theme.border as HexColor }}
     >
-      <WidgetBadge tile={tile} theme={theme} />
+      {hasRoomForBadge && <WidgetBadge tile={tile} theme={theme} />}
       <FlexWidget style={{ ...GROW, marginLeft: SPACING.sm }}>
         <TileTexts tile={tile} theme={theme} />
       </FlexWidget>

@@ -42,7 +42,7 @@ export function createExampleContents(
   const tiles = [createTile('socket'), createTile('lamp'), createTile('idleSocket')];
   const counters = createCallCounters(t, '', { missedCallCount: 3, voicemailCount: 2 });
   return {
-    device: { layout: 'tile', tile: createTile('thermostat'), status },
+    device: { layout: 'tile', tile: createTile(hasControls ? 'thermostat' : 'lamp'), status },
     deviceList: { layout: 'list', tiles, status },
     calls: { layout: 'counters', counters, status },
     switch: { layout: 'tile', tile: guestTile, status },

@@ -17,7 +17,7 @@ import {
 } from '../../../infrastructure/widgets/widget-resources';
 import { useApp, useRouterId } from '../../hooks/useApp';
 import { useCallerName } from '../../hooks/useCallerName';
-import { useFormat } from '../../hooks/useFormat';
+import { joinDetails, useFormat } from '../../hooks/useFormat';
 
 export interface WidgetOption {
   item: WidgetItem;
@@ -67,7 +67,9 @@ export function useWidgetOptions(kind: WidgetKind) {
     return listRouterSwitches(app, routerId).map(routerSwitch => {
       const { item, diversion } = routerSwitch;
       const { subject, stateText } = createSwitchTile(t, routerSwitch, 0);
-      const description = diversion ? describeDiversion(t, diversion, nameSources) : stateText;
+      const description = diversion
+        ? describeDiversion(t, diversion, nameSources)
+        : joinDetails(item.type === 'machine' && t('voicemail.title'), stateText);
       return { item, subject, description };
     });
   }
