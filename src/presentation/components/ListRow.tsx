@@ -44,7 +44,11 @@ export function ListRow(props: ListRowProps) {
   const swipeAccessibility = useContext(SwipeAccessibilityContext);
   // Only gesture-handler's Pressable gives way to a swipe gesture.
   const RowPressable = swipeAccessibility ? GesturePressable : Pressable;
-  const accessibilityProps = { 'aria-label': props.accessibilityLabel, ...swipeAccessibility };
+  // That Pressable ignores `aria-label` on a phone.
+  const accessibilityProps = {
+    accessibilityLabel: props.accessibilityLabel,
+    ...swipeAccessibility,
+  };
   const bodyStyle = [
     styles.body,
     control ? styles.bodyBeforeControl : null,

@@ -35,7 +35,7 @@ export function SwipeToDelete({
       {swipedItemId === itemId && (
         <Pressable
           role="button"
-          aria-label={label}
+          accessibilityLabel={label}
           onPress={() => onDelete()}
           style={styles.button}
         >

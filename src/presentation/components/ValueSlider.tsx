@@ -27,7 +27,8 @@ export function ValueSlider({
   return (
     <Slider
       {...sliderProps}
-      aria-label={label}
+      // The native slider ignores `aria-label`.
+      accessibilityLabel={label}
       aria-valuenow={Math.round(sliderProps.value ?? 0)}
       disabled={isDisabled}
       tapToSeek
