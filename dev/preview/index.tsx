@@ -1,5 +1,7 @@
 import { createRoot } from 'react-dom/client';
+import { WIDGET_KINDS } from '../../src/domain/widgets/widget';
 import { PhoneScreen } from './PhoneScreen';
+import { PreviewLauncher } from './PreviewLauncher';
 import { startPreview } from './start-preview';
 import { Workbench } from './Workbench';
 
@@ -12,7 +14,15 @@ if (window.innerWidth >= MIN_WORKBENCH_WIDTH && !query.has('framed')) {
   root.render(<Workbench query={query} />);
 } else {
   window.preview = startPreview(query);
-  void window.preview.then(({ app }) =>
-    root.render(<PhoneScreen app={app} hasInsets={query.has('framed')} />),
+  // `?widget=<kind>` adds an Android widget.
+  const widgetKind = WIDGET_KINDS.find(kind => kind === query.get('widget'));
+  void window.preview.then(({ app, platform }) =>
+    root.render(
+      <PhoneScreen app={app} hasInsets={query.has('framed')}>
+        {widgetKind && (
+          <PreviewLauncher platform={platform} widget={platform.widgetHost.addWidget(widgetKind)} />
+        )}
+      </PhoneScreen>,
+    ),
   );
 }
