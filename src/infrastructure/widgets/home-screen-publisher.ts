@@ -5,7 +5,7 @@ import { defineSingleton, type AppContext } from '../app-context';
 import { createWidgetContent } from './create-widget-content';
 import { listShortcuts } from './shortcuts';
 import { findWidgetConfig } from './widget-configs';
-import { storeFetchTimes } from './widget-resources';
+import { isResourceQuery, storeFetchTimes } from './widget-resources';
 import { createWidgetSnapshot } from './widget-snapshot';
 
 /** A widget's id, or the name of another output. */
@@ -15,6 +15,8 @@ type OutputKey = number | 'snapshot' | 'shortcuts';
 class HomeScreenPublisher {
   private readonly publishedJson = new Map<OutputKey, string>();
   private readonly runExclusively = pLimit(1);
+  /** Kept between runs, because Android answers by listing the widget providers of every app. */
+  private widgets: Widget[] | undefined;
   private queuedRun: Promise<void> | undefined;
 
   constructor(private readonly app: AppContext) {}
@@ -32,7 +34,9 @@ class HomeScreenPublisher {
     };
     // An accepted write also reports `success`.
     queryClient.getQueryCache().subscribe(event => {
-      if (event.type === 'updated' && ['success', 'error'].includes(event.action.type)) {
+      const isSettled =
+        event.type === 'updated' && ['success', 'error'].includes(event.action.type);
+      if (isSettled && isResourceQuery(this.app, event.query.queryHash)) {
         onChange();
       }
     });
@@ -56,15 +60,19 @@ class HomeScreenPublisher {
     return this.queuedRun;
   }
 
-  /** Draws `widget` although its content is unchanged, as a new size requires. */
+  /** Draws a new or resized widget, also when its content is unchanged. */
   async redrawWidget(widget: Widget): Promise<void> {
-    await this.runExclusively(() => this.publishedJson.delete(widget.id));
+    await this.runExclusively(() => {
+      this.widgets = undefined;
+      this.publishedJson.delete(widget.id);
+    });
     await this.publishChanges();
   }
 
   private async drawWidgets(): Promise<void> {
     const { widgetHost } = this.app.platform;
-    for (const widget of await widgetHost.listWidgets()) {
+    this.widgets ??= await widgetHost.listWidgets();
+    for (const widget of this.widgets) {
       const content = createWidgetContent(this.app, widget, findWidgetConfig(this.app, widget.id));
       await this.publishIfChanged(widget.id, content, () => widgetHost.drawWidget(widget, content));
     }

@@ -1,4 +1,4 @@
-import type { QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { getFetchTimesStore } from '../../data/store/widgets.store';
 import { hasErrorCode, isConnectionError } from '../../domain/errors';
 import type { ConnectionState } from '../../domain/routers/connection-state';
@@ -56,9 +56,20 @@ export function listShownResources(kind: WidgetKind, items: WidgetItem[]): Resou
     : RESOURCES_BY_KIND[kind];
 }
 
+function getQueryKey(app: AppContext, routerId: string, resource: Resource): QueryKey {
+  return QUERY_BY_RESOURCE[resource].getOptions(app, routerId).queryKey;
+}
+
 function getQueryState(app: AppContext, routerId: string, resource: Resource) {
-  const queryKey: QueryKey = QUERY_BY_RESOURCE[resource].getOptions(app, routerId).queryKey;
-  return app.queryClient.getQueryState(queryKey);
+  return app.queryClient.getQueryState(getQueryKey(app, routerId, resource));
+}
+
+export function isResourceQuery(app: AppContext, queryHash: string): boolean {
+  return app.routers
+    .getState()
+    .some(({ id }) =>
+      RESOURCES.some(resource => hashKey(getQueryKey(app, id, resource)) === queryHash),
+    );
 }
 
 /** Never rejects: `findFetchError` returns a failure. */

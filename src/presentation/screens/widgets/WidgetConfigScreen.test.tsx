@@ -1,5 +1,5 @@
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../../../App';
 import { pressButton, pressControl } from '../../../../dev/testing/render-app';
 import {
@@ -19,11 +19,11 @@ async function renderScreen(
   const widget = platform.widgetHost.addWidget(kind);
   const onClose = jest.fn();
   await renderAsync(
-    <SafeAreaProvider>
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <App platform={platform} loadApp={() => Promise.resolve(app)}>
         <WidgetConfigScreen widget={widget} onClose={onClose} />
       </App>
-    </SafeAreaProvider>,
+    </SafeAreaInsetsContext>,
   );
   async function saveConfig() {
     await pressButton('Save');
