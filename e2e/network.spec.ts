@@ -82,7 +82,7 @@ test('a sleeping device is found by search and woken', async ({ phone, router })
   await phone.getField('Name or address').fill('media');
   await phone.pressButton(/^Media server, Offline/);
 
-  await phone.pressButton('Wake up');
+  await phone.pressButton('Wake');
 
   await expect(phone.getText(/^Online$/)).toBeVisible();
   expect(router.hosts.wakeRequests).toEqual(['02:1A:2B:3C:00:1F']);

@@ -68,7 +68,7 @@ test('family on FRITZ!OS 8.40', async ({ phone, captureScreen }) => {
   await phone.launchWithRouter({ host: '192.168.178.3' });
   await phone.openTab('Family');
   await phone.pressButton(/^Mia/);
-  await phone.getButton('Open the router’s page').waitFor();
+  await phone.getButton('Open the router’s own page').waitFor();
   await captureScreen('family-profile-unavailable');
   await phone.pressButton('Back');
   await phone.pressButton(/^Tickets/);

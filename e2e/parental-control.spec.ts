@@ -150,7 +150,7 @@ test('FRITZ!OS 8.40 offers the router’s page for a profile’s rules', async (
   await phone.openTab('Family');
 
   await phone.pressButton(/^Mia/);
-  await phone.pressButton('Open the router’s page');
+  await phone.pressButton('Open the router’s own page');
 
   await expect.poll(() => phone.listActivities('browser')).toEqual(['https://192.168.178.3:443/']);
 });

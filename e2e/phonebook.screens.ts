@@ -39,7 +39,7 @@ test('contact picker', async ({ phone, router, captureScreen }) => {
   await phone.launchWithRouter();
   await phone.openTab('More');
   await phone.pressButton(/^Dial a number/);
-  await phone.pressButton('Choose from the phone book');
+  await phone.pressButton('Choose a contact');
   await phone.getField('Name or number').fill('zoe 499');
   await phone.getText('Zoë Schmidt 4999').waitFor();
   await captureScreen('contact-picker');

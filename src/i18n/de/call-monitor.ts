@@ -3,7 +3,7 @@ export const callMonitor = {
   activity: 'Verlauf',
   connected: 'Live',
   disconnected: 'Pausiert',
-  connecting: 'Verbinde mit deinem Router…',
+  connecting: 'Verbinde mit deinem Router …',
   idle: { title: 'Warte auf Anrufe', message: 'Anrufe erscheinen hier, sobald sie beginnen.' },
   emptyFeed: {
     title: 'Noch nichts passiert',
@@ -30,7 +30,7 @@ export const callMonitor = {
     message: 'Dein Router meldet seine Anrufe noch nicht. Das musst du nur einmal tun.',
     pickUp: 'Nimm ein Telefon, das mit deinem Router verbunden ist.',
     dial: 'Wähle #96*5* und drücke die Anruftaste.',
-    hangUp: 'Warte auf den Ton und leg auf.',
+    hangUp: 'Warte auf den Ton und lege auf.',
     privacy:
       'Danach kann jedes Gerät in deinem Heimnetz sehen, wer anruft. Zum Ausschalten wählst du #96*4*.',
     check: 'Erneut prüfen',
@@ -38,7 +38,7 @@ export const callMonitor = {
   },
   needsOpenApp:
     'Auf dem iPhone muss Boxline für Live-Anrufe geöffnet sein. Verpasste Anrufe kommen trotzdem als Mitteilung.',
-  serviceFailed: 'Dein Telefon hat das nicht zugelassen. Schalte es aus und wieder ein.',
+  serviceFailed: 'Dein Handy hat das nicht zugelassen. Schalte es aus und wieder ein.',
   banner: {
     ringing: 'Es klingelt zu Hause',
     mute: 'Anrufer nicht mehr ansagen',

@@ -8,7 +8,7 @@ export const caller = {
     sharedCost: 'Servicenummer',
     premiumRate: 'Mehrwertnummer',
   },
-  trust: { trusted: 'Vertraut', unknown: 'Unbekannt', spam: 'Spam' },
+  trust: { trusted: 'Vertrauenswürdig', unknown: 'Unbekannt', spam: 'Spam' },
   trustReasons: {
     blocked: 'Steht auf deiner Sperrliste. Der Router weist diese Anrufe ab.',
     premiumRate: 'Eine Mehrwertnummer. Ein Rückruf kann teuer werden.',
@@ -37,7 +37,7 @@ export const caller = {
   },
   history: {
     title: 'Letzte Anrufe',
-    seeAll: 'Alle zeigen',
+    seeAll: 'Alle anzeigen',
     empty: 'Noch keine Anrufe mit dieser Nummer.',
     weeksAgo_one: 'Letzte Woche',
     weeksAgo_other: 'Vor {{count}} Wochen',

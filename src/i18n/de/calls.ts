@@ -30,6 +30,8 @@ export const calls = {
     byWeekday: 'Anrufe nach Wochentag',
     byHour: 'Anrufe nach Uhrzeit',
     empty: 'Keine Anrufe in diesem Zeitraum',
+    callLabel_one: 'Anruf',
+    callLabel_other: 'Anrufe',
   },
   ownNumber: {
     action: 'Nach eigener Nummer filtern',
@@ -40,13 +42,13 @@ export const calls = {
     title: 'Noch keine Anrufe',
     message: 'Hier erscheinen die Anrufe deines Festnetzanschlusses.',
   },
-  noMatches: { message: 'Kein Anruf passt zu Suche oder Filter.', action: 'Alle Anrufe zeigen' },
-  hidden: 'Anruf von diesem Telefon entfernt. Im Router bleibt er.',
+  noMatches: { message: 'Kein Anruf passt zu Suche oder Filter.', action: 'Alle Anrufe anzeigen' },
+  hidden: 'Anruf von diesem Handy entfernt. Im Router bleibt er.',
   clear: {
     action: 'Anrufliste leeren',
     title: 'Anrufliste leeren?',
     message:
-      'Alle Anrufe werden im Router und auf diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.',
+      'Alle Anrufe werden im Router und auf diesem Handy gelöscht. Das lässt sich nicht rückgängig machen.',
     done: 'Anrufliste geleert',
   },
 };

@@ -1,4 +1,5 @@
 export const common = {
+  add: 'Hinzufügen',
   app: 'App',
   back: 'Zurück',
   cancel: 'Abbrechen',
@@ -7,26 +8,38 @@ export const common = {
   closeSearch: 'Suche schließen',
   continue: 'Weiter',
   delete: 'Löschen',
+  deleteNamed: '„{{name}}“ löschen?',
+  device: 'Gerät',
+  deviceCount_one: '{{count}} Gerät',
+  deviceCount_other: '{{count}} Geräte',
   discard: {
     title: 'Änderungen verwerfen?',
     message: 'Deine Eingaben sind noch nicht gespeichert.',
     confirm: 'Verwerfen',
     cancel: 'Weiter bearbeiten',
   },
+  done: 'Fertig',
   edit: 'Bearbeiten',
   hidePassword: 'Kennwort verbergen',
   hours: '{{hours}} Std.',
   hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
   loading: 'Wird geladen',
   minutes: '{{minutes}} Min.',
+  missingDevice: {
+    title: 'Gerät nicht gefunden',
+    message: 'Der Router führt dieses Gerät nicht mehr auf.',
+  },
   more: 'Mehr',
   moreActions: 'Weitere Aktionen',
+  name: 'Name',
   needsConnection: 'Braucht eine Verbindung zum Router',
   noResults: 'Nichts gefunden',
+  openRouterPage: 'Router-Oberfläche öffnen',
   refresh: 'Aktualisieren',
   retry: 'Erneut versuchen',
   save: 'Speichern',
   search: 'Suchen',
+  share: 'Teilen',
   showPassword: 'Kennwort anzeigen',
   telephone: 'Telefon',
   today: 'Heute',
@@ -41,7 +54,7 @@ export const common = {
   damagedData: {
     title: 'Gespeicherte Daten waren nicht lesbar',
     message:
-      'Boxline bewahrt eine Kopie auf diesem Telefon auf und arbeitet ohne sie weiter. Fehlt ein Router oder eine Einstellung, lege sie neu an.',
+      'Boxline bewahrt eine Kopie auf diesem Handy auf und arbeitet ohne sie weiter. Fehlt ein Router oder eine Einstellung, lege sie neu an.',
   },
 };
 

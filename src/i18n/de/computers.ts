@@ -6,7 +6,6 @@ const UNSAVED_WORK_WARNING =
 export const computers = {
   title: 'Computer',
   computer: 'Computer',
-  add: 'Hinzufügen',
   addComputer: 'Computer hinzufügen',
   addHint: 'Von hier aus wecken, sperren oder ausschalten',
   editComputer: 'Computer bearbeiten',
@@ -14,7 +13,7 @@ export const computers = {
     online: 'Online',
     waking: 'Wacht auf …',
     wakeTimedOut: 'Nicht wach',
-    offline: 'Ruht oder aus',
+    offline: 'Standby oder aus',
     unknown: 'Unbekannt',
   },
   picker: {
@@ -22,11 +21,10 @@ export const computers = {
     manualHint: 'Für einen Computer, der hier fehlt',
     search: 'Name oder Adresse',
     computers: 'Computer in deinem Heimnetz',
-    otherDevices: 'Andere Geräte',
+    otherDevices: 'Weitere Geräte',
     empty: 'Schalte den Computer ein und aktualisiere die Liste, oder gib seine Daten selbst ein.',
   },
   form: {
-    name: 'Name',
     mac: 'MAC-Adresse',
     macHint: 'Über diese Adresse weckt der Router den Computer. Nimm die des Kabelanschlusses.',
     remoteControl: 'Fernsteuerung',
@@ -42,13 +40,12 @@ export const computers = {
     singleLine: 'Gib den Befehl in einer Zeile ein. Verbinde mehrere mit &&.',
   },
   delete: {
-    title: '„{{name}}“ löschen?',
     computer: {
       action: 'Computer löschen',
       message:
-        'Kopplung und Befehle werden von diesem Telefon entfernt. Am Computer ändert sich nichts.',
+        'Kopplung und Befehle werden von diesem Handy entfernt. Am Computer ändert sich nichts.',
     },
-    command: { action: 'Befehl löschen', message: 'Der Befehl wird von diesem Telefon entfernt.' },
+    command: { action: 'Befehl löschen', message: 'Der Befehl wird von diesem Handy entfernt.' },
   },
   wake: {
     action: 'Wecken',
@@ -88,7 +85,7 @@ export const computers = {
   },
   pairing: {
     title: 'Agenten koppeln',
-    startStep: 'Starte den Boxline-Agenten auf {{name}}:\nnode boxline-agent.cjs',
+    startStep: 'Kopiere den Boxline-Agenten auf {{name}} und starte ihn mit Node.js:',
     compareStep: 'Prüfe, ob er den Fingerabdruck unten zeigt. Kopple sonst nicht.',
     codeStep: 'Gib seinen Kopplungscode ein.',
     searching: 'Suche den Agenten unter {{ip}}, Port {{port}} …',
@@ -135,10 +132,10 @@ export const computers = {
     },
     shutDown: {
       label: 'Ausschalten',
-      question: '{{name}} herunterfahren?',
+      question: '{{name}} ausschalten?',
       warning: UNSAVED_WORK_WARNING,
-      confirm: 'Jetzt herunterfahren',
-      done: '{{name}} fährt herunter',
+      confirm: 'Jetzt ausschalten',
+      done: '{{name}} wird ausgeschaltet',
     },
   },
   screenshot: {
@@ -146,7 +143,6 @@ export const computers = {
     failed: 'Kein Screenshot',
     image: 'Bildschirm von {{name}}',
     retake: 'Neuen Screenshot aufnehmen',
-    share: 'Teilen',
   },
   commands: {
     title: 'Deine Befehle',
@@ -196,7 +192,7 @@ export const computersErrors = {
   agentOutcomeUnknown:
     'Der Computer hat das nicht bestätigt. Prüfe, ob es ausgeführt wurde, bevor du es erneut versuchst.',
   agentRateLimited:
-    'Der Agent sperrt dieses Telefon nach zu vielen falschen Codes. Warte eine Minute.',
+    'Der Agent sperrt dieses Handy nach zu vielen falschen Codes. Warte eine Minute.',
   agentSecretRejected:
     'Der Agent hat den Kopplungscode abgelehnt. Vergleiche ihn mit dem angezeigten Code.',
   agentUnexpectedReply:

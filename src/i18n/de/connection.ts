@@ -32,12 +32,13 @@ export const connection = {
   },
   secondFactor: {
     title: 'Am Router bestätigen',
-    message: 'Der Router schützt diese Änderung. Bestätige sie innerhalb von zwei Minuten.',
+    message:
+      'Der Router schützt diese Änderung. Bestätige sie innerhalb von zwei Minuten auf einem dieser Wege.',
     button: 'Drücke eine Taste am Router',
     dial: 'Wähle {{code}} an einem Telefon zu Hause',
     totp: 'Code aus deiner Authenticator-App',
     submitTotp: 'Code bestätigen',
     wrongTotp: 'Der Router hat diesen Code nicht angenommen.',
-    waiting: 'Warten auf den Router …',
+    waiting: 'Warte auf den Router …',
   },
 };

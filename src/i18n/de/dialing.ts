@@ -1,16 +1,15 @@
 export const dialing = {
   options: {
     title: '{{callee}} anrufen',
-    direct: 'Mit diesem Telefon',
+    direct: 'Mit diesem Handy',
     showsMobile: 'Zeigt deine Handynummer',
-    emergency: 'Wähle Notrufnummern mit diesem Telefon',
+    emergency: 'Wähle Notrufnummern mit diesem Handy',
     routerDials: 'Der Router wählt, du nimmst ab',
   },
   number: {
     title: 'Nummer wählen',
     subtitle: 'Per Handy oder Festnetz',
     label: 'Rufnummer',
-    chooseContact: 'Aus dem Telefonbuch wählen',
     call: 'Anrufen',
     lastDialed: 'Zuletzt im Festnetz gewählt',
   },
@@ -22,7 +21,7 @@ export const dialing = {
       showsUnknown: 'Zeigt „Unbekannt“',
     },
     introduction:
-      'Telefoniere von überall über dein Festnetz. Dieses Telefon ruft deinen Router an, der dich weiterverbindet. Es gelten deine üblichen Gesprächskosten.',
+      'Telefoniere von überall über dein Festnetz. Dieses Handy ruft deinen Router an, der dich weiterverbindet. Es gelten deine üblichen Gesprächskosten.',
     accessNumber: 'Einwahlnummer',
     accessNumberHint: 'Die Festnetznummer, auf der der Router Callthrough annimmt.',
     pin: 'Callthrough-PIN',
@@ -37,7 +36,7 @@ export const dialing = {
     saved: 'Callthrough gespeichert',
     routerSteps: {
       title: 'Im Router einschalten',
-      open: 'Öffne auf der Seite des Routers Telefonie > Rufbehandlung > Callthrough und schalte es ein.',
+      open: 'Öffne in der Router-Oberfläche Telefonie > Rufbehandlung > Callthrough und schalte es ein.',
       numbers:
         'Wähle die ankommende Rufnummer, also deine Einwahlnummer, und eine andere als ausgehende Rufnummer.',
       pin: 'Lege eine schwer zu erratende PIN fest und erlaube nur Anrufe von deiner Handynummer.',
@@ -46,7 +45,7 @@ export const dialing = {
       action: 'Callthrough entfernen',
       title: 'Callthrough entfernen?',
       message:
-        'Einwahlnummer und PIN werden von diesem Telefon gelöscht. Im Router bleibt Callthrough eingeschaltet.',
+        'Einwahlnummer und PIN werden von diesem Handy gelöscht. Im Router bleibt Callthrough eingeschaltet.',
       done: 'Callthrough entfernt',
     },
   },
@@ -88,7 +87,6 @@ export const dialing = {
       title: 'Der Router wählt',
       message: '„{{phone}}“ klingelt, sobald die Gegenseite abnimmt.',
     },
-    done: 'Fertig',
     cancel: 'Wählen abbrechen',
     cancelled: 'Wählen abgebrochen',
     empty: {
@@ -106,7 +104,7 @@ export const dialing = {
 
 export const dialingErrors = {
   callthroughPinMissing:
-    'Die PIN ist nicht mehr auf diesem Telefon. Gib sie unter Mehr > Callthrough neu ein.',
+    'Die PIN ist nicht mehr auf diesem Handy. Gib sie unter Mehr > Callthrough neu ein.',
   dialerUnavailable: 'Die Telefon-App hat den Anruf nicht gestartet.',
   internalNumber: 'Diese Nummer funktioniert nur in deinem Festnetz.',
 };

@@ -12,8 +12,8 @@ export const diversions = {
     toPhoneSocket: 'Anrufe für Buchse FON {{number}}',
     inPhonebook: 'Anrufe aus einem bestimmten Telefonbuch',
     notInPhonebook: 'Anrufe von Nummern ohne Telefonbucheintrag',
-    vip: 'Anrufe von VIP-Kontakten',
-    notVip: 'Anrufe von allen außer VIP-Kontakten',
+    vip: 'Anrufe von wichtigen Personen',
+    notVip: 'Anrufe von allen außer wichtigen Personen',
     unknown: 'Bestimmte Anrufe',
   },
   targets: { machine: 'Anrufbeantworter „{{name}}“', internal: 'Nebenstelle {{number}}' },
@@ -27,21 +27,21 @@ export const diversions = {
     parallel: 'Gleichzeitig',
     directCall: 'Als Direktruf',
     doNotDisturb: 'Während der Klingelsperre',
-    vip: 'Für VIP-Kontakte',
+    vip: 'Für wichtige Personen',
     noSignal: 'Kein Telefon klingelt',
     off: 'Keine Umleitung',
     unknown: 'Wie im Router eingestellt',
   },
   editHint:
-    'Regeln erstellst und änderst du auf der Seite des Routers unter Telefonie > Rufbehandlung.',
+    'Regeln erstellst und änderst du in der Router-Oberfläche unter Telefonie > Rufbehandlung.',
   empty: {
     title: 'Noch keine Umleitungen',
     message:
-      'Lege sie auf der Seite des Routers unter Telefonie > Rufbehandlung an und schalte sie dann hier.',
+      'Lege sie in der Router-Oberfläche unter Telefonie > Rufbehandlung an und schalte sie dann hier.',
   },
 };
 
 export const diversionsErrors = {
   diversionChanged:
-    'Diese Regel wurde im Router geändert, deshalb wurde nichts geschaltet. Prüfe die Liste und versuche es noch einmal.',
+    'Diese Regel wurde im Router geändert, deshalb wurde nichts geschaltet. Prüfe die Liste und versuche es erneut.',
 };

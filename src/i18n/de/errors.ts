@@ -19,9 +19,9 @@ export const errors = {
   ...smartHomeErrors,
   ...voicemailErrors,
   appAccessDisabled:
-    'Der Router erlaubt keinen Zugriff für Apps. Öffne auf seiner Oberfläche Heimnetz > Netzwerk > Netzwerkeinstellungen und schalte „Zugriff für Apps erlauben“ ein.',
+    'Der Router erlaubt keinen Zugriff für Apps. Öffne in seiner Oberfläche Heimnetz > Netzwerk > Netzwerkeinstellungen und schalte „Zugriff für Apps erlauben“ ein.',
   callListDisabled:
-    'Die Anrufliste ist ausgeschaltet. Schalte sie auf der Router-Oberfläche unter Telefonie > Anrufe ein.',
+    'Die Anrufliste ist ausgeschaltet. Schalte sie in der Router-Oberfläche unter Telefonie > Anrufe ein.',
   certificateMismatch:
     'Das Zertifikat des Routers hat sich geändert. Bis du es geprüft hast, wird nichts gesendet.',
   connectionLost: 'Die Verbindung zum Router wurde unterbrochen.',
@@ -31,19 +31,19 @@ export const errors = {
   featureUnavailable:
     'Dieser Router bietet die Funktion nicht an. Ein FRITZ!OS-Update kann sie ergänzen.',
   handshakeFailed:
-    'Eine sichere Verbindung war nicht möglich. Der Router ist vielleicht zu alt für dieses Telefon; versuche ein FRITZ!OS-Update.',
+    'Eine sichere Verbindung war nicht möglich. Der Router ist vielleicht zu alt für dieses Handy; versuche ein FRITZ!OS-Update.',
   keychainUnavailable:
-    'Der sichere Speicher des Telefons ist nicht verfügbar. Entsperre es und versuche es erneut.',
+    'Der sichere Speicher des Handys ist nicht verfügbar. Entsperre es und versuche es erneut.',
   localNetworkDenied:
-    'Boxline darf keine Geräte in deinem Netzwerk erreichen. Erlaube „Lokales Netzwerk“ in den Einstellungen des Telefons.',
+    'Boxline darf keine Geräte in deinem Netzwerk erreichen. Erlaube „Lokales Netzwerk“ in den Einstellungen des Handys.',
   lockedOut: 'Der Router sperrt die Anmeldung nach zu vielen Versuchen. Warte einen Moment.',
   loginFailed: 'Anmeldung fehlgeschlagen. Prüfe Benutzername und Kennwort.',
   notARouter: 'Unter dieser Adresse antwortet ein Gerät, aber keine FRITZ!Box.',
   outcomeUnknown:
     'Der Router hat das nicht bestätigt. Prüfe, ob es übernommen wurde, bevor du es wiederholst.',
   permissionDenied:
-    'Deinem Router-Benutzer fehlt dafür die Berechtigung. Erteile sie auf der Router-Oberfläche unter System > FRITZ!Box-Benutzer.',
-  replyTooLarge: 'Die Antwort ist zu groß für dieses Telefon.',
+    'Deinem Router-Benutzer fehlt dafür die Berechtigung. Erteile sie in der Router-Oberfläche unter System > FRITZ!Box-Benutzer.',
+  replyTooLarge: 'Die Antwort ist zu groß für dieses Handy.',
   routerRefused: 'Der Router hat das abgelehnt ({{reason}}).',
   routerRestarting: 'Der Router startet neu. Boxline verbindet sich von selbst wieder.',
   secondFactorBlocked:
@@ -54,15 +54,15 @@ export const errors = {
   secondFactorRequired:
     'Das muss am Router bestätigt werden. Öffne Boxline und versuche es erneut.',
   storageFailed:
-    'Das ließ sich auf dem Telefon nicht speichern. Gib Speicher frei und versuche es erneut.',
+    'Das ließ sich auf dem Handy nicht speichern. Gib Speicher frei und versuche es erneut.',
   timeout: 'Der Router hat zu lange nicht geantwortet.',
   unexpectedReply: 'Boxline versteht die Antwort des Routers nicht.',
-  unknown: 'Etwas ist schiefgelaufen. Bitte versuche es erneut.',
+  unknown: 'Etwas ist schiefgegangen. Versuche es erneut.',
   unreachable:
-    'Router nicht erreichbar. Prüfe die Adresse und ob dieses Telefon im WLAN des Routers ist.',
+    'Router nicht erreichbar. Prüfe die Adresse und ob dieses Handy im WLAN des Routers ist.',
   unsupportedRouter:
     '{{model}} mit FRITZ!OS {{firmware}} wird nicht unterstützt. Boxline braucht eine FRITZ!Box der Serien 3000 bis 7000 ab FRITZ!OS 4.87.',
   webUnreachable: 'Die Router-Oberfläche antwortet nicht. Prüfe ihren Port unter Mehr > Router.',
   writeNotApplied:
-    'Der Router hat die Änderung nicht übernommen. Versuche es auf seiner Oberfläche.',
+    'Der Router hat die Änderung nicht übernommen. Versuche es in seiner Oberfläche.',
 };

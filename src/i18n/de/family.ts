@@ -1,15 +1,13 @@
 export const family = {
   title: 'Familie',
-  done: 'Fertig',
   decrease: 'Verringern: {{label}}',
   increase: 'Erhöhen: {{label}}',
   noDevices: 'Noch keine Geräte',
-  openRouterPage: 'Router-Oberfläche öffnen',
   removedOnRouter: 'Der Router führt es nicht mehr auf.',
   empty: {
     title: 'Noch keine Profile',
     message:
-      'Leg für jedes Kind ein Profil an, um die Onlinezeit zu begrenzen und das Internet mit einem Tipp zu pausieren.',
+      'Lege für jedes Kind ein Profil an, um die Onlinezeit zu begrenzen und das Internet mit einem Tipp zu pausieren.',
     action: 'Profil anlegen',
   },
   states: {
@@ -80,7 +78,6 @@ export const family = {
   },
   profile: {
     title: 'Profil',
-    name: 'Name',
     rules: 'Regeln',
     create: 'Neues Profil',
     created: 'Profil angelegt. Weise ihm jetzt Geräte zu.',
@@ -88,12 +85,11 @@ export const family = {
     rename: 'Umbenennen',
     missing: 'Profil nicht gefunden',
     creationUnavailable:
-      'Mit dieser FRITZ!OS-Version lassen sich Profile nur auf der Router-Oberfläche anlegen. Danach erscheinen sie hier.',
+      'Mit dieser FRITZ!OS-Version lassen sich Profile nur in der Router-Oberfläche anlegen. Danach erscheinen sie hier.',
     editingUnavailable:
-      'Mit dieser FRITZ!OS-Version lassen sich die Regeln nur auf der Router-Oberfläche ändern. Pausieren, Extrazeit und Geräte zuweisen geht hier.',
+      'Mit dieser FRITZ!OS-Version lassen sich die Regeln nur in der Router-Oberfläche ändern. Pausieren, Extrazeit und Geräte zuweisen geht hier.',
     deletion: {
       action: 'Profil löschen',
-      title: '„{{name}}“ löschen?',
       message:
         'Seine Geräte kehren zum Standardprofil zurück und verlieren diese Zeitlimits und Filter.',
       done: 'Profil gelöscht',
@@ -117,7 +113,7 @@ export const family = {
     start: 'Von',
     end: 'Bis',
     notEditable:
-      'Dieser Plan hat mehrere Zeiträume am Tag. Boxline lässt ihn, wie er ist; ändere ihn auf der Router-Oberfläche.',
+      'Dieser Plan hat mehrere Zeiträume am Tag. Boxline lässt ihn, wie er ist; ändere ihn in der Router-Oberfläche.',
     modes: {
       window: 'Zeitraum',
       always: 'Ganztags',
@@ -146,9 +142,6 @@ export const family = {
   },
   devices: {
     title: 'Geräte',
-    detailTitle: 'Gerät',
-    count_one: '{{count}} Gerät',
-    count_other: '{{count}} Geräte',
     blockedCount: '{{blockedCount}} gesperrt',
     search: 'Gerätename',
     hint: 'Ist ein Schalter aus, hat das Gerät kein Internet.',
@@ -158,7 +151,7 @@ export const family = {
     internet: 'Internetzugang',
     internetFor: 'Internet für {{name}}',
     noAddress: 'Änderbar, sobald es wieder verbunden ist',
-    missing: 'Gerät nicht gefunden',
+    deniedByProfile: 'Gerade vom Profil gesperrt',
   },
   tickets: {
     title: 'Tickets',
@@ -176,10 +169,10 @@ export const family = {
     shareText:
       'Dein Ticket für {{minutes}} Minuten Internet: {{code}}\nGib es auf http://fritz.box ein',
     listUnavailable:
-      'Mit dieser FRITZ!OS-Version zeigt Boxline nur die Tickets von diesem Handy. Alle findest du auf der Router-Oberfläche.',
+      'Mit dieser FRITZ!OS-Version zeigt Boxline nur die Tickets von diesem Handy. Alle findest du in der Router-Oberfläche.',
     empty: {
       title: 'Keine Tickets ausgegeben',
-      message: 'Erstelle eins und schick den Code deinem Kind.',
+      message: 'Erstelle eins und schicke den Code deinem Kind.',
     },
     renewal: {
       action: 'Tickets erneuern',
@@ -196,14 +189,13 @@ export const family = {
     counts: '{{blockedCount}} gesperrt · {{allowedCount}} erlaubt',
     capacity: '{{entryCount}} von {{maxCount}} Seiten',
     placeholder: 'beispiel.de',
-    add: 'Hinzufügen',
     added: 'Zur Liste hinzugefügt',
     remove: '{{domain}} entfernen',
     removed: '{{domain}} entfernt',
     invalid: 'Gib eine Webseite wie beispiel.de ein oder füge einen Link ein.',
     emptyMessage: 'Tippe oben eine Webseite ein oder füge Links ein.',
     unavailable:
-      'Mit dieser FRITZ!OS-Version lassen sich die Listen nur auf der Router-Oberfläche ändern. Sie gelten weiter.',
+      'Mit dieser FRITZ!OS-Version lassen sich die Listen nur in der Router-Oberfläche ändern. Sie gelten weiter.',
     black: {
       tab: 'Gesperrt',
       field: 'Webseite sperren',
@@ -222,7 +214,7 @@ export const family = {
 export const familyErrors = {
   deviceAddressMissing: 'Der Router hat keine Adresse für das Gerät, bis es sich wieder verbindet.',
   deviceNameAmbiguous:
-    'Mehrere Geräte haben diesen Namen. Gib jedem auf der Router-Oberfläche einen eigenen und versuch es noch einmal.',
+    'Mehrere Geräte haben diesen Namen. Gib jedem in der Router-Oberfläche einen eigenen und versuche es erneut.',
   deviceNotRestrictable: 'Der Router kann dieses Gerät nicht einschränken.',
   duplicateFilterEntry: 'Das steht schon auf der Liste.',
   duplicateProfileName: 'Ein Profil mit diesem Namen gibt es schon.',
@@ -232,5 +224,5 @@ export const familyErrors = {
     'Der Router fasst höchstens {{maxCount}} Seiten je Liste. Entferne zuerst welche.',
   noTicketLeft: 'Es ist kein Ticket mehr übrig. Erneuere die Tickets.',
   unexpectedProfileForm:
-    'Boxline kann dieses Profil nicht sicher lesen. Prüfe und ändere es auf der Router-Oberfläche.',
+    'Boxline kann dieses Profil nicht sicher lesen. Prüfe und ändere es in der Router-Oberfläche.',
 };

@@ -1,12 +1,9 @@
 export const fax = {
   title: 'Fax',
-  onePage: '1 Seite',
-  manyPages: '{{pageCount}} Seiten',
   unread: 'Neu',
   empty: {
     title: 'Noch keine Faxe',
-    message:
-      'Hier erscheinen Faxe, die dein Router empfängt oder die du mit diesem Telefon sendest.',
+    message: 'Hier erscheinen Faxe, die dein Router empfängt oder die du mit diesem Handy sendest.',
   },
   statuses: {
     received: 'Empfangen',
@@ -31,17 +28,16 @@ export const fax = {
     message: 'Vielleicht ist es schon angekommen. Dann erhält der Empfänger es doppelt.',
   },
   remove: {
-    action: 'Von diesem Telefon entfernen',
+    action: 'Von diesem Handy entfernen',
     title: 'Dieses Fax entfernen?',
-    routerCopy: 'Es wird von diesem Telefon entfernt. Auf dem Router wird nichts gelöscht.',
-    onlyCopy: 'Die Kopie auf diesem Telefon wird gelöscht. Das lässt sich nicht rückgängig machen.',
-    queued: 'Es wird von diesem Telefon gelöscht und nicht gesendet.',
+    routerCopy: 'Es wird von diesem Handy entfernt. Im Router wird nichts gelöscht.',
+    onlyCopy: 'Die Kopie auf diesem Handy wird gelöscht. Das lässt sich nicht rückgängig machen.',
+    queued: 'Es wird von diesem Handy gelöscht und nicht gesendet.',
     confirm: 'Entfernen',
-    done: 'Fax von diesem Telefon entfernt',
+    done: 'Fax von diesem Handy entfernt',
   },
   viewer: {
-    share: 'Teilen',
-    loading: 'Fax wird geladen',
+    loading: 'Fax wird geladen …',
     position: 'Seite {{pageNumber}} von {{pageCount}}',
   },
   compose: {
@@ -52,7 +48,6 @@ export const fax = {
     numberPlaceholder: 'Faxnummer',
     invalidNumber: 'Gib eine einzelne Faxnummer ein, ohne Buchstaben, * oder #.',
     missingNumber: 'Gib die Faxnummer des Empfängers ein.',
-    chooseContact: 'Kontakt wählen',
     from: 'Von',
     pages: 'Seiten',
     pageLimit: '{{pageCount}} von {{maxCount}}',
@@ -67,24 +62,28 @@ export const fax = {
     preparing: 'Seite {{pageNumber}} von {{pageCount}} wird vorbereitet',
     preview: 'Vorschau',
     send: 'Senden',
-    sendPages: '{{pages}} senden',
+    sendPages_zero: 'Senden',
+    sendPages_one: '{{count}} Seite senden',
+    sendPages_other: '{{count}} Seiten senden',
   },
+  pageCount_one: '{{count}} Seite',
+  pageCount_other: '{{count}} Seiten',
 };
 
 export const faxErrors = {
   cameraDenied:
-    'Boxline darf die Kamera nicht nutzen. Erlaube „Kamera“ in den Einstellungen des Telefons.',
+    'Boxline darf die Kamera nicht nutzen. Erlaube „Kamera“ in den Einstellungen des Handys.',
   cameraUnavailable: 'Es ist keine Kamera verfügbar. Wähle stattdessen ein Bild oder ein PDF.',
   faxFileTooLarge: 'Diese Datei ist größer als {{megabytes}} MB. Wähle eine kleinere.',
-  faxMissing: 'Dieses Fax ist weder auf dem Router noch auf diesem Telefon vorhanden.',
+  faxMissing: 'Dieses Fax ist weder auf dem Router noch auf diesem Handy vorhanden.',
   faxNoAnswer: 'Niemand hat abgenommen. Prüfe die Nummer oder versuche es später erneut.',
   faxNotAFaxMachine: 'Der Anruf wurde angenommen, aber nicht von einem Faxgerät. Prüfe die Nummer.',
   faxNotSaved:
-    'Ein Fax ließ sich nicht auf diesem Telefon sichern, daher bleibt die Anrufliste erhalten. Öffne oder entferne es zuerst unter „Fax“.',
+    'Ein Fax ließ sich nicht auf diesem Handy sichern, daher bleibt die Anrufliste erhalten. Öffne oder entferne es zuerst unter „Fax“.',
   faxNotSetUp:
-    'Die Faxfunktion fehlt oder ist nicht eingerichtet. Richte sie auf der Seite des Routers unter Telefonie > Fax ein.',
+    'Die Faxfunktion fehlt oder ist nicht eingerichtet. Richte sie in der Router-Oberfläche unter Telefonie > Fax ein.',
   faxNotStarted: 'Boxline wurde beendet, bevor das Senden begann.',
-  faxNumberInvalid: 'Diese Nummer ist nicht erreichbar. Bitte prüfe sie.',
+  faxNumberInvalid: 'Diese Nummer ist nicht erreichbar. Prüfe sie.',
   faxPdfDamaged: 'Dieses PDF lässt sich nicht öffnen. Vielleicht ist es beschädigt.',
   faxPdfEncrypted:
     'Dieses PDF ist mit einem Kennwort geschützt. Speichere eine Kopie ohne Kennwort und wähle diese.',

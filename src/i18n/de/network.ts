@@ -37,15 +37,13 @@ export const network = {
     radio: '{{frequency}} GHz',
     secondRadio: '{{frequency}} GHz (zweites)',
     off: 'Aus',
-    deviceCount: '{{deviceCount}} Geräte',
-    oneDevice: '1 Gerät',
     needsRadio: 'Schalte zuerst ein WLAN-Band ein',
     none: 'Dieser Router hat kein WLAN.',
     disconnected: 'Die Verbindung ist beendet, dieses WLAN ist also wohl aus.',
     switchOff: {
       title: '{{name}} ausschalten?',
       mayBeInUse:
-        'Dieses Telefon nutzt es vielleicht gerade. Verbundene Geräte bleiben offline, bis sie ein anderes WLAN finden.',
+        'Dieses Handy nutzt es vielleicht gerade. Verbundene Geräte bleiben offline, bis sie ein anderes WLAN finden.',
       notInUse: 'Verbundene Geräte bleiben offline, bis sie ein anderes WLAN finden.',
       lastRadio:
         'Das ist das letzte eingeschaltete Band, alle WLAN-Geräte verlieren also die Verbindung. Zum Einschalten drückst du die WLAN-Taste am Router oder nutzt den Fernzugang.',
@@ -112,7 +110,7 @@ export const network = {
       success: { title: 'Gerät verbunden', message: 'Es ist jetzt in deinem WLAN.' },
       timeout: {
         title: 'Kein Gerät hat geantwortet',
-        message: 'Stell das Gerät näher an den Router und starte noch einmal.',
+        message: 'Stelle das Gerät näher an den Router und starte noch einmal.',
       },
       aborted: {
         title: 'WPS wurde unterbrochen',
@@ -128,7 +126,7 @@ export const network = {
       },
       ended: {
         title: 'WPS ist beendet',
-        message: 'Der Router hat kein Ergebnis gemeldet. Such das Gerät in der Liste.',
+        message: 'Der Router hat kein Ergebnis gemeldet. Suche das Gerät in der Liste.',
       },
     },
     showDevices: 'Geräte anzeigen',
@@ -161,7 +159,7 @@ export const network = {
     searchPlaceholder: 'Name oder Adresse',
     online: 'Online',
     offline: 'Offline',
-    thisPhone: 'Dieses Telefon',
+    thisPhone: 'Dieses Handy',
     guest: 'Gast',
     blocked: 'Gesperrt',
     connections: { wifi: 'WLAN', lan: 'LAN', vpn: 'VPN' },
@@ -174,7 +172,6 @@ export const network = {
     noMatches: 'Kein Gerät hat diesen Namen oder diese Adresse.',
   },
   device: {
-    title: 'Gerät',
     connection: 'Verbindung',
     linkSpeed: 'Geschwindigkeit',
     signal: 'Signal',
@@ -183,12 +180,7 @@ export const network = {
     mac: 'MAC-Adresse',
     internetAccess: 'Internetzugang',
     allowed: 'Erlaubt',
-    wake: 'Aufwecken',
     wakeSent: 'Wecksignal gesendet. Der Start kann eine Minute dauern.',
-    missing: {
-      title: 'Gerät nicht gefunden',
-      message: 'Der Router führt dieses Gerät nicht mehr auf.',
-    },
   },
   icons: {
     title: 'Gerätesymbole',
@@ -225,7 +217,7 @@ export const network = {
 };
 
 export const networkErrors = {
-  imageShareFailed: 'Das Bild konnte nicht geteilt werden. Versuch es noch einmal.',
+  imageShareFailed: 'Das Bild konnte nicht geteilt werden. Versuche es erneut.',
   reconnectTimeout:
     'Der Router ist noch nicht wieder online. Er versucht es weiter; wenn sich nichts ändert, prüfe den Anschluss.',
 };

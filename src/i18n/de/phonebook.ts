@@ -4,7 +4,7 @@ export const phonebook = {
   filter: {
     title: 'Telefonbuch auswählen',
     all: 'Alle Telefonbücher',
-    reset: 'Alle zeigen',
+    reset: 'Alle anzeigen',
     readOnly: 'Nur lesbar',
     contactCount_one: '{{count}} Kontakt',
     contactCount_other: '{{count}} Kontakte',
@@ -24,12 +24,11 @@ export const phonebook = {
     call: '{{number}} anrufen',
     showCalls: 'Anrufe mit {{number}}',
     missing: 'Kontakt nicht gefunden',
-    oldFirmware: 'Mit dieser FRITZ!OS-Version änderst du Kontakte nur auf der Seite des Routers.',
+    oldFirmware: 'Mit dieser FRITZ!OS-Version änderst du Kontakte nur in der Router-Oberfläche.',
   },
   form: {
     addTitle: 'Neuer Kontakt',
     editTitle: 'Kontakt bearbeiten',
-    name: 'Name',
     number: 'Nummer {{position}}',
     addNumber: 'Nummer hinzufügen',
     removeNumber: 'Nummer {{position}} entfernen',
@@ -40,7 +39,6 @@ export const phonebook = {
   },
   deletion: {
     action: 'Kontakt löschen',
-    title: '{{name}} löschen?',
     message: 'Der Kontakt wird aus dem Router und von deinen Telefonen zu Hause entfernt.',
     done: 'Kontakt gelöscht',
   },

@@ -10,9 +10,8 @@ export const routers = {
   setDefaultHint: 'Boxline startet mit diesem Router',
   delete: {
     action: 'Router löschen',
-    title: '„{{name}}“ löschen?',
     message:
-      'Kennwort, Anrufverlauf und Downloads werden von diesem Telefon entfernt. Am Router ändert sich nichts.',
+      'Kennwort, Anrufverlauf, Sprachnachrichten, gespeicherte Faxe und seine Computer werden von diesem Handy entfernt. Am Router ändert sich nichts.',
   },
   route: { local: 'Heimnetz', remote: 'Fernzugang' },
   edit: {
@@ -31,11 +30,11 @@ export const routers = {
     lanAddress: 'IP-Adresse',
     lanAddressHint: 'Optional. Gilt, wo die Adresse im Heimnetz unbekannt ist, etwa über VPN.',
     port: 'Port für Apps',
-    webPort: 'Port der Oberfläche',
+    webPort: 'Port der Router-Oberfläche',
     away: 'Unterwegs',
-    remoteHost: 'Internetadresse',
+    remoteHost: 'Adresse für den Fernzugang',
     remoteHostHint:
-      'Optional. Schalte zuerst auf der Router-Oberfläche unter Internet > MyFRITZ!-Konto den Internetzugriff ein.',
-    remotePort: 'Port im Internet',
+      'Optional. Schalte zuerst in der Router-Oberfläche unter Internet > MyFRITZ!-Konto den Internetzugriff ein.',
+    remotePort: 'Port für den Fernzugang',
   },
 };

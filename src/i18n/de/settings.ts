@@ -17,7 +17,7 @@ export const settings = {
     },
     lookupEnabled: {
       title: 'Unbekannte Anrufer nachschlagen',
-      subtitle: 'Zeigt Ort oder Mobilfunknetz. Keine Nummer verlässt dein Telefon.',
+      subtitle: 'Zeigt Ort oder Mobilfunknetz. Keine Nummer verlässt dein Handy.',
     },
   },
   needsMissedCalls: 'Schalte zuerst verpasste Anrufe ein',
@@ -28,7 +28,7 @@ export const settings = {
   notificationsOff: 'Boxline darf dir keine Mitteilungen senden.',
   theme: { title: 'Design', light: 'Hell', dark: 'Dunkel' },
   language: 'Sprache',
-  followsSystem: 'Wie dein Telefon',
+  followsSystem: 'Wie dein Handy',
   deviceIcons: { title: 'Gerätesymbole', subtitle: 'Für die Geräte in deinem Netzwerk' },
   permissions: {
     title: 'Berechtigungen',
@@ -59,12 +59,12 @@ export const settings = {
     localData: {
       title: 'Deine Daten bleiben bei dir',
       subtitle:
-        'Boxline hat kein Konto und keinen Server. Anrufe und Kontakte bleiben auf deinem Router und diesem Telefon, Kennwörter in dessen sicherem Speicher.',
+        'Boxline hat kein Konto und keinen Server. Anrufe und Kontakte bleiben auf deinem Router und diesem Handy, Kennwörter in dessen sicherem Speicher.',
     },
     crashReports: {
       title: 'Absturzberichte',
       subtitle:
-        'Ein Absturz kann an Firebase Crashlytics gemeldet werden: mit seiner Art, der Stelle im Programm und technischen Daten des Telefons. Namen, Nummern und Kennwörter sind nie enthalten.',
+        'Ein Absturz kann an Firebase Crashlytics gemeldet werden: mit seiner Art, der Stelle im Programm und technischen Daten des Handys. Namen, Nummern und Kennwörter sind nie enthalten.',
     },
     credits: 'Datenquellen',
     trademark: 'Boxline ist eine unabhängige App. FRITZ! und FRITZ!Box sind Marken ihres Inhabers.',
@@ -78,7 +78,7 @@ export const settings = {
   startFailure: {
     title: 'Boxline konnte nicht starten',
     message:
-      'Deine gespeicherten Daten ließen sich nicht lesen; geändert wurde nichts. Passiert das wieder, gib Speicherplatz frei und starte dein Telefon neu.',
+      'Deine gespeicherten Daten ließen sich nicht lesen; geändert wurde nichts. Passiert das wieder, gib Speicherplatz frei und starte dein Handy neu.',
     action: 'Erneut versuchen',
   },
 };

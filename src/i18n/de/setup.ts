@@ -3,11 +3,11 @@ export const setup = {
   find: {
     welcome: 'Willkommen bei Boxline',
     title: 'Router finden',
-    message: 'Verbinde dieses Telefon mit dem WLAN deiner FRITZ!Box und wähle den Router aus.',
+    message: 'Verbinde dieses Handy mit dem WLAN deiner FRITZ!Box und wähle den Router aus.',
     searching: 'WLAN wird durchsucht …',
     noneTitle: 'Kein Router gefunden',
     noneMessage:
-      'Prüfe, ob dieses Telefon im WLAN des Routers ist, oder gib unten seine Adresse ein.',
+      'Prüfe, ob dieses Handy im WLAN des Routers ist, oder gib unten seine Adresse ein.',
     searchAgain: 'Erneut suchen',
     manual: 'Oder Adresse eingeben',
     address: 'Router-Adresse',
@@ -25,8 +25,7 @@ export const setup = {
   },
   login: {
     title: 'Am Router anmelden',
-    message:
-      'Nutze dieselbe Anmeldung wie auf der Router-Oberfläche. Sie bleibt auf diesem Telefon.',
+    message: 'Nutze dieselbe Anmeldung wie in der Router-Oberfläche. Sie bleibt auf diesem Handy.',
     username: 'Benutzername',
     chooseUser: 'Benutzer auswählen',
     password: 'Kennwort',
@@ -35,7 +34,7 @@ export const setup = {
   access: {
     title: 'Name und Fernzugang',
     message:
-      'Der Name unterscheidet deine Router. Mit einer Internetadresse funktioniert Boxline auch unterwegs.',
+      'Der Name unterscheidet deine Router. Mit dem Fernzugang funktioniert Boxline auch unterwegs.',
     defaultName: 'Zuhause',
     prefilled: 'Optional. Von deinem Router übernommen.',
   },
@@ -54,7 +53,7 @@ export const permissions = {
   location: {
     title: 'Standort',
     reason:
-      'Nur mit dieser Berechtigung verrät dein Telefon den WLAN-Namen. Boxline erkennt daran, ob du zu Hause bist, und liest nie deine Position.',
+      'Nur mit dieser Berechtigung verrät dein Handy den WLAN-Namen. Boxline erkennt daran, ob du zu Hause bist, und liest nie deine Position.',
   },
   backgroundLocation: {
     title: 'Standort im Hintergrund',

@@ -16,15 +16,11 @@ export const smartHome = {
   empty: {
     title: 'Noch keine Smart-Home-Geräte',
     message:
-      'Melde Steckdosen, Thermostate, Lampen oder Rollläden auf der Seite des Routers unter Smart Home an. Danach erscheinen sie hier.',
+      'Melde Steckdosen, Thermostate, Lampen oder Rollläden in der Router-Oberfläche unter Smart Home an. Danach erscheinen sie hier.',
   },
   noMatches: {
     message: 'Kein Gerät passt zu deiner Suche oder deinem Filter.',
     action: 'Alle Geräte anzeigen',
-  },
-  notFound: {
-    title: 'Gerät nicht gefunden',
-    message: 'Der Router führt dieses Gerät nicht mehr. Vielleicht wurde es abgemeldet.',
   },
   favorite: { add: 'Zu Favoriten hinzufügen', remove: 'Aus Favoriten entfernen' },
   state: {
@@ -66,8 +62,8 @@ export const smartHome = {
     batteryLow: 'Wechsle bald die Batterien.',
     holiday:
       'Die Urlaubsschaltung des Routers bestimmt die Temperatur. Sie lässt sich hier nicht ändern.',
-    summer: 'Die Heizung ist für den Sommer aus. Das kannst du auf der Seite des Routers beenden.',
-    manual: 'Die Bedienung per App ist für dieses Gerät auf der Seite des Routers gesperrt.',
+    summer: 'Die Heizung ist für den Sommer aus. Das kannst du in der Router-Oberfläche beenden.',
+    manual: 'Die Bedienung per App ist für dieses Gerät in der Router-Oberfläche gesperrt.',
     adaptationFailed:
       'Das Thermostat konnte sich nicht an das Ventil anpassen. Prüfe, ob es fest sitzt.',
     strokeTooShort:
@@ -79,7 +75,7 @@ export const smartHome = {
     obstacle:
       'Der Rollladen ist auf ein Hindernis gestoßen. Entferne es, bevor du ihn wieder bewegst.',
     overheated: 'Der Motor ist zu heiß. Lass ihn ein paar Minuten abkühlen.',
-    uncalibrated: 'Lege die Endpunkte des Rollladens auf der Seite des Routers fest.',
+    uncalibrated: 'Lege die Endpunkte des Rollladens in der Router-Oberfläche fest.',
   },
   thermostat: {
     increase: '{{name}} wärmer stellen',
@@ -113,7 +109,6 @@ export const smartHome = {
   },
   meter: { reading: 'Zählerstand', exported: 'Eingespeist' },
   details: {
-    title: 'Gerät',
     members: 'In dieser Gruppe',
     brightness: 'Helligkeit',
     position: 'Position',
@@ -150,7 +145,7 @@ export const smartHome = {
 
 export const smartHomeErrors = {
   smartDeviceLocked:
-    'Dieses Gerät ist auf der Seite des Routers gesperrt. Es wurde nichts geändert.',
-  smartDeviceNotFound: 'Der Router führt dieses Gerät nicht mehr.',
+    'Dieses Gerät ist in der Router-Oberfläche gesperrt. Es wurde nichts geändert.',
+  smartDeviceNotFound: 'Der Router führt dieses Gerät nicht mehr auf.',
   smartDeviceUnreachable: 'Der Router erreicht dieses Gerät nicht. Prüfe Strom oder Batterie.',
 };

@@ -13,7 +13,7 @@ export const voicemail = {
   },
   noMachines: {
     title: 'Noch kein Anrufbeantworter',
-    message: 'Richte ihn auf der Seite des Routers unter Telefonie > Anrufbeantworter ein.',
+    message: 'Richte ihn in der Router-Oberfläche unter Telefonie > Anrufbeantworter ein.',
   },
   noMessages: {
     title: 'Keine Nachrichten',
@@ -23,7 +23,7 @@ export const voicemail = {
   new: 'Neu',
   noRecording: 'Es wurde aufgelegt, ohne eine Nachricht zu hinterlassen.',
   notDownloaded:
-    'Diese Nachricht ist noch nicht auf diesem Telefon. Dafür ist einmal eine Verbindung zum Router nötig.',
+    'Diese Nachricht ist noch nicht auf diesem Handy. Dafür ist einmal eine Verbindung zum Router nötig.',
   playFrom: 'Nachricht von {{caller}} abspielen',
   player: {
     play: 'Abspielen',
@@ -36,7 +36,7 @@ export const voicemail = {
   },
   callBack: 'Zurückrufen',
   share: 'Nachricht teilen',
-  showCaller: 'Anrufer zeigen',
+  showCaller: 'Anrufer anzeigen',
   markAllHeard: 'Alle als gehört markieren',
   markHeard: 'Als gehört markieren',
   markUnheard: 'Als neu markieren',
@@ -44,13 +44,13 @@ export const voicemail = {
     action: 'Nachricht löschen',
     title: 'Diese Nachricht löschen?',
     message:
-      'Sie wird im Router und auf diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.',
+      'Sie wird im Router und auf diesem Handy gelöscht. Das lässt sich nicht rückgängig machen.',
     done: 'Nachricht gelöscht',
   },
 };
 
 export const voicemailErrors = {
-  playbackFailed: 'Dieses Telefon konnte die Nachricht nicht abspielen.',
+  playbackFailed: 'Dieses Handy konnte die Nachricht nicht abspielen.',
   recordingMissing:
     'Der Router findet diese Aufnahme nicht. Nimmt er auf einen USB-Speicher auf, prüfe, ob dieser angeschlossen ist.',
   voicemailDeleted: 'Diese Nachricht ist nicht mehr im Router.',

@@ -30,6 +30,8 @@ export const calls = {
     byWeekday: 'Calls by weekday',
     byHour: 'Calls by time of day',
     empty: 'No calls in this period',
+    callLabel_one: 'Call',
+    callLabel_other: 'Calls',
   },
   ownNumber: { action: 'Filter by own number', all: 'All numbers', active: 'Only {{number}}' },
   empty: { title: 'No calls yet', message: 'Calls to and from your landline appear here.' },

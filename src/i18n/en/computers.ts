@@ -5,7 +5,6 @@ const UNSAVED_WORK_WARNING = 'All open programs are closed, so work that is not 
 export const computers = {
   title: 'Computers',
   computer: 'Computer',
-  add: 'Add',
   addComputer: 'Add computer',
   addHint: 'Wake it, lock it or shut it down from here',
   editComputer: 'Edit computer',
@@ -25,7 +24,6 @@ export const computers = {
     empty: 'Switch the computer on and refresh this list, or enter its details yourself.',
   },
   form: {
-    name: 'Name',
     mac: 'MAC address',
     macHint: 'The router wakes the computer at this address. Use the one of its cable connection.',
     remoteControl: 'Remote control',
@@ -41,7 +39,6 @@ export const computers = {
     singleLine: 'Enter the command in one line. Join several with &&.',
   },
   delete: {
-    title: 'Delete “{{name}}”?',
     computer: {
       action: 'Delete computer',
       message:
@@ -86,7 +83,7 @@ export const computers = {
   },
   pairing: {
     title: 'Pair with the agent',
-    startStep: 'Start the Boxline agent on {{name}}:\nnode boxline-agent.cjs',
+    startStep: 'Copy the Boxline agent to {{name}} and start it with Node.js:',
     compareStep: 'Check that it shows the fingerprint below. If not, do not pair.',
     codeStep: 'Enter its pairing code.',
     searching: 'Looking for the agent at {{ip}}, port {{port}}…',
@@ -143,7 +140,6 @@ export const computers = {
     failed: 'No screenshot',
     image: 'Screen of {{name}}',
     retake: 'Take a new screenshot',
-    share: 'Share',
   },
   commands: {
     title: 'Your commands',

@@ -32,7 +32,7 @@ export const connection = {
   },
   secondFactor: {
     title: 'Confirm on your router',
-    message: 'The router protects this change. Confirm it within two minutes.',
+    message: 'The router protects this change. Confirm it in one of these ways within two minutes.',
     button: 'Press any button on the router',
     dial: 'Dial {{code}} on a home phone',
     totp: 'Code from your authenticator app',

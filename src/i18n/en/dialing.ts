@@ -10,7 +10,6 @@ export const dialing = {
     title: 'Dial a number',
     subtitle: 'From this phone or your landline',
     label: 'Phone number',
-    chooseContact: 'Choose from the phone book',
     call: 'Call',
     lastDialed: 'Last dialled from your landline',
   },
@@ -82,7 +81,6 @@ export const dialing = {
       title: 'The router is dialling',
       message: '“{{phone}}” rings as soon as the other side answers.',
     },
-    done: 'Done',
     cancel: 'Stop dialling',
     cancelled: 'Dialling stopped',
     empty: {

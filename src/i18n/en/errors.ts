@@ -53,7 +53,7 @@ export const errors = {
   storageFailed: 'This could not be saved on the phone. Free some storage and try again.',
   timeout: 'The router took too long to answer.',
   unexpectedReply: 'The router sent an answer that Boxline does not understand.',
-  unknown: 'Something went wrong. Please try again.',
+  unknown: 'Something went wrong. Try again.',
   unreachable:
     'Router not reachable. Check the address, and that this phone is in the router’s WiFi.',
   unsupportedRouter:

@@ -1,10 +1,8 @@
 export const family = {
   title: 'Family',
-  done: 'Done',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
   noDevices: 'No devices yet',
-  openRouterPage: 'Open the router’s page',
   removedOnRouter: 'The router no longer lists it.',
   empty: {
     title: 'No profiles yet',
@@ -31,7 +29,7 @@ export const family = {
   },
   usage: {
     title: 'Time online today',
-    loading: 'Loading today’s time …',
+    loading: 'Loading today’s time…',
     ofLimit: '{{used}} of {{limit}}',
     withoutLimit: '{{used}} online today',
     remaining: '{{time}} left',
@@ -79,7 +77,6 @@ export const family = {
   },
   profile: {
     title: 'Profile',
-    name: 'Name',
     rules: 'Rules',
     create: 'New profile',
     created: 'Profile created. Now assign its devices.',
@@ -92,7 +89,6 @@ export const family = {
       'With this FRITZ!OS version, the rules can only be changed on the router’s own page. Pausing, extra time and assigning devices work here.',
     deletion: {
       action: 'Delete profile',
-      title: 'Delete “{{name}}”?',
       message: 'Its devices return to the Standard profile and lose these time limits and filters.',
       done: 'Profile deleted',
     },
@@ -144,9 +140,6 @@ export const family = {
   },
   devices: {
     title: 'Devices',
-    detailTitle: 'Device',
-    count_one: '{{count}} device',
-    count_other: '{{count}} devices',
     blockedCount: '{{blockedCount}} blocked',
     search: 'Device name',
     hint: 'Turn a switch off to block that device’s internet.',
@@ -156,7 +149,7 @@ export const family = {
     internet: 'Internet access',
     internetFor: 'Internet for {{name}}',
     noAddress: 'Can be changed once it connects again',
-    missing: 'Device not found',
+    deniedByProfile: 'Blocked by its profile for now',
   },
   tickets: {
     title: 'Tickets',
@@ -193,7 +186,6 @@ export const family = {
     counts: '{{blockedCount}} blocked · {{allowedCount}} allowed',
     capacity: '{{entryCount}} of {{maxCount}} sites',
     placeholder: 'example.com',
-    add: 'Add',
     added: 'Added to the list',
     remove: 'Remove {{domain}}',
     removed: '{{domain}} removed',

@@ -1,7 +1,5 @@
 export const fax = {
   title: 'Fax',
-  onePage: '1 page',
-  manyPages: '{{pageCount}} pages',
   unread: 'New',
   empty: {
     title: 'No faxes yet',
@@ -23,8 +21,7 @@ export const fax = {
     confirming: 'Waiting for the recipient',
     keepOpen: 'Keep Boxline open to see whether the fax arrives.',
   },
-  unknownOutcome:
-    'Boxline lost contact during the sending, so this fax may or may not have arrived.',
+  unknownOutcome: 'Boxline lost contact while sending, so this fax may or may not have arrived.',
   resend: {
     action: 'Send again',
     title: 'Send this fax again?',
@@ -40,8 +37,7 @@ export const fax = {
     done: 'Fax removed from this phone',
   },
   viewer: {
-    share: 'Share',
-    loading: 'Loading the fax',
+    loading: 'Loading the fax…',
     position: 'Page {{pageNumber}} of {{pageCount}}',
   },
   compose: {
@@ -52,7 +48,6 @@ export const fax = {
     numberPlaceholder: 'Fax number',
     invalidNumber: 'Enter one fax number, without letters, * or #.',
     missingNumber: 'Enter the recipient’s fax number.',
-    chooseContact: 'Choose a contact',
     from: 'From',
     pages: 'Pages',
     pageLimit: '{{pageCount}} of {{maxCount}}',
@@ -67,8 +62,12 @@ export const fax = {
     preparing: 'Preparing page {{pageNumber}} of {{pageCount}}',
     preview: 'Preview',
     send: 'Send',
-    sendPages: 'Send {{pages}}',
+    sendPages_zero: 'Send',
+    sendPages_one: 'Send {{count}} page',
+    sendPages_other: 'Send {{count}} pages',
   },
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
 };
 
 export const faxErrors = {

@@ -37,8 +37,6 @@ export const network = {
     radio: '{{frequency}} GHz',
     secondRadio: '{{frequency}} GHz (second)',
     off: 'Off',
-    deviceCount: '{{deviceCount}} devices',
-    oneDevice: '1 device',
     needsRadio: 'Turn on a WiFi band first',
     none: 'This router has no WiFi.',
     disconnected: 'The connection ended, so this WiFi is probably off.',
@@ -167,7 +165,6 @@ export const network = {
     noMatches: 'No device has this name or address.',
   },
   device: {
-    title: 'Device',
     connection: 'Connection',
     linkSpeed: 'Link speed',
     signal: 'Signal',
@@ -176,9 +173,7 @@ export const network = {
     mac: 'MAC address',
     internetAccess: 'Internet access',
     allowed: 'Allowed',
-    wake: 'Wake up',
-    wakeSent: 'Wake-up signal sent. Starting can take a minute.',
-    missing: { title: 'Device not found', message: 'The router no longer lists this device.' },
+    wakeSent: 'Wake signal sent. Starting can take a minute.',
   },
   icons: {
     title: 'Device icons',
@@ -215,7 +210,7 @@ export const network = {
 };
 
 export const networkErrors = {
-  imageShareFailed: 'The image could not be shared. Please try again.',
+  imageShareFailed: 'The image could not be shared. Try again.',
   reconnectTimeout:
     'The router is not back online yet. It keeps trying by itself; if nothing changes, check the line.',
 };

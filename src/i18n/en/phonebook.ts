@@ -29,7 +29,6 @@ export const phonebook = {
   form: {
     addTitle: 'New contact',
     editTitle: 'Edit contact',
-    name: 'Name',
     number: 'Number {{position}}',
     addNumber: 'Add number',
     removeNumber: 'Remove number {{position}}',
@@ -40,7 +39,6 @@ export const phonebook = {
   },
   deletion: {
     action: 'Delete contact',
-    title: 'Delete {{name}}?',
     message: 'The contact is removed from the router and from your home phones.',
     done: 'Contact deleted',
   },

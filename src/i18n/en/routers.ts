@@ -10,9 +10,8 @@ export const routers = {
   setDefaultHint: 'Boxline opens with this router',
   delete: {
     action: 'Delete router',
-    title: 'Delete “{{name}}”?',
     message:
-      'Its password, call history and downloads are removed from this phone. Nothing changes on the router.',
+      'Its password, call history, voicemails, saved faxes and computers are removed from this phone. Nothing changes on the router.',
   },
   route: { local: 'home network', remote: 'remote' },
   edit: {
@@ -23,14 +22,14 @@ export const routers = {
     loginSaved: 'Signed in',
     atHome: 'At home',
     homeSsid: 'Home WiFi name',
-    homeSsidHint: 'In this WiFi, Boxline uses the home address.',
+    homeSsidHint: 'In this WiFi, Boxline uses the local address.',
     useCurrentSsid: 'Use the current WiFi',
     ssidUnavailable: 'The WiFi’s name cannot be read. Connect to it and allow location access.',
-    localHost: 'Home address',
+    localHost: 'Local address',
     lanAddress: 'IP address',
-    lanAddressHint: 'Optional. Used where the home address is unknown, such as over VPN.',
+    lanAddressHint: 'Optional. Used where the local address is unknown, such as over VPN.',
     port: 'Port for apps',
-    webPort: 'Port of its own page',
+    webPort: 'Port of the router’s own page',
     away: 'Away from home',
     remoteHost: 'Remote address',
     remoteHostHint:

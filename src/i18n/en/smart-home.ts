@@ -20,10 +20,6 @@ export const smartHome = {
       'Pair sockets, thermostats, lights or blinds under Smart Home on the router’s own page. They then appear here.',
   },
   noMatches: { message: 'No device matches your search or filter.', action: 'Show all devices' },
-  notFound: {
-    title: 'Device not found',
-    message: 'The router does not list this device any more. It may have been removed.',
-  },
   favorite: { add: 'Add to favourites', remove: 'Remove from favourites' },
   state: {
     on: 'On',
@@ -107,7 +103,6 @@ export const smartHome = {
   },
   meter: { reading: 'Meter reading', exported: 'Exported' },
   details: {
-    title: 'Device',
     members: 'In this group',
     brightness: 'Brightness',
     position: 'Position',
@@ -144,6 +139,6 @@ export const smartHome = {
 
 export const smartHomeErrors = {
   smartDeviceLocked: 'This device is locked on the router’s own page, so nothing changed.',
-  smartDeviceNotFound: 'The router does not list this device any more.',
+  smartDeviceNotFound: 'The router no longer lists this device.',
   smartDeviceUnreachable: 'The router cannot reach this device. Check its power or battery.',
 };

@@ -15,7 +15,7 @@ export interface LabeledAction {
   onPress: () => void;
 }
 
-interface ActionButtonProps extends LabeledAction {
+export interface ActionButtonProps extends LabeledAction {
   variant?: 'filled' | 'tinted' | 'text';
   tone?: Tone;
   icon?: IconName;

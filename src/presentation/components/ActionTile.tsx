@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACING, type Tone } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -27,12 +28,13 @@ export function ActionTile({
   onPress,
 }: ActionTileProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, hasLargeText && styles.wideTile]}
     >
       <View>
         <IconBadge name={icon} tone={tone} size={44} />
@@ -44,21 +46,26 @@ export function ActionTile({
           </View>
         )}
       </View>
-      <AppText variant="caption" isCentered numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="caption"
+        isCentered
+        numberOfLines={2}
+        maxFontSizeMultiplier={hasLargeText ? 2 : 1.15}
+      >
         {label}
       </AppText>
     </Touchable>
   );
 }
 
-/** Up to four tiles of equal width. */
+/** Up to four tiles of equal width. With large text, two share a line. */
 export function ActionTileRow({ children }: PropsWithChildren) {
   const styles = useStyles();
   return <View style={styles.row}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(theme => ({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flex: 1,
     paddingHorizontal: 2,
@@ -69,6 +76,7 @@ const useStyles = createThemedStyles(theme => ({
     backgroundColor: theme.surface,
     boxShadow: theme.cardShadow,
   },
+  wideTile: { minWidth: '40%' },
   count: {
     position: 'absolute',
     top: -4,

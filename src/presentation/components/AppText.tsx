@@ -2,6 +2,10 @@ import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { TEXT_VARIANTS, type ForegroundColor } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
+const MAX_FONT_SCALE = 2;
+// Above this size, the words of a heading are wider than a phone.
+const MAX_FONT_SIZE = 34;
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: ForegroundColor;
@@ -20,7 +24,10 @@ export function AppText({
   const theme = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_FONT_SIZE / TEXT_VARIANTS[variant].fontSize,
+      )}
       {...textProps}
       style={[
         styles[variant],

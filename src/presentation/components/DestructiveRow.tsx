@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 import { RowGroup } from './RowGroup';
 import { SettingsRow } from './SettingsRow';
@@ -8,12 +9,22 @@ interface DestructiveRowProps {
   /** The title of the confirmation. */
   title: string;
   message: string;
-  confirmLabel: string;
+  /** The default is "Delete". */
+  confirmLabel?: string;
+  /** Disables the row, and is shown under its label. */
+  disabledReason?: string;
+  isPending?: boolean;
   onConfirm: () => void;
 }
 
-/** The last row of an edit form, with its confirmation. */
-export function DestructiveRow({ label, ...sheetProps }: DestructiveRowProps) {
+/** The last row of a screen, with its confirmation. */
+export function DestructiveRow({
+  label,
+  disabledReason,
+  isPending,
+  ...sheetProps
+}: DestructiveRowProps) {
+  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -21,12 +32,19 @@ export function DestructiveRow({ label, ...sheetProps }: DestructiveRowProps) {
         <SettingsRow
           icon="delete"
           title={label}
+          subtitle={disabledReason}
           isDestructive
+          isDisabled={isPending || disabledReason !== undefined}
           onPress={() => setIsConfirming(true)}
         />
       </RowGroup>
       {isConfirming && (
-        <ConfirmSheet {...sheetProps} icon="delete" onClose={() => setIsConfirming(false)} />
+        <ConfirmSheet
+          icon="delete"
+          confirmLabel={t('common.delete')}
+          {...sheetProps}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -22,8 +22,14 @@ function categorizeError(error: unknown): keyof typeof ICON_BY_CATEGORY {
     : 'failed';
 }
 
+interface ErrorViewProps {
+  error: unknown;
+  isRetrying?: boolean;
+  onRetry: () => void;
+}
+
 /** Says why there is nothing to show: offline, a missing right, a missing feature or a failure. */
-export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+export function ErrorView({ error, isRetrying, onRetry }: ErrorViewProps) {
   const { t } = useTranslation();
   const category = categorizeError(error);
   return (
@@ -32,7 +38,7 @@ export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => v
       tone={category === 'failed' ? 'error' : 'neutral'}
       title={t(`common.errorTitles.${category}`)}
       message={describeError(t, error)}
-      action={{ label: t('common.retry'), onPress: onRetry }}
+      action={{ label: t('common.retry'), isLoading: isRetrying, onPress: onRetry }}
     />
   );
 }

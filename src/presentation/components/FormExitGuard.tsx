@@ -1,20 +1,31 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before a screen with unsaved input is left, and goes back once the input is saved. */
-export function FormExitGuard({ isDirty, isSaved }: { isDirty: boolean; isSaved: boolean }) {
+export interface FormExitGuardProps {
+  isDirty: boolean;
+  /** True once the input is saved, or its subject is deleted. */
+  isComplete?: boolean;
+  /** Navigates away from the complete form. By default, it goes back. */
+  onComplete?: () => void;
+}
+
+/** Asks before a screen with unsaved input is left, and leaves it once the form is complete. */
+export function FormExitGuard({ isDirty, isComplete, onComplete }: FormExitGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !isComplete, ({ data }) => setBlockedAction(data.action));
+
+  // In an effect, because the guard would block a navigation that precedes the next render.
+  const leaveScreen = useEffectEvent(() => (onComplete ? onComplete() : navigation.goBack()));
   useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
+    if (isComplete) {
+      leaveScreen();
     }
-  }, [isSaved, navigation]);
+  }, [isComplete]);
 
   if (!blockedAction) {
     return null;

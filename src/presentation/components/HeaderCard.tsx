@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { SurfaceCard } from './SurfaceCard';
 
@@ -13,6 +14,7 @@ interface HeaderCardProps {
 
 /** The first card of a detail screen. */
 export function HeaderCard({ leading, title, subtitle, trailing }: HeaderCardProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <SurfaceCard style={styles.card}>
       {leading}
@@ -25,8 +27,9 @@ export function HeaderCard({ leading, title, subtitle, trailing }: HeaderCardPro
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && <View style={styles.stacked}>{trailing}</View>}
       </View>
-      {trailing}
+      {!hasLargeText && trailing}
     </SurfaceCard>
   );
 }
@@ -34,4 +37,5 @@ export function HeaderCard({ leading, title, subtitle, trailing }: HeaderCardPro
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
+  stacked: { alignItems: 'flex-start' },
 });

@@ -2,6 +2,7 @@ import { useContext, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 import { DISABLED_OPACITY, SPACING, type ForegroundColor } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,11 +15,13 @@ export interface ListRowProps {
   titleBadge?: string;
   subtitle?: string;
   subtitleColor?: ForegroundColor;
-  /** Truncates the title and the subtitle. Without it, they wrap. */
+  /** Truncates the title and the subtitle, unless the text is large. Without it, they wrap. */
   maxLineCount?: number;
   leading?: ReactNode;
-  /** Static content at the end of the row, such as a time or a badge. */
+  /** A time, a figure or a badge at the end of the row. Large text moves it under the subtitle. */
   trailing?: ReactNode;
+  /** Stays at the end of the row at every text size. */
+  trailingIcon?: ReactNode;
   /** A switch or a button. It stands outside the pressable area, so screen readers reach both. */
   control?: ReactNode;
   hasChevron?: boolean;
@@ -35,12 +38,13 @@ export function ListRow(props: ListRowProps) {
     titleColor,
     subtitle,
     subtitleColor = 'secondaryText',
-    maxLineCount,
     control,
     isDisabled,
     onPress,
   } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? undefined : props.maxLineCount;
   const swipeAccessibility = useContext(SwipeAccessibilityContext);
   // Only gesture-handler's Pressable gives way to a swipe gesture.
   const RowPressable = swipeAccessibility ? GesturePressable : Pressable;
@@ -59,7 +63,7 @@ export function ListRow(props: ListRowProps) {
     <>
       {props.leading}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
+        <View style={[styles.line, hasLargeText && styles.wrapped]}>
           <AppText
             variant="bodyMedium"
             color={titleColor}
@@ -75,8 +79,10 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && <View style={[styles.line, styles.wrapped]}>{props.trailing}</View>}
       </View>
-      {props.trailing}
+      {!hasLargeText && props.trailing}
+      {props.trailingIcon}
       {props.hasChevron && <Icon name="chevron-right" size={22} />}
     </>
   );
@@ -123,7 +129,8 @@ const useStyles = createThemedStyles(theme => ({
   },
   bodyBeforeControl: { paddingRight: SPACING.sm },
   texts: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrapped: { flexWrap: 'wrap' },
   title: { flexShrink: 1 },
   control: { paddingRight: SPACING.gap, flexDirection: 'row', alignItems: 'center' },
   pressed: { backgroundColor: theme.pressedOverlay },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { describeError } from '../../i18n/describe-error';
 import { RADIUS, SPACING, type Tone } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useTheme } from '../hooks/useTheme';
 import { ActionButton, type LabeledAction } from './ActionButton';
 import { AppText } from './AppText';
@@ -25,25 +26,33 @@ export function NoticeCard({
   style,
 }: NoticeCardProps) {
   const theme = useTheme();
+  const hasLargeText = useHasLargeText();
   const isAlert = tone === 'error' || tone === 'warning';
+  const button = action && (
+    <ActionButton
+      {...action}
+      variant="text"
+      tone={tone}
+      style={hasLargeText ? styles.actionBelow : styles.actionBeside}
+    />
+  );
   return (
     <View style={[styles.notice, { backgroundColor: theme.tint[tone] }, style]}>
       <Icon name={icon} color={tone} size={22} />
-      <View
-        accessible
-        role={isAlert ? 'alert' : undefined}
-        style={[styles.texts, !action && styles.textsAtEnd]}
-      >
-        {title ? (
-          <AppText variant="bodyMedium" color={tone}>
-            {title}
+      <View style={[styles.body, (!action || hasLargeText) && styles.bodyAtEnd]}>
+        <View accessible role={isAlert ? 'alert' : undefined}>
+          {title ? (
+            <AppText variant="bodyMedium" color={tone}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant="detail" color={tone}>
+            {message}
           </AppText>
-        ) : null}
-        <AppText variant="detail" color={tone}>
-          {message}
-        </AppText>
+        </View>
+        {hasLargeText && button}
       </View>
-      {action && <ActionButton {...action} variant="text" tone={tone} style={styles.action} />}
+      {!hasLargeText && button}
     </View>
   );
 }
@@ -69,7 +78,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  texts: { flex: 1, paddingLeft: SPACING.gap, paddingVertical: SPACING.sm },
-  textsAtEnd: { paddingRight: SPACING.md },
-  action: { maxWidth: '42%' },
+  body: { flex: 1, paddingLeft: SPACING.gap, paddingVertical: SPACING.sm },
+  bodyAtEnd: { paddingRight: SPACING.md },
+  actionBeside: { maxWidth: '42%' },
+  actionBelow: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

@@ -1,13 +1,14 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
 /** Instructions inside a card or a sheet. */
-export function NumberedSteps({ steps }: { steps: string[] }) {
+export function NumberedSteps({ steps }: { steps: ReactNode[] }) {
   const styles = useStyles();
   return steps.map((step, index) => (
-    <View key={step} accessible style={styles.step}>
+    <View key={index} accessible style={styles.step}>
       <View style={styles.number}>
         <AppText variant="label" color="primary" allowFontScaling={false}>
           {index + 1}

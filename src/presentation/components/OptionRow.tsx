@@ -7,7 +7,6 @@ import { ListRow, type ListRowProps } from './ListRow';
 /** An outlined choice. The selected one has a primary border, a tint and a check. */
 export function OptionRow({
   isSelected,
-  trailing,
   role = 'radio',
   ...rowProps
 }: ListRowProps & { isSelected: boolean }) {
@@ -19,12 +18,7 @@ export function OptionRow({
         role={role}
         isChecked={isSelected}
         subtitleColor={isSelected ? 'neutral' : undefined}
-        trailing={
-          <>
-            {trailing}
-            {isSelected && <Icon name="check-circle" color="primary" />}
-          </>
-        }
+        trailingIcon={isSelected && <Icon name="check-circle" color="primary" />}
       />
     </View>
   );
@@ -35,6 +29,7 @@ const useStyles = createThemedStyles(theme => ({
     borderWidth: 1,
     borderColor: theme.border,
     borderRadius: RADIUS.md,
+    backgroundColor: theme.surface,
     overflow: 'hidden',
   },
   selected: { borderColor: theme.primary, backgroundColor: theme.tint.primary },

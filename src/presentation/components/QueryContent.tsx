@@ -7,13 +7,18 @@ import { SkeletonList } from './SkeletonList';
 
 interface QueryStatus {
   error: Error | null;
+  isFetching?: boolean;
   refetch: () => Promise<unknown>;
 }
 
 /** What a query without data shows: its error with a retry, or else a skeleton. */
 export function QueryPlaceholder({ query, rowCount }: { query: QueryStatus; rowCount?: number }) {
   return query.error ? (
-    <ErrorView error={query.error} onRetry={() => void query.refetch()} />
+    <ErrorView
+      error={query.error}
+      isRetrying={query.isFetching}
+      onRetry={() => void query.refetch()}
+    />
   ) : (
     <SkeletonList rowCount={rowCount} />
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 import type { LabeledAction } from './ActionButton';
@@ -9,9 +10,11 @@ interface SectionTitleProps {
   /** `label` is the small uppercase title above settings rows. */
   variant?: 'title' | 'label';
   action?: LabeledAction;
+  /** Static content at the end of the line, such as a badge. */
+  trailing?: ReactNode;
 }
 
-export function SectionTitle({ title, variant = 'title', action }: SectionTitleProps) {
+export function SectionTitle({ title, variant = 'title', action, trailing }: SectionTitleProps) {
   const isLabel = variant === 'label';
   return (
     <View style={styles.section}>
@@ -23,6 +26,7 @@ export function SectionTitle({ title, variant = 'title', action }: SectionTitleP
       >
         {title}
       </AppText>
+      {trailing}
       {action && (
         <Touchable
           aria-label={action.accessibilityLabel}

@@ -39,6 +39,7 @@ export function StackScreen({
         role="heading"
         isCentered
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
         {title}

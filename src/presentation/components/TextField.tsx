@@ -14,6 +14,12 @@ export const VERBATIM_INPUT = {
   spellCheck: false,
 } as const;
 
+export const PERSON_NAME_INPUT = {
+  icon: 'person',
+  autoCapitalize: 'words',
+  autoCorrect: false,
+} as const;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   ref?: Ref<TextInput>;
   label: string;
@@ -136,6 +142,6 @@ const useStyles = createThemedStyles(theme => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  error: { flexDirection: 'row', gap: 6 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   errorText: { flex: 1 },
 }));

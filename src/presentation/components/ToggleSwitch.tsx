@@ -7,12 +7,15 @@ import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 18;
 
-interface ToggleSwitchProps {
-  /** The accessible name. */
-  label: string;
+export interface SwitchState {
   isOn: boolean;
   isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
+}
+
+interface ToggleSwitchProps extends SwitchState {
+  /** The accessible name. */
+  label: string;
 }
 
 export function ToggleSwitch({ label, isOn, isDisabled, onChange }: ToggleSwitchProps) {

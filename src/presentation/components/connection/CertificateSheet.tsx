@@ -7,9 +7,8 @@ import { useRouterMutation } from '../../hooks/useAppMutation';
 import { ActionButton } from '../ActionButton';
 import { BottomSheet } from '../BottomSheet';
 import { FingerprintBox } from '../FingerprintBox';
-import { ListRow } from '../ListRow';
 import { ErrorNotice } from '../NoticeCard';
-import { ToggleSwitch } from '../ToggleSwitch';
+import { SwitchRow } from '../SwitchRow';
 
 export function CertificateSheet({
   change,
@@ -36,16 +35,7 @@ export function CertificateSheet({
       {approved && <FingerprintBox label={t('approved')} fingerprint={approved.fingerprint} />}
       <FingerprintBox label={t('presented')} fingerprint={presented.fingerprint} />
       {isRenewal && (
-        <ListRow
-          title={t('allowRenewal')}
-          control={
-            <ToggleSwitch
-              label={t('allowRenewal')}
-              isOn={allowsRenewal}
-              onChange={setAllowsRenewal}
-            />
-          }
-        />
+        <SwitchRow title={t('allowRenewal')} isOn={allowsRenewal} onChange={setAllowsRenewal} />
       )}
       <ErrorNotice error={approval.error} />
       <ActionButton label={t('reject')} onPress={onClose} />

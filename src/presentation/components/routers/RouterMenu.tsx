@@ -57,7 +57,7 @@ export function RouterMenu({
       {routerToDelete && (
         <ConfirmSheet
           icon="delete"
-          title={t('routers.delete.title', { name: routerToDelete.name })}
+          title={t('common.deleteNamed', { name: routerToDelete.name })}
           message={t('routers.delete.message')}
           confirmLabel={t('routers.delete.action')}
           onConfirm={() => deletion.mutate(routerToDelete.id)}

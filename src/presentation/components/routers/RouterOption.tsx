@@ -6,6 +6,7 @@ import { joinDetails } from '../../hooks/useFormat';
 import { IconBadge } from '../IconBadge';
 import { IconButton } from '../IconButton';
 import { OptionRow } from '../OptionRow';
+import { MissedCallsBadge } from './MissedCallsBadge';
 
 interface RouterOptionProps {
   router: Router;
@@ -32,6 +33,7 @@ export function RouterOption({
       title={router.name}
       titleBadge={router.isDefault ? t('routers.default') : undefined}
       subtitle={joinDetails(router.model, routeKind && t(`routers.route.${routeKind}`))}
+      trailing={!isSelected && <MissedCallsBadge routerId={router.id} />}
       isSelected={isSelected}
       onPress={onSelect}
       control={

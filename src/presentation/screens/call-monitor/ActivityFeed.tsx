@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { FeedEntry } from '../../../domain/call-monitor/live-calls';
 import { toRouterDateTime } from '../../../domain/routers/router-time';
 import { AppText } from '../../components/AppText';
@@ -7,8 +6,8 @@ import { EmptyView } from '../../components/EmptyView';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { SectionTitle } from '../../components/SectionTitle';
 import { StatusBadge } from '../../components/StatusBadge';
-import { SPACING } from '../../constants/theme';
 import { useCallerDirectory } from '../../hooks/useCallerDirectory';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
 import { useRegion } from '../../hooks/useRegion';
@@ -59,15 +58,15 @@ export function ActivityFeed({ feed, isConnected }: { feed: FeedEntry[]; isConne
   const { t } = useTranslation('translation', { keyPrefix: 'callMonitor' });
   return (
     <>
-      <View style={styles.heading}>
-        <AppText role="heading" variant="bodyStrong">
-          {t('activity')}
-        </AppText>
-        <StatusBadge
-          label={t(isConnected ? 'connected' : 'disconnected')}
-          tone={isConnected ? 'success' : 'neutral'}
-        />
-      </View>
+      <SectionTitle
+        title={t('activity')}
+        trailing={
+          <StatusBadge
+            label={t(isConnected ? 'connected' : 'disconnected')}
+            tone={isConnected ? 'success' : 'neutral'}
+          />
+        }
+      />
       {feed.length > 0 ? (
         <FeedRows feed={feed} />
       ) : (
@@ -76,13 +75,3 @@ export function ActivityFeed({ feed, isConnected }: { feed: FeedEntry[]; isConne
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    marginTop: SPACING.xs,
-    marginBottom: -SPACING.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

@@ -11,7 +11,10 @@ export function CallFigures({ calls }: { calls: CallEntry[] }) {
   return (
     <StatFigures
       figures={[
-        { value: formatDecimal(callCount), label: t('calls.title') },
+        {
+          value: formatDecimal(callCount),
+          label: t('calls.statistics.callLabel', { count: callCount }),
+        },
         { value: formatDecimal(missedCount), label: t('calls.types.missed') },
         { value: formatDuration(talkTimeSec), label: t('calls.statistics.talkTime') },
       ]}

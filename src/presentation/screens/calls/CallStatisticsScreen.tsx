@@ -10,7 +10,6 @@ import {
   STATISTICS_PERIODS,
   type StatisticsPeriod,
 } from '../../../domain/calls/call-statistics';
-import { toRouterDateTime } from '../../../domain/routers/router-time';
 import { callsQuery } from '../../../infrastructure/queries/calls.query';
 import { EmptyView } from '../../components/EmptyView';
 import { FilterTabs } from '../../components/FilterTabs';
@@ -27,6 +26,7 @@ import { useCalls } from '../../hooks/useCalls';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
 import { useRegion } from '../../hooks/useRegion';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
+import { useRouterTime } from '../../hooks/useRouterTime';
 import { useAppNavigation } from '../../navigation/routes';
 import { CallCountChart } from './CallCountChart';
 import { CallFigures } from './CallFigures';
@@ -103,7 +103,7 @@ export function CallStatisticsScreen() {
   const allCalls = useCalls();
   const sync = useRouterQuery(callsQuery);
   const [period, setPeriod] = useState<StatisticsPeriod>('all');
-  const now = toRouterDateTime(Date.now(), useRegion().utcOffsetMinutes);
+  const now = useRouterTime();
   const calls = listCallsInPeriod(allCalls ?? [], period, now);
 
   return (

@@ -1,35 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { CallerInfo } from '../../../domain/phonebook/caller-lookup';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { NoticeCard } from '../../components/NoticeCard';
 import { RowGroup } from '../../components/RowGroup';
-import { useApp } from '../../hooks/useApp';
-import { useAppMutation } from '../../hooks/useAppMutation';
+import { useSetting } from '../../hooks/useSetting';
 import { CallerMap } from './CallerMap';
-
-function LookupOffNotice() {
-  const { t } = useTranslation();
-  const activation = useAppMutation(app =>
-    app.preferences.update(settings => ({ ...settings, lookupEnabled: true })),
-  );
-  return (
-    <NoticeCard
-      icon="location-off"
-      message={t('caller.origin.lookupOff')}
-      action={{ label: t('caller.origin.turnOn'), onPress: activation.mutate }}
-    />
-  );
-}
 
 /** Where a number belongs, and its mobile network. Renders nothing when neither is known. */
 export function CallerOriginCard({ info }: { info: CallerInfo | undefined }) {
   const { t } = useTranslation();
-  const isLookupEnabled = useStore(useApp().preferences, settings => settings.lookupEnabled);
-
+  const [isLookupEnabled, setIsLookupEnabled] = useSetting('lookupEnabled');
   if (!isLookupEnabled) {
-    return <LookupOffNotice />;
+    return (
+      <NoticeCard
+        icon="location-off"
+        message={t('caller.origin.lookupOff')}
+        action={{ label: t('caller.origin.turnOn'), onPress: () => setIsLookupEnabled(true) }}
+      />
+    );
   }
   if (!info?.position) {
     return null;

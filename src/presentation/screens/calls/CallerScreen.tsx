@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CallEntry } from '../../../domain/calls/call';
 import { countCallsByWeek } from '../../../domain/calls/call-statistics';
-import { toRouterDateTime } from '../../../domain/routers/router-time';
 import { blockListQuery } from '../../../infrastructure/queries/block-list.query';
 import { callsQuery } from '../../../infrastructure/queries/calls.query';
 import { phonebookQuery } from '../../../infrastructure/queries/phonebook.query';
@@ -15,8 +14,8 @@ import { StackScreen } from '../../components/StackScreen';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useCallerDirectory } from '../../hooks/useCallerDirectory';
 import { useCallsWithNumber } from '../../hooks/useCalls';
-import { useRegion } from '../../hooks/useRegion';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
+import { useRouterTime } from '../../hooks/useRouterTime';
 import type { ScreenProps } from '../../navigation/routes';
 import { CallOptionsSheet } from '../dialing/CallOptionsSheet';
 import { CallCountChart } from './CallCountChart';
@@ -31,7 +30,7 @@ const RECENT_CALL_COUNT = 5;
 
 function WeeklyCallChart({ calls }: { calls: CallEntry[] }) {
   const { t } = useTranslation();
-  const now = toRouterDateTime(Date.now(), useRegion().utcOffsetMinutes);
+  const now = useRouterTime();
   const formatWeek = (count: number) => t('caller.history.weeksAgo', { count });
   const columns = countCallsByWeek(calls, now, CHART_WEEK_COUNT)
     .map((count, weeksAgo) => ({ count, label: formatWeek(weeksAgo) }))

@@ -4,8 +4,7 @@ import type { CallEntry } from '../../../domain/calls/call';
 import { listOwnNumbers } from '../../../domain/calls/call-filter';
 import { clearCalls } from '../../../infrastructure/queries/calls.query';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
-import { MenuSheet } from '../../components/MenuSheet';
+import { MenuButton } from '../../components/MenuButton';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
@@ -24,43 +23,35 @@ export function CallsMenu({ calls, ownNumber, onSelectOwnNumber, onRefresh }: Ca
   const { formatPhoneNumber } = useFormat();
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'ownNumber' | 'clear'>();
+  const [openSheet, setOpenSheet] = useState<'ownNumber' | 'clear'>();
   const closeSheet = () => setOpenSheet(undefined);
   const clearing = useRouterMutation(clearCalls, { successMessage: t('calls.clear.done') });
 
   return (
     <>
-      <IconButton
-        icon="more-vert"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
+      <MenuButton
+        title={t('calls.title')}
+        items={[
+          { icon: 'refresh', label: t('common.refresh'), onPress: onRefresh },
+          {
+            icon: 'bar-chart',
+            label: t('calls.statistics.title'),
+            onPress: () => navigation.navigate('CallStatistics'),
+          },
+          {
+            icon: 'filter-list',
+            label: t('calls.ownNumber.action'),
+            onPress: () => setOpenSheet('ownNumber'),
+          },
+          {
+            icon: 'delete-sweep',
+            label: t('calls.clear.action'),
+            isDestructive: true,
+            disabledReason: isOffline ? t('common.needsConnection') : undefined,
+            onPress: () => setOpenSheet('clear'),
+          },
+        ]}
       />
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={t('calls.title')}
-          onClose={closeSheet}
-          items={[
-            { icon: 'refresh', label: t('common.refresh'), onPress: onRefresh },
-            {
-              icon: 'bar-chart',
-              label: t('calls.statistics.title'),
-              onPress: () => navigation.navigate('CallStatistics'),
-            },
-            {
-              icon: 'filter-list',
-              label: t('calls.ownNumber.action'),
-              onPress: () => setOpenSheet('ownNumber'),
-            },
-            {
-              icon: 'delete-sweep',
-              label: t('calls.clear.action'),
-              isDestructive: true,
-              disabledReason: isOffline ? t('common.needsConnection') : undefined,
-              onPress: () => setOpenSheet('clear'),
-            },
-          ]}
-        />
-      )}
       {openSheet === 'ownNumber' && (
         <OptionSheet
           title={t('calls.ownNumber.action')}

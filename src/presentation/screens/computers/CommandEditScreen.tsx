@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { commandFormSchema, type CommandSettings } from '../../../domain/computers/computer-forms';
@@ -8,18 +7,14 @@ import {
   deleteCommand,
   updateCommand,
 } from '../../../infrastructure/services/computers.service';
-import { ActionButton } from '../../components/ActionButton';
-import { FormExitGuard } from '../../components/FormExitGuard';
+import { DestructiveRow } from '../../components/DestructiveRow';
 import { FormField } from '../../components/FormField';
+import { FormScreen } from '../../components/FormScreen';
 import { RowGroup } from '../../components/RowGroup';
-import { ScrollContent } from '../../components/ScrollContent';
-import { SettingsRow } from '../../components/SettingsRow';
-import { StackScreen } from '../../components/StackScreen';
+import { SwitchRow } from '../../components/SwitchRow';
 import { VERBATIM_INPUT } from '../../components/TextField';
-import { ToggleSwitch } from '../../components/ToggleSwitch';
 import { useAppMutation } from '../../hooks/useAppMutation';
 import type { ScreenProps } from '../../navigation/routes';
-import { DeletionRow } from './DeletionRow';
 import { useComputer } from './useComputers';
 
 const NEW_COMMAND: CommandSettings = { name: '', commandLine: '', needsConfirmation: true };
@@ -34,69 +29,57 @@ export function CommandEditScreen({ navigation, route }: ScreenProps<'ComputerCo
     defaultValues: command ?? NEW_COMMAND,
   });
   const confirmation = useController({ control: form.control, name: 'needsConfirmation' }).field;
-  const save = useAppMutation((app, settings: CommandSettings) =>
-    commandId
-      ? updateCommand(app, computer, commandId, settings)
-      : addCommand(app, computer, settings),
+  const save = useAppMutation(
+    (app, settings: CommandSettings) =>
+      commandId
+        ? updateCommand(app, computer, commandId, settings)
+        : addCommand(app, computer, settings),
+    { showsErrorInline: true },
   );
   const deletion = useAppMutation((app, id: string) => deleteCommand(app, computer, id));
 
-  // In an effect, so that the exit guard is already released.
-  useEffect(() => {
-    if (deletion.isSuccess) {
-      navigation.popTo('Computer', { computerId });
-    }
-  }, [computerId, deletion.isSuccess, navigation]);
-
   return (
-    <StackScreen
+    <FormScreen
       title={t(commandId ? 'computers.commands.edit' : 'computers.commands.add')}
-      hidesConnectionBanner
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isLoading={save.isPending}
-          onPress={() => void form.handleSubmit(settings => save.mutate(settings))()}
-        />
+      worksOffline
+      submitButton={{
+        isLoading: save.isPending,
+        onPress: form.handleSubmit(settings => save.mutate(settings)),
+      }}
+      error={save.error}
+      isDirty={form.formState.isDirty}
+      isComplete={save.isSuccess || deletion.isSuccess}
+      onComplete={() =>
+        deletion.isSuccess ? navigation.popTo('Computer', { computerId }) : navigation.goBack()
       }
     >
-      <ScrollContent>
-        <FormField form={form} name="name" label={t('computers.form.name')} icon="label" />
-        <FormField
-          {...VERBATIM_INPUT}
-          form={form}
-          name="commandLine"
-          label={t('computers.commands.commandLine')}
-          hint={t('computers.commands.commandLineHint')}
-          icon="terminal"
-          // iOS's default keyboard turns quotes and double hyphens into typographic ones.
-          keyboardType="ascii-capable"
-        />
-        <RowGroup>
-          <SettingsRow
-            icon="help-outline"
-            title={t('computers.commands.needsConfirmation')}
-            control={
-              <ToggleSwitch
-                label={t('computers.commands.needsConfirmation')}
-                isOn={confirmation.value}
-                onChange={confirmation.onChange}
-              />
-            }
-          />
-        </RowGroup>
-        {command && (
-          <DeletionRow
-            subject="command"
-            name={command.name}
-            onDelete={() => deletion.mutate(command.id)}
-          />
-        )}
-      </ScrollContent>
-      <FormExitGuard
-        isDirty={form.formState.isDirty && !deletion.isSuccess}
-        isSaved={save.isSuccess}
+      <FormField form={form} name="name" label={t('common.name')} icon="label" />
+      <FormField
+        {...VERBATIM_INPUT}
+        form={form}
+        name="commandLine"
+        label={t('computers.commands.commandLine')}
+        hint={t('computers.commands.commandLineHint')}
+        icon="terminal"
+        // iOS's default keyboard turns quotes and double hyphens into typographic ones.
+        keyboardType="ascii-capable"
       />
-    </StackScreen>
+      <RowGroup>
+        <SwitchRow
+          icon="help-outline"
+          title={t('computers.commands.needsConfirmation')}
+          isOn={confirmation.value}
+          onChange={confirmation.onChange}
+        />
+      </RowGroup>
+      {command && (
+        <DestructiveRow
+          label={t('computers.delete.command.action')}
+          title={t('common.deleteNamed', { name: command.name })}
+          message={t('computers.delete.command.message')}
+          onConfirm={() => deletion.mutate(command.id)}
+        />
+      )}
+    </FormScreen>
   );
 }

@@ -59,22 +59,29 @@ interface CommandsSectionProps {
 }
 
 export function CommandsSection({ computer, agentStatus }: CommandsSectionProps) {
-  const { t } = useTranslation('translation', { keyPrefix: 'computers' });
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hasCommands = computer.commands.length > 0;
   const openForm = () => navigation.navigate('ComputerCommandEdit', { computerId: computer.id });
-  const addAction = { label: t('add'), accessibilityLabel: t('commands.add'), onPress: openForm };
+  const addAction = {
+    label: t('common.add'),
+    accessibilityLabel: t('computers.commands.add'),
+    onPress: openForm,
+  };
 
   if (!computer.agentFingerprint) {
     return null;
   }
   return (
     <>
-      <SectionTitle title={t('commands.title')} action={hasCommands ? addAction : undefined} />
+      <SectionTitle
+        title={t('computers.commands.title')}
+        action={hasCommands ? addAction : undefined}
+      />
       {agentStatus && !agentStatus.allowsCommands && (
         <CommandLineCard
-          title={t('commands.disabled.title')}
-          description={t('commands.disabled.message')}
+          title={t('computers.commands.disabled.title')}
+          description={t('computers.commands.disabled.message')}
           commandLine="--allow-commands"
         />
       )}
@@ -90,8 +97,8 @@ export function CommandsSection({ computer, agentStatus }: CommandsSectionProps)
         {!hasCommands && (
           <ListRow
             leading={<IconBadge name="terminal" />}
-            title={t('commands.add')}
-            subtitle={t('commands.addHint')}
+            title={t('computers.commands.add')}
+            subtitle={t('computers.commands.addHint')}
             hasChevron
             onPress={openForm}
           />

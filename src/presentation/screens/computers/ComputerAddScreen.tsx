@@ -1,10 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addComputer } from '../../../infrastructure/services/computers.service';
-import { ActionButton } from '../../components/ActionButton';
-import { FormExitGuard } from '../../components/FormExitGuard';
-import { ScrollContent } from '../../components/ScrollContent';
-import { StackScreen } from '../../components/StackScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import type { ScreenProps } from '../../navigation/routes';
 import { ComputerFields, useComputerForm } from './ComputerFields';
@@ -12,33 +8,28 @@ import { ComputerFields, useComputerForm } from './ComputerFields';
 export function ComputerAddScreen({ navigation, route }: ScreenProps<'ComputerAdd'>) {
   const { t } = useTranslation();
   const form = useComputerForm(route.params.device);
-  const save = useRouterMutation(addComputer);
-  const computerId = save.data?.id;
+  const save = useRouterMutation(addComputer, { showsErrorInline: true });
 
   // The new computer's screen replaces this form and the picker under it.
-  useEffect(() => {
-    if (computerId) {
-      navigation.popToTop();
-      navigation.navigate('Computer', { computerId });
-    }
-  }, [computerId, navigation]);
+  function openComputer(computerId: string) {
+    navigation.popToTop();
+    navigation.navigate('Computer', { computerId });
+  }
 
   return (
-    <StackScreen
+    <FormScreen
       title={t('computers.addComputer')}
-      hidesConnectionBanner
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isLoading={save.isPending}
-          onPress={() => void form.handleSubmit(settings => save.mutate(settings))()}
-        />
-      }
+      worksOffline
+      submitButton={{
+        isLoading: save.isPending,
+        onPress: form.handleSubmit(settings => save.mutate(settings)),
+      }}
+      error={save.error}
+      isDirty={form.formState.isDirty}
+      isComplete={save.isSuccess}
+      onComplete={() => save.data && openComputer(save.data.id)}
     >
-      <ScrollContent>
-        <ComputerFields form={form} />
-      </ScrollContent>
-      <FormExitGuard isDirty={form.formState.isDirty && !save.isSuccess} isSaved={false} />
-    </StackScreen>
+      <ComputerFields form={form} />
+    </FormScreen>
   );
 }

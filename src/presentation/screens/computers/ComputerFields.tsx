@@ -33,36 +33,36 @@ export function useComputerForm({
 }
 
 export function ComputerFields({ form }: { form: ReturnType<typeof useComputerForm> }) {
-  const { t } = useTranslation('translation', { keyPrefix: 'computers.form' });
+  const { t } = useTranslation();
   return (
     <>
-      <FormField form={form} name="name" label={t('name')} icon="desktop-windows" />
+      <FormField form={form} name="name" label={t('common.name')} icon="desktop-windows" />
       <FormField
         {...VERBATIM_INPUT}
         form={form}
         name="mac"
-        label={t('mac')}
-        hint={t('macHint')}
+        label={t('computers.form.mac')}
+        hint={t('computers.form.macHint')}
         placeholder={MAC_PLACEHOLDER}
         icon="settings-ethernet"
         autoCapitalize="characters"
         keyboardType="ascii-capable"
         formatText={applyMacMask}
       />
-      <SectionTitle title={t('remoteControl')} />
+      <SectionTitle title={t('computers.form.remoteControl')} />
       <FormField
         {...VERBATIM_INPUT}
         form={form}
         name="ip"
-        label={t('ip')}
-        hint={t('ipHint')}
+        label={t('computers.form.ip')}
+        hint={t('computers.form.ipHint')}
         icon="lan"
         inputMode="url"
       />
       <FormField
         form={form}
         name="agentPort"
-        label={t('agentPort')}
+        label={t('computers.form.agentPort')}
         icon="tag"
         inputMode="numeric"
       />

@@ -6,9 +6,9 @@ import {
 } from '../../../domain/computers/computer-candidates';
 import type { NetDevice } from '../../../domain/network/net-device';
 import { hostsQuery } from '../../../infrastructure/queries/hosts.query';
-import { EmptyView } from '../../components/EmptyView';
 import { GroupedList } from '../../components/GroupedList';
 import { ListRow } from '../../components/ListRow';
+import { NoResultsView } from '../../components/NoResultsView';
 import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
 import { SearchField } from '../../components/SearchField';
@@ -65,11 +65,7 @@ export function ComputerPickerScreen({ navigation }: ScreenProps<'ComputerPicker
     </>
   );
   const placeholder = hosts.data ? (
-    <EmptyView
-      icon="search-off"
-      title={t('common.noResults')}
-      message={t('computers.picker.empty')}
-    />
+    <NoResultsView message={t('computers.picker.empty')} />
   ) : (
     <QueryPlaceholder query={hosts} />
   );

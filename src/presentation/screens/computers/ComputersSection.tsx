@@ -40,16 +40,20 @@ function ComputerRow({ computer }: { computer: Computer }) {
 }
 
 export function ComputersSection() {
-  const { t } = useTranslation('translation', { keyPrefix: 'computers' });
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const computers = useComputers();
   const openPicker = () => navigation.navigate('ComputerPicker');
-  const addAction = { label: t('add'), accessibilityLabel: t('addComputer'), onPress: openPicker };
+  const addAction = {
+    label: t('common.add'),
+    accessibilityLabel: t('computers.addComputer'),
+    onPress: openPicker,
+  };
 
   return (
     <>
       <SectionTitle
-        title={t('title')}
+        title={t('computers.title')}
         variant="label"
         action={computers.length > 0 ? addAction : undefined}
       />
@@ -60,8 +64,8 @@ export function ComputersSection() {
         {computers.length === 0 && (
           <SettingsRow
             icon="add-to-queue"
-            title={t('addComputer')}
-            subtitle={t('addHint')}
+            title={t('computers.addComputer')}
+            subtitle={t('computers.addHint')}
             onPress={openPicker}
           />
         )}

@@ -7,15 +7,13 @@ import { pairingFormSchema } from '../../../domain/computers/computer-forms';
 import { describeError } from '../../../i18n/describe-error';
 import { getAgentFingerprintOptions } from '../../../infrastructure/queries/agent.query';
 import { pairAgent } from '../../../infrastructure/services/agent.service';
-import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
 import { FingerprintBox } from '../../components/FingerprintBox';
-import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormField } from '../../components/FormField';
+import { FormScreen } from '../../components/FormScreen';
 import { NoticeCard } from '../../components/NoticeCard';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { ProgressLabel } from '../../components/ProgressLabel';
-import { ScrollContent } from '../../components/ScrollContent';
-import { StackScreen } from '../../components/StackScreen';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { VERBATIM_INPUT } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
@@ -23,6 +21,8 @@ import { useAppMutation } from '../../hooks/useAppMutation';
 import type { ScreenProps } from '../../navigation/routes';
 import { CommandLineCard } from './CommandLineCard';
 import { useComputer } from './useComputers';
+
+const START_COMMAND = 'node boxline-agent.cjs';
 
 export function PairingScreen({ route }: ScreenProps<'ComputerPairing'>) {
   const { t } = useTranslation();
@@ -44,56 +44,56 @@ export function PairingScreen({ route }: ScreenProps<'ComputerPairing'>) {
     }
   });
 
+  const startStep = (
+    <>
+      {t('computers.pairing.startStep', { name: computer.name })}
+      <AppText variant="detail" isMonospace>{`\n${START_COMMAND}`}</AppText>
+    </>
+  );
+
   return (
-    <StackScreen
+    <FormScreen
       title={t('computers.pairing.title')}
-      hidesConnectionBanner
-      footer={
-        <ActionButton
-          label={t('computers.pairing.action')}
-          isDisabled={!fingerprint}
-          isLoading={pairing.isPending}
-          onPress={() => void submitForm()}
-        />
-      }
+      worksOffline
+      submitButton={{
+        label: t('computers.pairing.action'),
+        isDisabled: !fingerprint,
+        isLoading: pairing.isPending,
+        onPress: submitForm,
+      }}
+      isDirty={form.formState.isDirty}
+      isComplete={pairing.isSuccess}
     >
-      <ScrollContent>
-        <SurfaceCard>
-          <NumberedSteps
-            steps={[
-              t('computers.pairing.startStep', { name: computer.name }),
-              t('computers.pairing.compareStep'),
-              t('computers.pairing.codeStep'),
-            ]}
-          />
-        </SurfaceCard>
-        {fingerprint ? (
-          <FingerprintBox label={t('computers.pairing.fingerprint')} fingerprint={fingerprint} />
-        ) : (
-          <ProgressLabel
-            label={t('computers.pairing.searching', { ip: computer.ip, port: computer.agentPort })}
-          />
-        )}
-        {failureReason && <NoticeCard icon="link-off" message={describeError(t, failureReason)} />}
-        <FormField
-          {...VERBATIM_INPUT}
-          form={form}
-          name="pairingCode"
-          label={t('computers.pairing.code')}
-          error={pairing.error ? describeError(t, pairing.error) : undefined}
-          placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
-          icon="key"
-          autoCapitalize="characters"
-          autoComplete="off"
-          keyboardType="ascii-capable"
-          enterKeyHint="done"
+      <SurfaceCard>
+        <NumberedSteps
+          steps={[startStep, t('computers.pairing.compareStep'), t('computers.pairing.codeStep')]}
         />
-        <CommandLineCard
-          description={t('computers.pairing.codeHint')}
-          commandLine="node boxline-agent.cjs --show-code"
+      </SurfaceCard>
+      {fingerprint ? (
+        <FingerprintBox label={t('computers.pairing.fingerprint')} fingerprint={fingerprint} />
+      ) : (
+        <ProgressLabel
+          label={t('computers.pairing.searching', { ip: computer.ip, port: computer.agentPort })}
         />
-      </ScrollContent>
-      <FormExitGuard isDirty={form.formState.isDirty} isSaved={pairing.isSuccess} />
-    </StackScreen>
+      )}
+      {failureReason && <NoticeCard icon="link-off" message={describeError(t, failureReason)} />}
+      <FormField
+        {...VERBATIM_INPUT}
+        form={form}
+        name="pairingCode"
+        label={t('computers.pairing.code')}
+        error={pairing.error ? describeError(t, pairing.error) : undefined}
+        placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+        icon="key"
+        autoCapitalize="characters"
+        autoComplete="off"
+        keyboardType="ascii-capable"
+        enterKeyHint="done"
+      />
+      <CommandLineCard
+        description={t('computers.pairing.codeHint')}
+        commandLine={`${START_COMMAND} --show-code`}
+      />
+    </FormScreen>
   );
 }

@@ -50,7 +50,7 @@ export function ScreenshotScreen({ route }: ScreenProps<'ComputerScreenshot'>) {
         screenshot && (
           <ActionButton
             icon="share"
-            label={t('computers.screenshot.share')}
+            label={t('common.share')}
             isLoading={share.isPending}
             onPress={() => share.mutate(screenshot.uri)}
           />

@@ -18,7 +18,6 @@ import { QueryContent } from '../../components/QueryContent';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
-import { SurfaceCard } from '../../components/SurfaceCard';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
@@ -54,21 +53,17 @@ export function DialHelperScreen({ navigation, route }: ScreenProps<'DialHelper'
     return (
       <>
         <SectionTitle title={t('dialing.helper.phones')} />
-        <SurfaceCard>
-          {phones.map(option => (
-            <OptionRow
-              key={option.id}
-              leading={
-                <IconBadge name={option.kind === 'cordless' ? 'settings-remote' : 'phone'} />
-              }
-              title={option.name}
-              subtitle={t(`dialing.helper.kinds.${option.kind}`)}
-              isSelected={option === phone}
-              isDisabled={call.isPending}
-              onPress={() => setChosenPhoneId(option.id)}
-            />
-          ))}
-        </SurfaceCard>
+        {phones.map(option => (
+          <OptionRow
+            key={option.id}
+            leading={<IconBadge name={option.kind === 'cordless' ? 'settings-remote' : 'phone'} />}
+            title={option.name}
+            subtitle={t(`dialing.helper.kinds.${option.kind}`)}
+            isSelected={option === phone}
+            isDisabled={call.isPending}
+            onPress={() => setChosenPhoneId(option.id)}
+          />
+        ))}
         {phone && phone.id !== selectedPhoneId && (
           <NoticeCard message={t('dialing.helper.changeNeedsConfirmation')} />
         )}
@@ -107,7 +102,7 @@ export function DialHelperScreen({ navigation, route }: ScreenProps<'DialHelper'
           message={t('dialing.helper.dialing.message', { phone: phone?.name })}
           onClose={call.reset}
         >
-          <ActionButton label={t('dialing.helper.done')} onPress={() => navigation.goBack()} />
+          <ActionButton label={t('common.done')} onPress={() => navigation.goBack()} />
           <ActionButton
             label={t('dialing.helper.cancel')}
             variant="tinted"

@@ -39,7 +39,7 @@ function LastDialedSection({ onSelect }: { onSelect: (number: string) => void })
               leading={<InitialsAvatar name={name} />}
               title={name ?? formatPhoneNumber(call.number)}
               subtitle={name && formatPhoneNumber(call.number)}
-              trailing={<Icon name="call" size={22} />}
+              trailingIcon={<Icon name="call" size={22} />}
               onPress={() => onSelect(call.number)}
             />
           );

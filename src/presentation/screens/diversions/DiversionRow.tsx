@@ -4,13 +4,11 @@ import { describeDiversion } from '../../../i18n/describe-diversion';
 import { setDiversionEnabled } from '../../../infrastructure/queries/diversions.query';
 import { voicemailQuery } from '../../../infrastructure/queries/voicemail.query';
 import { IconBadge } from '../../components/IconBadge';
-import { ListRow } from '../../components/ListRow';
-import { ToggleSwitch } from '../../components/ToggleSwitch';
-import { useRouterMutation } from '../../hooks/useAppMutation';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useCallerName } from '../../hooks/useCallerName';
-import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
 import { useCachedRouterData } from '../../hooks/useRouterQuery';
+import { useRouterSwitch } from '../../hooks/useRouterSwitch';
 
 const DIVERSION_BADGE = { name: 'phone-forwarded', tone: 'success' } as const;
 const BLOCK_BADGE = { name: 'block', tone: 'error' } as const;
@@ -20,10 +18,9 @@ export function DiversionRow({ diversion }: { diversion: Diversion }) {
   const { formatPhoneNumber } = useFormat();
   const getCallerName = useCallerName();
   const machines = useCachedRouterData(voicemailQuery)?.machines;
-  const isOffline = useIsOffline();
-  const write = useRouterMutation(setDiversionEnabled);
-
-  const isOn = write.isPending ? write.variables.enabled : diversion.enabled;
+  const switchState = useRouterSwitch(diversion.enabled, (app, routerId, enabled) =>
+    setDiversionEnabled(app, routerId, { diversion, enabled }),
+  );
   const isBlock = isCallBlock(diversion);
   const badge = isBlock ? BLOCK_BADGE : DIVERSION_BADGE;
   const sentence = describeDiversion(t, diversion, {
@@ -32,18 +29,11 @@ export function DiversionRow({ diversion }: { diversion: Diversion }) {
   });
 
   return (
-    <ListRow
-      leading={<IconBadge name={badge.name} tone={isOn ? badge.tone : 'neutral'} />}
+    <SwitchRow
+      {...switchState}
+      leading={<IconBadge name={badge.name} tone={switchState.isOn ? badge.tone : 'neutral'} />}
       title={sentence}
       subtitle={t(`diversions.modes.${isBlock ? 'noSignal' : diversion.mode}`)}
-      control={
-        <ToggleSwitch
-          label={sentence}
-          isOn={isOn}
-          isDisabled={isOffline || write.isPending}
-          onChange={enabled => write.mutate({ diversion, enabled })}
-        />
-      }
     />
   );
 }

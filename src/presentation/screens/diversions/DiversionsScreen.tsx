@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isCallBlock, type Diversion } from '../../../domain/diversions/diversion';
 import { diversionsQuery } from '../../../infrastructure/queries/diversions.query';
+import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { EmptyView } from '../../components/EmptyView';
 import { QueryContent } from '../../components/QueryContent';
@@ -8,6 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
+import { useRouterPageAction } from '../../hooks/useRouterPageAction';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
 import { DiversionRow } from './DiversionRow';
 
@@ -30,6 +32,7 @@ function RuleSection({ title, rules }: { title?: string; rules: Diversion[] }) {
 /** A router holds a few dozen rules at most, so the list is not virtualised. */
 export function DiversionsScreen() {
   const { t } = useTranslation();
+  const routerPageAction = useRouterPageAction();
   const query = useRouterQuery(diversionsQuery);
 
   return (
@@ -42,6 +45,7 @@ export function DiversionsScreen() {
                 icon="phone-forwarded"
                 title={t('diversions.empty.title')}
                 message={t('diversions.empty.message')}
+                action={routerPageAction}
               />
             ) : (
               <>
@@ -50,6 +54,7 @@ export function DiversionsScreen() {
                 <AppText variant="detail" color="secondaryText">
                   {t('diversions.editHint')}
                 </AppText>
+                <ActionButton {...routerPageAction} variant="text" icon="open-in-new" />
               </>
             )
           }

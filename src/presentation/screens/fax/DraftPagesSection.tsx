@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_PAGE_COUNT } from '../../../domain/fax/fax-form';
 import { ActionTile, ActionTileRow } from '../../components/ActionTile';
 import { AppText } from '../../components/AppText';
+import { SectionTitle } from '../../components/SectionTitle';
 import { FieldError } from '../../components/TextField';
 import { SPACING } from '../../constants/theme';
 import { DraftPageTile } from './DraftPageTile';
@@ -21,14 +22,14 @@ export function DraftPagesSection({ composer }: { composer: FaxComposer }) {
 
   return (
     <>
-      <View style={styles.heading}>
-        <AppText role="heading" variant="bodyStrong">
-          {t('fax.compose.pages')}
-        </AppText>
-        <AppText variant="label" color="primary">
-          {t('fax.compose.pageLimit', { pageCount, maxCount: MAX_PAGE_COUNT })}
-        </AppText>
-      </View>
+      <SectionTitle
+        title={t('fax.compose.pages')}
+        trailing={
+          <AppText variant="label" color="secondaryText">
+            {t('fax.compose.pageLimit', { pageCount, maxCount: MAX_PAGE_COUNT })}
+          </AppText>
+        }
+      />
       {pageCount > 0 && (
         <View style={styles.grid}>
           {composer.pages.map((page, index) => (
@@ -61,12 +62,6 @@ export function DraftPagesSection({ composer }: { composer: FaxComposer }) {
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    marginTop: SPACING.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   grid: { margin: -SPACING.gap / 2, flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '50%', padding: SPACING.gap / 2 },
 });

@@ -1,45 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { faxNumbersQuery } from '../../../infrastructure/queries/fax.query';
 import { regionQuery } from '../../../infrastructure/queries/region.query';
-import { ActionButton } from '../../components/ActionButton';
 import { EmptyView } from '../../components/EmptyView';
-import { FormExitGuard } from '../../components/FormExitGuard';
-import { ErrorNotice } from '../../components/NoticeCard';
-import { ProgressLabel } from '../../components/ProgressLabel';
+import { FormScreen } from '../../components/FormScreen';
 import { QueryContent } from '../../components/QueryContent';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SelectField } from '../../components/SelectField';
-import { StackScreen } from '../../components/StackScreen';
-import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
 import { DraftPagesSection } from './DraftPagesSection';
 import { RecipientField } from './RecipientField';
-import { useFaxComposer, type FaxComposer } from './useFaxComposer';
-import { formatPageCount } from './useFaxTexts';
-
-/** Progress and errors stand here, so that they are in view however many pages there are. */
-function ComposeFooter({ composer }: { composer: FaxComposer }) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const pageCount = composer.pages.length;
-  return (
-    <>
-      <ErrorNotice error={composer.addingError} />
-      {composer.progress && <ProgressLabel label={t('fax.compose.preparing', composer.progress)} />}
-      <ActionButton
-        icon="send"
-        label={
-          pageCount === 0
-            ? t('fax.compose.send')
-            : t('fax.compose.sendPages', { pages: formatPageCount(t, pageCount) })
-        }
-        isDisabled={isOffline || composer.isBusy}
-        onPress={composer.sendFax}
-      />
-    </>
-  );
-}
+import { useFaxComposer } from './useFaxComposer';
 
 export function FaxComposeScreen() {
   const { t } = useTranslation();
@@ -49,6 +19,7 @@ export function FaxComposeScreen() {
   useRouterQuery(regionQuery);
   const sendingNumbers = numbersQuery.data ?? [];
   const composer = useFaxComposer(sendingNumbers);
+  const pageCount = composer.pages.length;
 
   const renderUnavailable = () => (
     <EmptyView
@@ -73,19 +44,23 @@ export function FaxComposeScreen() {
   );
 
   return (
-    <StackScreen
+    <FormScreen
       title={t('fax.compose.title')}
-      footer={sendingNumbers.length > 0 && <ComposeFooter composer={composer} />}
+      submitButton={{
+        icon: 'send',
+        label: t('fax.compose.sendPages', { count: pageCount }),
+        isDisabled: composer.isBusy,
+        onPress: composer.sendFax,
+      }}
+      hidesFooter={sendingNumbers.length === 0}
+      error={composer.addingError}
+      progressLabel={composer.progress && t('fax.compose.preparing', composer.progress)}
+      isDirty={composer.form.formState.isDirty || pageCount > 0}
+      isComplete={composer.isQueued}
     >
-      <ScrollContent>
-        <QueryContent query={numbersQuery} rowCount={2}>
-          {sendingNumbers.length > 0 ? renderForm : renderUnavailable}
-        </QueryContent>
-      </ScrollContent>
-      <FormExitGuard
-        isDirty={composer.form.formState.isDirty || composer.pages.length > 0}
-        isSaved={composer.isQueued}
-      />
-    </StackScreen>
+      <QueryContent query={numbersQuery} rowCount={2}>
+        {sendingNumbers.length > 0 ? renderForm : renderUnavailable}
+      </QueryContent>
+    </FormScreen>
   );
 }

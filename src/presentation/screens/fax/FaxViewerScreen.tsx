@@ -79,11 +79,7 @@ function FaxViewer({ fax }: { fax: Fax }) {
       hidesConnectionBanner={fax.direction === 'in' && !error}
       action={
         uri && (
-          <IconButton
-            icon="share"
-            label={t('fax.viewer.share')}
-            onPress={() => sharing.mutate(uri)}
-          />
+          <IconButton icon="share" label={t('common.share')} onPress={() => sharing.mutate(uri)} />
         )
       }
     >

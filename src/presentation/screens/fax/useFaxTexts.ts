@@ -6,10 +6,6 @@ import { describeError } from '../../../i18n/describe-error';
 import { useCallerName } from '../../hooks/useCallerName';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
 
-export function formatPageCount(t: TFunction, pageCount: number): string {
-  return pageCount === 1 ? t('fax.onePage') : t('fax.manyPages', { pageCount });
-}
-
 function describeProgress(t: TFunction, percent: number | undefined): string {
   if (percent === undefined) {
     return t('fax.progress.dialing');
@@ -41,7 +37,7 @@ export function useFaxTexts(fax: Fax) {
     party: findName(fax.number) ?? fax.name ?? formatPhoneNumber(fax.number),
     summary: joinDetails(
       t(`fax.statuses.${fax.status}`),
-      fax.pages !== undefined && formatPageCount(t, fax.pages),
+      fax.pages !== undefined && t('fax.pageCount', { count: fax.pages }),
     ),
     /** Absent for a fax that was received or sent. */
     explanation: explainStatus(t, fax),

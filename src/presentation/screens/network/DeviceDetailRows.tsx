@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { MonitoredDevice } from '../../../domain/network/device-list';
-import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/RowGroup';
-import { SPACING } from '../../constants/theme';
+import { ValueRows } from '../../components/ValueRows';
 import { joinDetails } from '../../hooks/useFormat';
 import { useNetworkFormat } from './useNetworkFormat';
 
-/** A card of labels and selectable values. What the router does not report is left out. */
 export function DeviceDetailRows({ device }: { device: MonitoredDevice }) {
   const { t } = useTranslation();
   const { formatConnection } = useNetworkFormat();
@@ -17,45 +13,26 @@ export function DeviceDetailRows({ device }: { device: MonitoredDevice }) {
     denied: t('network.devices.blocked'),
     unknown: '',
   };
-  const details = [
-    {
-      name: 'connection',
-      value: joinDetails(formatConnection(device), isGuest && t('network.guest.title')),
-    },
-    { name: 'signal', value: percent && t('network.device.signalValue', { percent }) },
-    {
-      name: 'linkSpeed',
-      value: linkSpeedMbps && `${linkSpeedMbps} ${t('network.traffic.megabits')}`,
-    },
-    { name: 'ip', value: device.ip },
-    { name: 'mac', value: device.mac },
-    { name: 'internetAccess', value: accessTexts[wanAccess] },
-  ] as const;
 
   return (
-    <RowGroup>
-      {details
-        .filter(({ value }) => value)
-        .map(({ name, value }) => (
-          <View key={name} accessible style={styles.row}>
-            <AppText color="secondaryText">{t(`network.device.${name}`)}</AppText>
-            <AppText variant="bodyMedium" selectable>
-              {value}
-            </AppText>
-          </View>
-        ))}
-    </RowGroup>
+    <ValueRows
+      rows={[
+        {
+          label: t('network.device.connection'),
+          value: joinDetails(formatConnection(device), isGuest && t('network.guest.title')),
+        },
+        {
+          label: t('network.device.signal'),
+          value: Boolean(percent) && t('network.device.signalValue', { percent }),
+        },
+        {
+          label: t('network.device.linkSpeed'),
+          value: Boolean(linkSpeedMbps) && `${linkSpeedMbps} ${t('network.traffic.megabits')}`,
+        },
+        { label: t('network.device.ip'), value: device.ip },
+        { label: t('network.device.mac'), value: device.mac },
+        { label: t('network.device.internetAccess'), value: accessTexts[wanAccess] },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.gap,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.gap,
-  },
-});

@@ -9,16 +9,15 @@ import {
   guestAccessQuery,
 } from '../../../infrastructure/queries/guest-access.query';
 import { ActionButton } from '../../components/ActionButton';
-import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormField } from '../../components/FormField';
-import { ErrorNotice, NoticeCard } from '../../components/NoticeCard';
+import { FormScreen } from '../../components/FormScreen';
+import { NoticeCard } from '../../components/NoticeCard';
 import { QueryPlaceholder } from '../../components/QueryContent';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
 import { VERBATIM_INPUT } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
 import { useRouterMutation } from '../../hooks/useAppMutation';
-import { useIsOffline } from '../../hooks/useConnectionState';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
 
 // On iOS, this keyboard also keeps quotes and dashes from becoming typographic ones.
@@ -31,7 +30,6 @@ const ASCII_INPUT = {
 function GuestAccessForm({ access }: { access: GuestAccess }) {
   const { t } = useTranslation();
   const { platform } = useApp();
-  const isOffline = useIsOffline();
   const [isPasswordGenerated, setIsPasswordGenerated] = useState(false);
   const form = useForm({
     resolver: zodResolver(createGuestFormSchema(access)),
@@ -52,50 +50,45 @@ function GuestAccessForm({ access }: { access: GuestAccess }) {
   }
 
   return (
-    <StackScreen
+    <FormScreen
       title={t('network.guestForm.title')}
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isDisabled={isOffline}
-          isLoading={save.isPending}
-          onPress={() => void form.handleSubmit(changes => save.mutate(changes))()}
-        />
-      }
+      submitButton={{
+        isLoading: save.isPending,
+        onPress: form.handleSubmit(changes => save.mutate(changes)),
+      }}
+      error={save.error}
+      isDirty={form.formState.isDirty}
+      isComplete={save.isSuccess}
     >
-      <ScrollContent>
-        <ErrorNotice error={save.error} />
-        <FormField
-          {...ASCII_INPUT}
-          form={form}
-          name="ssid"
-          label={t('network.guestForm.name')}
-          icon="wifi"
-        />
-        {!isOpen && (
-          <>
-            <FormField
-              {...ASCII_INPUT}
-              form={form}
-              name="password"
-              label={t('network.guest.password')}
-              hint={t('network.guestForm.passwordHint')}
-              icon="vpn-key"
-              isSecret={!isPasswordGenerated}
-            />
-            <ActionButton
-              icon="autorenew"
-              label={t('network.guestForm.generate')}
-              variant="text"
-              onPress={fillGeneratedPassword}
-            />
-          </>
-        )}
-        <NoticeCard message={t('network.guestForm.consequence')} />
-        {isOpen && <NoticeCard icon="lock-open" message={t('network.guestForm.openHint')} />}
-      </ScrollContent>
-      <FormExitGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
-    </StackScreen>
+      <FormField
+        {...ASCII_INPUT}
+        form={form}
+        name="ssid"
+        label={t('network.guestForm.name')}
+        icon="wifi"
+      />
+      {!isOpen && (
+        <>
+          <FormField
+            {...ASCII_INPUT}
+            form={form}
+            name="password"
+            label={t('network.guest.password')}
+            hint={t('network.guestForm.passwordHint')}
+            icon="vpn-key"
+            isSecret={!isPasswordGenerated}
+          />
+          <ActionButton
+            icon="autorenew"
+            label={t('network.guestForm.generate')}
+            variant="text"
+            onPress={fillGeneratedPassword}
+          />
+        </>
+      )}
+      <NoticeCard message={t('network.guestForm.consequence')} />
+      {isOpen && <NoticeCard icon="lock-open" message={t('network.guestForm.openHint')} />}
+    </FormScreen>
   );
 }
 

@@ -23,12 +23,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { GuestPasswordRow } from './GuestPasswordRow';
 import { GuestQrCard } from './GuestQrCard';
 import { STATUS_POLLING } from './useMonitoredDevices';
-import { useNetworkFormat } from './useNetworkFormat';
 import { WifiSwitch } from './WifiSwitch';
 
 function GuestSwitchCard({ guest, bands }: { guest: WifiBand; bands: WifiBand[] }) {
   const { t } = useTranslation();
-  const { formatDeviceCount } = useNetworkFormat();
   const hosts = useRouterQuery(hostsQuery, { ...STATUS_POLLING, isEnabled: guest.enabled });
 
   function describeState(): string | undefined {
@@ -43,7 +41,7 @@ function GuestSwitchCard({ guest, bands }: { guest: WifiBand; bands: WifiBand[] 
     }
     const deviceCount = countBandDevices(hosts.data, guest);
     return deviceCount > 0
-      ? t('network.guest.connected', { devices: formatDeviceCount(deviceCount) })
+      ? t('network.guest.connected', { devices: t('common.deviceCount', { count: deviceCount }) })
       : t('network.guest.noGuests');
   }
 

@@ -4,8 +4,8 @@ import type { MonitoredDevice } from '../../../domain/network/device-list';
 import { wakeDevice } from '../../../infrastructure/queries/hosts.query';
 import { wifiClientsQuery } from '../../../infrastructure/queries/wifi.query';
 import { ActionButton } from '../../components/ActionButton';
-import { EmptyView } from '../../components/EmptyView';
 import { HeaderCard } from '../../components/HeaderCard';
+import { MissingDeviceView } from '../../components/MissingDeviceView';
 import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -89,12 +89,12 @@ export function NetworkDeviceScreen({ route }: ScreenProps<'NetworkDevice'>) {
 
   return (
     <StackScreen
-      title={t('network.device.title')}
+      title={t('common.device')}
       footer={
         canWake && (
           <ActionButton
             icon="power-settings-new"
-            label={t('network.device.wake')}
+            label={t('computers.wake.action')}
             variant={device.active ? 'text' : 'filled'}
             isDisabled={isOffline}
             isLoading={wake.isPending}
@@ -105,17 +105,7 @@ export function NetworkDeviceScreen({ route }: ScreenProps<'NetworkDevice'>) {
     >
       <ScrollContent onRefresh={devices.refetch}>
         <QueryContent query={devices}>
-          {() =>
-            device ? (
-              <DeviceDetails device={device} />
-            ) : (
-              <EmptyView
-                icon="devices"
-                title={t('network.device.missing.title')}
-                message={t('network.device.missing.message')}
-              />
-            )
-          }
+          {() => (device ? <DeviceDetails device={device} /> : <MissingDeviceView />)}
         </QueryContent>
       </ScrollContent>
     </StackScreen>

@@ -7,9 +7,9 @@ import {
   type DeviceSortOrder,
   type MonitoredDevice,
 } from '../../../domain/network/device-list';
-import { EmptyView } from '../../components/EmptyView';
 import { GroupedList } from '../../components/GroupedList';
 import { IconButton } from '../../components/IconButton';
+import { NoResultsView } from '../../components/NoResultsView';
 import { OptionSheet } from '../../components/OptionSheet';
 import { RefreshErrorNotice } from '../../components/QueryContent';
 import { SearchField } from '../../components/SearchField';
@@ -52,11 +52,7 @@ export function NetworkDevicesScreen({ route }: ScreenProps<'NetworkDevices'>) {
   );
 
   const placeholder = devices.data?.length ? (
-    <EmptyView
-      icon="search-off"
-      title={t('common.noResults')}
-      message={t('network.devices.noMatches')}
-    />
+    <NoResultsView message={t('network.devices.noMatches')} />
   ) : (
     <NoDevicesView hosts={devices} />
   );

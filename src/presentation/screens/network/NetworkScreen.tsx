@@ -68,7 +68,11 @@ export function NetworkScreen({ navigation }: ScreenProps<'Network'>) {
     >
       <ScrollContent onRefresh={refreshAll}>
         {hasOnlyErrors ? (
-          <ErrorView error={devices.error} onRetry={() => void refreshAll()} />
+          <ErrorView
+            error={devices.error}
+            isRetrying={wifi.isFetching}
+            onRetry={() => void refreshAll()}
+          />
         ) : (
           <>
             <InternetCard internet={internet} />

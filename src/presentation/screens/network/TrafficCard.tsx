@@ -33,7 +33,9 @@ function RateFigure({
         <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
           {value}
         </AppText>
-        <AppText color="onHero">{unit}</AppText>
+        <AppText color="onHero" maxFontSizeMultiplier={1.4}>
+          {unit}
+        </AppText>
       </View>
       <View style={styles.legend}>
         <Icon {...ARROWS[direction]} size={14} />

@@ -13,7 +13,7 @@ import { WifiSwitch } from './WifiSwitch';
 export function WifiRows({ bands, devices }: { bands: WifiBand[]; devices: MonitoredDevice[] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatBandName, formatDeviceCount } = useNetworkFormat();
+  const { formatBandName } = useNetworkFormat();
 
   function describeBand(band: WifiBand): string {
     if (isGuestUnavailable(band, bands)) {
@@ -21,7 +21,7 @@ export function WifiRows({ bands, devices }: { bands: WifiBand[]; devices: Monit
     }
     const deviceCount = countBandDevices(devices, band);
     return band.enabled
-      ? joinDetails(band.ssid, deviceCount > 0 && formatDeviceCount(deviceCount))
+      ? joinDetails(band.ssid, deviceCount > 0 && t('common.deviceCount', { count: deviceCount }))
       : t('network.wifi.off');
   }
 

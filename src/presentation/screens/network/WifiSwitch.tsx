@@ -10,8 +10,8 @@ import { readCurrentSsid } from '../../../infrastructure/connection/phone-locati
 import { switchWifiBand } from '../../../infrastructure/queries/wifi.query';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ToggleSwitch } from '../../components/ToggleSwitch';
-import { useAppMutation, useRouterMutation } from '../../hooks/useAppMutation';
-import { useIsOffline } from '../../hooks/useConnectionState';
+import { useAppMutation } from '../../hooks/useAppMutation';
+import { useRouterSwitch } from '../../hooks/useRouterSwitch';
 import { useToast } from '../../providers/ToastProvider';
 import { useNetworkFormat } from './useNetworkFormat';
 
@@ -19,17 +19,21 @@ import { useNetworkFormat } from './useNetworkFormat';
 export function WifiSwitch({ band, bands }: { band: WifiBand; bands: WifiBand[] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const isOffline = useIsOffline();
   const name = useNetworkFormat().formatBandName(band, bands);
   const [warning, setWarning] = useState<SwitchOffWarning>();
-  const change = useRouterMutation(switchWifiBand, {
-    onSuccess(outcome) {
+  const {
+    isOn,
+    isDisabled,
+    onChange: setEnabled,
+  } = useRouterSwitch(
+    band.enabled,
+    (app, routerId, enabled) => switchWifiBand(app, routerId, { ...band, enabled }),
+    outcome => {
       if (outcome === 'disconnected') {
         showToast({ message: t('network.wifi.disconnected') });
       }
     },
-  });
-  const setEnabled = (enabled: boolean) => change.mutate({ ...band, enabled });
+  );
   const switchOffRequest = useAppMutation(
     async ({ platform }) => getSwitchOffWarning(band, bands, await readCurrentSsid(platform)),
     { onSuccess: result => (result ? setWarning(result) : setEnabled(false)) },
@@ -39,9 +43,9 @@ export function WifiSwitch({ band, bands }: { band: WifiBand; bands: WifiBand[] 
     <>
       <ToggleSwitch
         label={name}
-        isOn={change.isPending ? change.variables.enabled : band.enabled}
-        isDisabled={isOffline || change.isPending || isGuestUnavailable(band, bands)}
-        onChange={isOn => (isOn ? setEnabled(true) : switchOffRequest.mutate())}
+        isOn={isOn}
+        isDisabled={isDisabled || isGuestUnavailable(band, bands)}
+        onChange={enabled => (enabled ? setEnabled(true) : switchOffRequest.mutate())}
       />
       {warning && (
         <ConfirmSheet

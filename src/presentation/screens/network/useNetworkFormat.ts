@@ -42,7 +42,5 @@ export function useNetworkFormat() {
     formatBandName,
     formatConnection,
     formatRate: (kbps: number) => splitRate(kbps).join(' '),
-    formatDeviceCount: (deviceCount: number) =>
-      t(deviceCount === 1 ? 'network.wifi.oneDevice' : 'network.wifi.deviceCount', { deviceCount }),
   };
 }

@@ -11,9 +11,9 @@ import {
 import { ActionButton } from '../../components/ActionButton';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
-import { ToggleSwitch } from '../../components/ToggleSwitch';
+import { SwitchRow } from '../../components/SwitchRow';
 import { SPACING } from '../../constants/theme';
-import { useRouterPageAction } from './RouterPageNotice';
+import { useRouterPageAction } from '../../hooks/useRouterPageAction';
 import { TimeWindowEditor } from './TimeWindowEditor';
 import { useFamilyFormat } from './useFamilyFormat';
 
@@ -49,15 +49,10 @@ export function AllowedHoursSheet({ plan, isReadOnly, onChange, onClose }: Allow
       >
         <View style={styles.rows}>
           {isEditable && (
-            <ListRow
+            <SwitchRow
               title={t('family.hours.sameEveryDay')}
-              control={
-                <ToggleSwitch
-                  label={t('family.hours.sameEveryDay')}
-                  isOn={isUniform}
-                  onChange={handleUniformChange}
-                />
-              }
+              isOn={isUniform}
+              onChange={handleUniformChange}
             />
           )}
           {!(isEditable && isUniform) &&
@@ -77,7 +72,7 @@ export function AllowedHoursSheet({ plan, isReadOnly, onChange, onClose }: Allow
             onChange={windows => onChange(repeatForWeek(windows))}
           />
         )}
-        <ActionButton label={t('family.done')} onPress={onClose} />
+        <ActionButton label={t('common.done')} onPress={onClose} />
         {!isEditablePlan(plan) && <ActionButton {...routerPageAction} variant="tinted" />}
       </BottomSheet>
       {editedDayIndex !== undefined && (
@@ -86,7 +81,7 @@ export function AllowedHoursSheet({ plan, isReadOnly, onChange, onClose }: Allow
             window={plan[editedDayIndex]?.[0]}
             onChange={windows => onChange(replaceDay(plan, editedDayIndex, windows))}
           />
-          <ActionButton label={t('family.done')} onPress={closeDay} />
+          <ActionButton label={t('common.done')} onPress={closeDay} />
         </BottomSheet>
       )}
     </>

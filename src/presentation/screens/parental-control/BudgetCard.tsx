@@ -11,6 +11,7 @@ import {
   replaceDay,
 } from '../../../domain/parental-control/time-plan';
 import { AppText } from '../../components/AppText';
+import { CardTitle } from '../../components/CardTitle';
 import { FilterTabs } from '../../components/FilterTabs';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { StepperRow } from './StepperRow';
@@ -52,9 +53,7 @@ export function BudgetCard({ budgetMinutes, isReadOnly, onChange }: BudgetCardPr
 
   return (
     <SurfaceCard>
-      <AppText variant="bodyStrong" role="heading">
-        {t('family.budget.title')}
-      </AppText>
+      <CardTitle title={t('family.budget.title')} />
       {!isReadOnly && (
         <FilterTabs
           values={MODES}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { FamilyDevice } from '../../../domain/parental-control/family-device';
 import { createSearchKey, createSearchMatcher } from '../../../domain/search';
 import { AppText } from '../../components/AppText';
-import { EmptyView } from '../../components/EmptyView';
 import { GroupedList } from '../../components/GroupedList';
+import { NoResultsView } from '../../components/NoResultsView';
 import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryContent';
 import { SearchField } from '../../components/SearchField';
 import { useFamily } from './useFamily';
@@ -48,11 +48,7 @@ export function DeviceList({ devices, hint, ...listProps }: DeviceListProps) {
       }
       placeholder={
         query.data ? (
-          <EmptyView
-            icon="search-off"
-            title={t('common.noResults')}
-            message={t('family.devices.noMatches')}
-          />
+          <NoResultsView message={t('family.devices.noMatches')} />
         ) : (
           <QueryPlaceholder query={query} />
         )

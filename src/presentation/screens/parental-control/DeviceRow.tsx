@@ -15,11 +15,15 @@ interface DeviceRowProps {
 export function DeviceRow({ device, state, control }: DeviceRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  // Beside a switch that is on, a bare "No internet" would look like a fault.
+  const stateText = t(
+    state === 'denied' ? 'family.devices.deniedByProfile' : `family.states.${state}`,
+  );
   return (
     <ListRow
       leading={<DeviceIcon device={device} tone={TONE_BY_STATE[state]} />}
       title={device.name}
-      subtitle={t(device.ip ? `family.states.${state}` : 'family.devices.noAddress')}
+      subtitle={device.ip ? stateText : t('family.devices.noAddress')}
       control={control}
       hasChevron={!control}
       onPress={() => navigation.navigate('FamilyDevice', { mac: device.mac })}

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { FamilyDevice } from '../../../domain/parental-control/family-device';
 import type { ProfileSummary } from '../../../domain/parental-control/profile';
 import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
-import { EmptyView } from '../../components/EmptyView';
+import { CardTitle } from '../../components/CardTitle';
 import { HeaderCard } from '../../components/HeaderCard';
+import { MissingDeviceView } from '../../components/MissingDeviceView';
 import { NoticeCard } from '../../components/NoticeCard';
 import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
@@ -43,9 +43,7 @@ function DeviceDetails({ device, profiles }: { device: FamilyDevice; profiles: P
       {state !== 'online' && <NoticeCard tone={tone} message={t(`family.reasons.${state}`)} />}
       {hasTimeLimit && (
         <SurfaceCard>
-          <AppText variant="bodyStrong" role="heading">
-            {t('family.usage.title')}
-          </AppText>
+          <CardTitle title={t('family.usage.title')} />
           {(usage || isUsageLoading) && <TimeUsageBar usage={usage} />}
           <ActionButton
             variant="tinted"
@@ -77,18 +75,14 @@ export function FamilyDeviceScreen({ route }: ScreenProps<'FamilyDevice'>) {
   const device = devices.data?.find(({ mac }) => mac === route.params.mac);
 
   return (
-    <StackScreen title={t('family.devices.detailTitle')}>
+    <StackScreen title={t('common.device')}>
       <ScrollContent onRefresh={refreshScreen}>
         <QueryContent query={devices} rowCount={3}>
           {() =>
             device ? (
               <DeviceDetails device={device} profiles={profiles.data ?? []} />
             ) : (
-              <EmptyView
-                icon="devices"
-                title={t('family.devices.missing')}
-                message={t('family.removedOnRouter')}
-              />
+              <MissingDeviceView />
             )
           }
         </QueryContent>

@@ -5,10 +5,11 @@ import {
   type FamilyDevice,
 } from '../../../domain/parental-control/family-device';
 import { StackScreen } from '../../components/StackScreen';
+import { useRouterTime } from '../../hooks/useRouterTime';
 import { DeviceList } from './DeviceList';
 import { DeviceRow } from './DeviceRow';
 import { InternetSwitch } from './InternetSwitch';
-import { useFamily, useRouterTime } from './useFamily';
+import { useFamily } from './useFamily';
 import { useFamilyFormat } from './useFamilyFormat';
 
 export function FamilyDevicesScreen() {

@@ -31,7 +31,7 @@ export function FamilyEntryRows({ devices, isReadyToFetch }: FamilyEntryRowsProp
         leading={<IconBadge name="devices" />}
         title={t('family.devices.title')}
         subtitle={joinDetails(
-          t('family.devices.count', { count: devices.length }),
+          t('common.deviceCount', { count: devices.length }),
           blockedCount > 0 && t('family.devices.blockedCount', { blockedCount }),
         )}
         hasChevron

@@ -21,7 +21,7 @@ test('shows the cards before their time figures have loaded', async () => {
   await renderFamilyTab(context);
 
   expect(await screen.findByRole('button', { name: 'Pause: Mia' })).toBeEnabled();
-  expect(screen.getAllByText('Loading today’s time …')).toHaveLength(2);
+  expect(screen.getAllByText('Loading today’s time…')).toHaveLength(2);
 });
 
 test('offers to create a profile, and no pause, when there are only built-in ones', async () => {
@@ -132,7 +132,7 @@ test('offers the router’s page for the filter lists on 8.40', async () => {
   await renderFamilyTab(context);
   await pressButton(/Website filters/);
 
-  await pressButton('Open the router’s page');
+  await pressButton('Open the router’s own page');
 
   await waitFor(() =>
     expect(context.platform.activity.listTexts('browser')).toEqual(['https://fritz.box:443/']),

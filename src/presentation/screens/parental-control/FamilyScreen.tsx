@@ -43,7 +43,7 @@ function BuiltInProfiles({
               icon={ICON_BY_PROFILE_KIND[profile.kind]}
               tone="neutral"
               title={formatProfileName(profile)}
-              subtitle={t('family.devices.count', {
+              subtitle={t('common.deviceCount', {
                 count: listProfileDevices(devices, profile.id).length,
               })}
               onPress={() => navigation.navigate('Profile', { profileId: profile.id })}
@@ -58,7 +58,11 @@ export function FamilyScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { profiles, devices, refreshScreen } = useFamily();
-  const status = { error: profiles.error ?? devices.error, refetch: refreshScreen };
+  const status = {
+    error: profiles.error ?? devices.error,
+    isFetching: profiles.isFetching,
+    refetch: refreshScreen,
+  };
   const personalProfiles = profiles.data?.filter(({ kind }) => kind === 'personal');
   const createAction = {
     label: t('family.profile.create'),

@@ -56,14 +56,14 @@ export function FilterEntryField({ list }: { list: FilterList }) {
         control={
           <ActionButton
             variant="text"
-            label={t('family.filters.add')}
+            label={t('common.add')}
             isDisabled={isOffline}
             isLoading={addition.isPending}
             onPress={submitForm}
           />
         }
       />
-      <FormExitGuard isDirty={form.formState.isDirty} isSaved={false} />
+      <FormExitGuard isDirty={form.formState.isDirty} />
     </>
   );
 }

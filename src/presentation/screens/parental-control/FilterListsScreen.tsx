@@ -25,10 +25,10 @@ import { StackScreen } from '../../components/StackScreen';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
+import { useRouterPageAction } from '../../hooks/useRouterPageAction';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
 import { useToast } from '../../providers/ToastProvider';
 import { FilterEntryField } from './FilterEntryField';
-import { useRouterPageAction } from './RouterPageNotice';
 
 function FilterEntryRow({ entry }: { entry: FilterEntry }) {
   const { t } = useTranslation();

@@ -40,7 +40,7 @@ function AssignmentRow({ device, profileId, profiles }: AssignmentRowProps) {
           ? currentProfile && formatProfileName(currentProfile)
           : t('family.devices.noAddress')
       }
-      trailing={
+      trailingIcon={
         <Icon
           name={isMember ? 'check-box' : 'check-box-outline-blank'}
           color={isMember ? 'primary' : 'secondaryText'}

@@ -45,7 +45,7 @@ export function ProfileDevices({
         {devices.length > listedDevices.length && (
           <SettingsRow
             icon="devices"
-            title={t('family.devices.count', { count: devices.length })}
+            title={t('common.deviceCount', { count: devices.length })}
             onPress={() => navigation.navigate('FamilyDevices')}
           />
         )}

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProfileSummary } from '../../../domain/parental-control/profile';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
-import { MenuSheet } from '../../components/MenuSheet';
+import { MenuButton } from '../../components/MenuButton';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { RenameProfileSheet } from './RenameProfileSheet';
 
@@ -16,42 +15,34 @@ export function ProfileMenu({
 }) {
   const { t } = useTranslation();
   const disabledReason = useIsOffline() ? t('common.needsConnection') : undefined;
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete'>();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'delete'>();
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
     <>
-      <IconButton
-        icon="more-vert"
-        label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
+      <MenuButton
+        title={profile.name}
+        items={[
+          {
+            icon: 'edit',
+            label: t('family.profile.rename'),
+            disabledReason,
+            onPress: () => setOpenSheet('rename'),
+          },
+          {
+            icon: 'delete',
+            label: t('family.profile.deletion.action'),
+            isDestructive: true,
+            disabledReason,
+            onPress: () => setOpenSheet('delete'),
+          },
+        ]}
       />
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={profile.name}
-          onClose={closeSheet}
-          items={[
-            {
-              icon: 'edit',
-              label: t('family.profile.rename'),
-              disabledReason,
-              onPress: () => setOpenSheet('rename'),
-            },
-            {
-              icon: 'delete',
-              label: t('family.profile.deletion.action'),
-              isDestructive: true,
-              disabledReason,
-              onPress: () => setOpenSheet('delete'),
-            },
-          ]}
-        />
-      )}
       {openSheet === 'rename' && <RenameProfileSheet profile={profile} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <ConfirmSheet
           icon="delete"
-          title={t('family.profile.deletion.title', { name: profile.name })}
+          title={t('common.deleteNamed', { name: profile.name })}
           message={t('family.profile.deletion.message')}
           confirmLabel={t('family.profile.deletion.action')}
           onConfirm={onDelete}

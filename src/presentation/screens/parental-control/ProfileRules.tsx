@@ -6,7 +6,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SettingsRow } from '../../components/SettingsRow';
-import { ToggleSwitch } from '../../components/ToggleSwitch';
+import { SwitchRow } from '../../components/SwitchRow';
 import { AllowedHoursSheet } from './AllowedHoursSheet';
 import { BudgetCard } from './BudgetCard';
 import { useFamilyFormat } from './useFamilyFormat';
@@ -51,17 +51,12 @@ export function ProfileRules({ settings, isReadOnly, onChange }: ProfileRulesPro
           />
         )}
         {isBudgetShared !== undefined && hasBudget(budgetMinutes) && (
-          <SettingsRow
+          <SwitchRow
             icon="devices"
             title={t('family.budget.shared')}
-            control={
-              <ToggleSwitch
-                label={t('family.budget.shared')}
-                isOn={isBudgetShared}
-                isDisabled={isReadOnly}
-                onChange={isOn => onChange({ isBudgetShared: isOn })}
-              />
-            }
+            isOn={isBudgetShared}
+            isDisabled={isReadOnly}
+            onChange={isOn => onChange({ isBudgetShared: isOn })}
           />
         )}
         {filterMode && (

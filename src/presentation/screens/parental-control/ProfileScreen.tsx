@@ -12,13 +12,10 @@ import {
   removeProfile,
   saveProfileChanges,
 } from '../../../infrastructure/queries/profiles.query';
-import { ActionButton } from '../../components/ActionButton';
 import { EmptyView } from '../../components/EmptyView';
-import { FormExitGuard } from '../../components/FormExitGuard';
+import { FormScreen } from '../../components/FormScreen';
 import { NoticeCard } from '../../components/NoticeCard';
 import { QueryContent } from '../../components/QueryContent';
-import { ScrollContent } from '../../components/ScrollContent';
-import { StackScreen } from '../../components/StackScreen';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
@@ -45,7 +42,10 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
   const [edits, setEdits] = useState<ProfileChanges>({});
   const changes = settings.data ? findChanges(settings.data, edits) : {};
   const isDirty = isEditable && Object.keys(changes).length > 0;
-  const save = useRouterMutation(saveProfileChanges, { successMessage: t('family.profile.saved') });
+  const save = useRouterMutation(saveProfileChanges, {
+    successMessage: t('family.profile.saved'),
+    showsErrorInline: true,
+  });
   const deletion = useRouterMutation(removeProfile, {
     successMessage: t('family.profile.deletion.done'),
   });
@@ -67,7 +67,7 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
   }
 
   return (
-    <StackScreen
+    <FormScreen
       title={profile ? formatProfileName(profile) : t('family.profile.title')}
       action={
         isEditable &&
@@ -75,41 +75,38 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
           <ProfileMenu profile={profile} onDelete={() => deletion.mutate(profileId)} />
         )
       }
-      footer={
-        isEditable && (
-          <ActionButton
-            label={t('common.save')}
-            isDisabled={isOffline || !isDirty}
-            isLoading={save.isPending || deletion.isPending}
-            onPress={() => save.mutate({ profileId, changes })}
-          />
-        )
-      }
+      submitButton={{
+        isDisabled: !isDirty,
+        isLoading: save.isPending || deletion.isPending,
+        onPress: () => save.mutate({ profileId, changes }),
+      }}
+      hidesFooter={!isEditable}
+      error={save.error}
+      isDirty={isDirty}
+      isComplete={save.isSuccess || deletion.isSuccess}
+      onRefresh={refreshScreen}
     >
-      <ScrollContent onRefresh={refreshScreen}>
-        {!profile && (
-          <EmptyView
-            icon="person-off"
-            title={t('family.profile.missing')}
-            message={t('family.removedOnRouter')}
-          />
-        )}
-        {profile && profile.kind !== 'personal' && (
-          <NoticeCard message={t(`family.builtIn.${profile.kind}.description`)} />
-        )}
-        {hasRules &&
-          (!settings.data && hasErrorCode(settings.error, 'unexpectedProfileForm') ? (
-            renderRules(null)
-          ) : (
-            <QueryContent query={settings} rowCount={4}>
-              {renderRules}
-            </QueryContent>
-          ))}
-        {profile && devices.data && (
-          <ProfileDevices profile={profile} devices={listProfileDevices(devices.data, profileId)} />
-        )}
-      </ScrollContent>
-      <FormExitGuard isDirty={isDirty} isSaved={save.isSuccess || deletion.isSuccess} />
-    </StackScreen>
+      {!profile && (
+        <EmptyView
+          icon="person-off"
+          title={t('family.profile.missing')}
+          message={t('family.removedOnRouter')}
+        />
+      )}
+      {profile && profile.kind !== 'personal' && (
+        <NoticeCard message={t(`family.builtIn.${profile.kind}.description`)} />
+      )}
+      {hasRules &&
+        (!settings.data && hasErrorCode(settings.error, 'unexpectedProfileForm') ? (
+          renderRules(null)
+        ) : (
+          <QueryContent query={settings} rowCount={4}>
+            {renderRules}
+          </QueryContent>
+        ))}
+      {profile && devices.data && (
+        <ProfileDevices profile={profile} devices={listProfileDevices(devices.data, profileId)} />
+      )}
+    </FormScreen>
   );
 }

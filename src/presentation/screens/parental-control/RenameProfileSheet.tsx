@@ -1,16 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  profileNameFormSchema,
-  type ProfileSummary,
-} from '../../../domain/parental-control/profile';
-import { describeError } from '../../../i18n/describe-error';
+import type { ProfileSummary } from '../../../domain/parental-control/profile';
 import { saveProfileChanges } from '../../../infrastructure/queries/profiles.query';
 import { ActionButton } from '../../components/ActionButton';
 import { BottomSheet } from '../../components/BottomSheet';
-import { FormField } from '../../components/FormField';
+import { ErrorNotice } from '../../components/NoticeCard';
 import { useRouterMutation } from '../../hooks/useAppMutation';
+import { ProfileNameField, useProfileNameForm } from './ProfileNameField';
 
 export function RenameProfileSheet({
   profile,
@@ -20,10 +15,7 @@ export function RenameProfileSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(profileNameFormSchema),
-    defaultValues: { name: profile.name },
-  });
+  const form = useProfileNameForm(profile.name);
   const save = useRouterMutation(saveProfileChanges, {
     showsErrorInline: true,
     onSuccess: onClose,
@@ -32,15 +24,8 @@ export function RenameProfileSheet({
 
   return (
     <BottomSheet title={t('family.profile.rename')} onClose={onClose}>
-      <FormField
-        form={form}
-        name="name"
-        label={t('family.profile.name')}
-        icon="person"
-        autoCapitalize="words"
-        autoCorrect={false}
-        error={save.error ? describeError(t, save.error) : undefined}
-      />
+      <ProfileNameField form={form} />
+      <ErrorNotice error={save.error} />
       <ActionButton
         label={t('common.save')}
         isLoading={save.isPending}

@@ -2,7 +2,6 @@ import { hasBudget } from '../../../domain/parental-control/budget';
 import { getAccessState, type FamilyDevice } from '../../../domain/parental-control/family-device';
 import { NEW_PROFILE_ID, type ProfileSummary } from '../../../domain/parental-control/profile';
 import { isAlwaysAllowed } from '../../../domain/parental-control/time-plan';
-import { toRouterDateTime, type RouterDateTime } from '../../../domain/routers/router-time';
 import {
   createTimeUsageQuery,
   familyDevicesQuery,
@@ -11,26 +10,19 @@ import {
   createProfileSettingsQuery,
   profilesQuery,
 } from '../../../infrastructure/queries/profiles.query';
-import { useApp, useRouterId } from '../../hooks/useApp';
-import { useRegion } from '../../hooks/useRegion';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
+import { useRouterTime } from '../../hooks/useRouterTime';
+import { useScreenRefresh } from '../../hooks/useScreenRefresh';
 
 // The router counts time online in minutes.
 const POLL_INTERVAL_MS = 60_000;
 
 export function useFamily() {
-  const { queryClient } = useApp();
-  const routerId = useRouterId();
   return {
     profiles: useRouterQuery(profilesQuery),
     devices: useRouterQuery(familyDevicesQuery, { pollIntervalMs: POLL_INTERVAL_MS }),
-    /** Refetches every query of the visible screen. */
-    refreshScreen: () => queryClient.refetchQueries({ queryKey: [routerId], type: 'active' }),
+    refreshScreen: useScreenRefresh(),
   };
-}
-
-export function useRouterTime(): RouterDateTime {
-  return toRouterDateTime(Date.now(), useRegion().utcOffsetMinutes);
 }
 
 /** Loads today's time for devices of `profile`, and says why each of them has no internet. */

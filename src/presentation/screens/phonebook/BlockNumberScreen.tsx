@@ -4,17 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { parseTypedNumber } from '../../../domain/phone-number';
 import { createBlockFormSchema } from '../../../domain/phonebook/block-rule';
 import { blockListQuery, blockNumber } from '../../../infrastructure/queries/block-list.query';
-import { ActionButton } from '../../components/ActionButton';
-import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormField } from '../../components/FormField';
-import { ErrorNotice, NoticeCard } from '../../components/NoticeCard';
+import { FormScreen } from '../../components/FormScreen';
+import { NoticeCard } from '../../components/NoticeCard';
 import { QueryPlaceholder } from '../../components/QueryContent';
-import { ScrollContent } from '../../components/ScrollContent';
-import { StackScreen } from '../../components/StackScreen';
 import { VERBATIM_INPUT } from '../../components/TextField';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useCallerDirectory } from '../../hooks/useCallerDirectory';
-import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
 import { useRegion } from '../../hooks/useRegion';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
@@ -25,7 +21,6 @@ export function BlockNumberScreen({ route }: ScreenProps<'BlockNumber'>) {
   const { t } = useTranslation();
   const { formatPhoneNumber } = useFormat();
   const directory = useCallerDirectory();
-  const isOffline = useIsOffline();
   const query = useRouterQuery(blockListQuery);
   const form = useForm({
     resolver: zodResolver(createBlockFormSchema(useRegion())),
@@ -38,48 +33,44 @@ export function BlockNumberScreen({ route }: ScreenProps<'BlockNumber'>) {
   const typedNumber = useWatch({ control: form.control, name: 'number' });
   const contact = directory.findContact(parseTypedNumber(typedNumber) ?? '')?.contact;
 
-  const footer = (
-    <>
-      <ErrorNotice error={blocking.error} />
-      <ActionButton
-        label={t('blockList.form.submit')}
-        tone="error"
-        isDisabled={isOffline}
-        isLoading={blocking.isPending}
-        onPress={() => void form.handleSubmit(fields => blocking.mutate(fields))()}
-      />
-    </>
-  );
-
   return (
-    <StackScreen title={t('blockList.add')} footer={query.data && footer}>
-      <ScrollContent>
-        {query.data ? (
-          <>
-            <FormField
-              {...VERBATIM_INPUT}
-              form={form}
-              name="number"
-              label={t('blockList.form.number')}
-              hint={t('blockList.form.numberHint')}
-              icon="call"
-              inputMode="tel"
-              autoFocus={!number}
+    <FormScreen
+      title={t('blockList.add')}
+      submitButton={{
+        label: t('blockList.form.submit'),
+        tone: 'error',
+        isLoading: blocking.isPending,
+        onPress: form.handleSubmit(fields => blocking.mutate(fields)),
+      }}
+      hidesFooter={!query.data}
+      error={blocking.error}
+      isDirty={form.formState.isDirty}
+      isComplete={blocking.isSuccess}
+    >
+      {query.data ? (
+        <>
+          <FormField
+            {...VERBATIM_INPUT}
+            form={form}
+            name="number"
+            label={t('blockList.form.number')}
+            hint={t('blockList.form.numberHint')}
+            icon="call"
+            inputMode="tel"
+            autoFocus={!number}
+          />
+          {contact && (
+            <NoticeCard
+              icon="contacts"
+              tone="warning"
+              message={t('blockList.form.contactWarning', { name: contact.name })}
             />
-            {contact && (
-              <NoticeCard
-                icon="contacts"
-                tone="warning"
-                message={t('blockList.form.contactWarning', { name: contact.name })}
-              />
-            )}
-            <FormField form={form} name="reason" label={t('blockList.form.reason')} icon="notes" />
-          </>
-        ) : (
-          <QueryPlaceholder query={query} rowCount={2} />
-        )}
-      </ScrollContent>
-      <FormExitGuard isDirty={form.formState.isDirty} isSaved={blocking.isSuccess} />
-    </StackScreen>
+          )}
+          <FormField form={form} name="reason" label={t('blockList.form.reason')} icon="notes" />
+        </>
+      ) : (
+        <QueryPlaceholder query={query} rowCount={2} />
+      )}
+    </FormScreen>
   );
 }

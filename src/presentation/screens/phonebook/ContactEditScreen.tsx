@@ -11,18 +11,13 @@ import {
 } from '../../../domain/phonebook/contact-form';
 import { findStoredContact, type Phonebook } from '../../../domain/phonebook/phonebook';
 import { phonebookQuery, saveContact } from '../../../infrastructure/queries/phonebook.query';
-import { ActionButton } from '../../components/ActionButton';
-import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormField } from '../../components/FormField';
-import { ErrorNotice } from '../../components/NoticeCard';
+import { FormScreen } from '../../components/FormScreen';
 import { RowGroup } from '../../components/RowGroup';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SelectField } from '../../components/SelectField';
-import { SettingsRow } from '../../components/SettingsRow';
-import { StackScreen } from '../../components/StackScreen';
-import { ToggleSwitch } from '../../components/ToggleSwitch';
+import { SwitchRow } from '../../components/SwitchRow';
+import { PERSON_NAME_INPUT } from '../../components/TextField';
 import { useRouterMutation } from '../../hooks/useAppMutation';
-import { useIsOffline } from '../../hooks/useConnectionState';
 import { useRegion } from '../../hooks/useRegion';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,7 +35,6 @@ interface ContactFormProps {
 function ContactForm({ title, writableBooks, initialTarget, addedNumber }: ContactFormProps) {
   const { t } = useTranslation();
   const region = useRegion();
-  const isOffline = useIsOffline();
   const { original } = initialTarget;
   const [phonebook, setPhonebook] = useState(initialTarget.phonebook);
   const form = useForm<ContactFormValues>({
@@ -58,58 +52,41 @@ function ContactForm({ title, writableBooks, initialTarget, addedNumber }: Conta
   const submitForm = form.handleSubmit(values => save.mutate({ phonebook, original, values }));
 
   return (
-    <StackScreen
+    <FormScreen
       title={title}
-      footer={
-        <>
-          <ErrorNotice error={save.error} />
-          <ActionButton
-            label={t('common.save')}
-            isDisabled={isOffline}
-            isLoading={save.isPending}
-            onPress={() => void submitForm()}
-          />
-        </>
-      }
+      submitButton={{ isLoading: save.isPending, onPress: submitForm }}
+      error={save.error}
+      isDirty={form.formState.isDirty}
+      isComplete={save.isSuccess}
     >
-      <ScrollContent>
-        <FormField
-          form={form}
-          name="name"
-          label={t('phonebook.form.name')}
-          icon="person"
-          autoCapitalize="words"
-          autoCorrect={false}
-          autoFocus={!original}
+      <FormField
+        {...PERSON_NAME_INPUT}
+        form={form}
+        name="name"
+        label={t('common.name')}
+        autoFocus={!original}
+      />
+      <ContactNumberFields form={form} />
+      <RowGroup>
+        <SwitchRow
+          icon="star"
+          tone="warning"
+          title={t('phonebook.vip')}
+          subtitle={t('phonebook.form.vipHint')}
+          isOn={vipField.value}
+          onChange={vipField.onChange}
         />
-        <ContactNumberFields form={form} />
-        <RowGroup>
-          <SettingsRow
-            icon="star"
-            tone="warning"
-            title={t('phonebook.vip')}
-            subtitle={t('phonebook.form.vipHint')}
-            control={
-              <ToggleSwitch
-                label={t('phonebook.vip')}
-                isOn={vipField.value}
-                onChange={vipField.onChange}
-              />
-            }
-          />
-        </RowGroup>
-        {!original && writableBooks.length > 1 && (
-          <SelectField
-            label={t('phonebook.title')}
-            icon="contacts"
-            options={writableBooks.map(book => ({ value: book, label: book.name }))}
-            selectedValue={writableBooks.find(({ id }) => id === phonebook.id) ?? phonebook}
-            onSelect={setPhonebook}
-          />
-        )}
-      </ScrollContent>
-      <FormExitGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
-    </StackScreen>
+      </RowGroup>
+      {!original && writableBooks.length > 1 && (
+        <SelectField
+          label={t('phonebook.title')}
+          icon="contacts"
+          options={writableBooks.map(book => ({ value: book, label: book.name }))}
+          selectedValue={writableBooks.find(({ id }) => id === phonebook.id) ?? phonebook}
+          onSelect={setPhonebook}
+        />
+      )}
+    </FormScreen>
   );
 }
 

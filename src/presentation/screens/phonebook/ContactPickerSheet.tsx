@@ -11,7 +11,7 @@ import { ContactSearchResults } from './ContactSearchResults';
 
 interface ContactPickerSheetProps {
   /** Called after `onClose`. */
-  onSelect: (selection: { name: string; number: string }) => void;
+  onSelect: (number: string) => void;
   onClose: () => void;
 }
 
@@ -31,7 +31,7 @@ export function ContactPickerSheet({ onSelect, onClose }: ContactPickerSheetProp
         maxLineCount={1}
         onPress={() => {
           onClose();
-          onSelect({ name, number });
+          onSelect(number);
         }}
       />
     ));

@@ -36,7 +36,7 @@ function ContactRowView({ contact, disabledReason, onPress }: ContactRowProps) {
       title={name}
       subtitle={subtitle}
       maxLineCount={1}
-      trailing={isVip && <Icon name="star" color="accent" size={20} />}
+      trailingIcon={isVip && <Icon name="star" color="accent" size={20} />}
       hasChevron
       isDisabled={disabledReason !== undefined}
       onPress={() => onPress(contact)}

@@ -1,16 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canEditContact, findStoredContact } from '../../../domain/phonebook/phonebook';
 import { deleteContact, phonebookQuery } from '../../../infrastructure/queries/phonebook.query';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DestructiveRow } from '../../components/DestructiveRow';
 import { HeaderCard } from '../../components/HeaderCard';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { InitialsAvatar } from '../../components/InitialsAvatar';
 import { NoticeCard } from '../../components/NoticeCard';
-import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SettingsRow } from '../../components/SettingsRow';
 import { StackScreen } from '../../components/StackScreen';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
@@ -25,7 +22,6 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>) {
   const { t } = useTranslation();
   const query = useRouterQuery(phonebookQuery);
   const isOffline = useIsOffline();
-  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useRouterMutation(deleteContact, {
     successMessage: t('phonebook.deletion.done'),
   });
@@ -40,7 +36,6 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>) {
   }
   const { contact, phonebook } = stored;
   const isEditable = canEditContact(stored);
-  const isDisabled = isOffline || deletion.isPending;
 
   return (
     <StackScreen
@@ -50,7 +45,7 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>) {
           <IconButton
             icon="edit"
             label={t('common.edit')}
-            isDisabled={isDisabled}
+            isDisabled={isOffline || deletion.isPending}
             onPress={() => navigation.navigate('ContactEdit', { contactId })}
           />
         )
@@ -65,16 +60,14 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>) {
         />
         {contact.numbers.length > 0 && <ContactNumbers contact={contact} />}
         {isEditable ? (
-          <RowGroup>
-            <SettingsRow
-              icon="delete"
-              title={t('phonebook.deletion.action')}
-              subtitle={isOffline ? t('common.needsConnection') : undefined}
-              isDestructive
-              isDisabled={isDisabled}
-              onPress={() => setIsConfirming(true)}
-            />
-          </RowGroup>
+          <DestructiveRow
+            label={t('phonebook.deletion.action')}
+            title={t('common.deleteNamed', { name: contact.name })}
+            message={t('phonebook.deletion.message')}
+            disabledReason={isOffline ? t('common.needsConnection') : undefined}
+            isPending={deletion.isPending}
+            onConfirm={() => deletion.mutate(stored, { onSuccess: () => navigation.goBack() })}
+          />
         ) : (
           <NoticeCard
             icon="lock"
@@ -84,16 +77,6 @@ export function ContactScreen({ navigation, route }: ScreenProps<'Contact'>) {
           />
         )}
       </ScrollContent>
-      {isConfirming && (
-        <ConfirmSheet
-          icon="delete"
-          title={t('phonebook.deletion.title', { name: contact.name })}
-          message={t('phonebook.deletion.message')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => deletion.mutate(stored, { onSuccess: () => navigation.goBack() })}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </StackScreen>
   );
 }

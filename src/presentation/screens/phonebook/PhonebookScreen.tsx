@@ -7,6 +7,7 @@ import { phonebookQuery } from '../../../infrastructure/queries/phonebook.query'
 import { EmptyView } from '../../components/EmptyView';
 import { GroupedList } from '../../components/GroupedList';
 import { IconButton } from '../../components/IconButton';
+import { NoResultsView } from '../../components/NoResultsView';
 import { NoticeCard } from '../../components/NoticeCard';
 import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryContent';
 import { SearchField } from '../../components/SearchField';
@@ -54,11 +55,7 @@ export function PhonebookScreen({ navigation }: ScreenProps<'Phonebook'>) {
       return <QueryPlaceholder query={sync} rowCount={8} />;
     }
     return query ? (
-      <EmptyView
-        icon="search-off"
-        title={t('common.noResults')}
-        message={t('phonebook.noMatches')}
-      />
+      <NoResultsView message={t('phonebook.noMatches')} />
     ) : (
       <EmptyView
         icon="contacts"

@@ -6,15 +6,12 @@ import type { Router } from '../../../domain/routers/router';
 import { routerFormSchema, type RouterSettings } from '../../../domain/routers/router-forms';
 import { readCurrentSsid } from '../../../infrastructure/connection/phone-location';
 import { updateRouter } from '../../../infrastructure/services/routers.service';
-import { ActionButton } from '../../components/ActionButton';
-import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormField } from '../../components/FormField';
+import { FormScreen } from '../../components/FormScreen';
 import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SettingsRow } from '../../components/SettingsRow';
-import { StackScreen } from '../../components/StackScreen';
 import { VERBATIM_INPUT } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
 import { useAppMutation } from '../../hooks/useAppMutation';
@@ -53,7 +50,7 @@ export function RouterEditScreen({ navigation, route }: ScreenProps<'RouterEdit'
   });
   const save = useAppMutation(
     (app, settings: RouterSettings) => updateRouter(app, routerId, settings),
-    { successMessage: t('routers.edit.saved') },
+    { successMessage: t('routers.edit.saved'), showsErrorInline: true },
   );
   const ssidLookup = useAppMutation(async () => {
     await platform.permissions.request('location');
@@ -68,72 +65,69 @@ export function RouterEditScreen({ navigation, route }: ScreenProps<'RouterEdit'
   const portField = { form, icon: 'tag', inputMode: 'numeric' } as const;
 
   return (
-    <StackScreen
+    <FormScreen
       title={t('routers.edit.title')}
-      hidesConnectionBanner
-      footer={
-        <ActionButton
-          label={t('common.save')}
-          isLoading={save.isPending}
-          onPress={() => void form.handleSubmit(settings => save.mutate(settings))()}
-        />
-      }
+      worksOffline
+      submitButton={{
+        isLoading: save.isPending,
+        onPress: form.handleSubmit(settings => save.mutate(settings)),
+      }}
+      error={save.error}
+      isDirty={form.formState.isDirty}
+      isComplete={save.isSuccess}
     >
-      <ScrollContent>
-        <FormField form={form} name="name" label={t('routers.edit.name')} icon="home" />
-        <RowGroup>
-          <SettingsRow
-            icon="person"
-            title={t('routers.edit.login')}
-            subtitle={router.username}
-            onPress={() => navigation.navigate('RouterLogin', { routerId })}
+      <FormField form={form} name="name" label={t('common.name')} icon="home" />
+      <RowGroup>
+        <SettingsRow
+          icon="person"
+          title={t('routers.edit.login')}
+          subtitle={router.username}
+          onPress={() => navigation.navigate('RouterLogin', { routerId })}
+        />
+      </RowGroup>
+
+      <SectionTitle title={t('routers.edit.atHome')} />
+      <FormField
+        {...VERBATIM_INPUT}
+        form={form}
+        name="homeSsid"
+        label={t('routers.edit.homeSsid')}
+        hint={t('routers.edit.homeSsidHint')}
+        icon="wifi"
+        control={
+          <IconButton
+            icon="my-location"
+            color="primary"
+            label={t('routers.edit.useCurrentSsid')}
+            onPress={ssidLookup.mutate}
           />
-        </RowGroup>
+        }
+      />
+      <FormField
+        {...hostField}
+        name="localHost"
+        label={t('routers.edit.localHost')}
+        icon="router"
+      />
+      <FormField
+        {...hostField}
+        name="lanAddress"
+        label={t('routers.edit.lanAddress')}
+        hint={t('routers.edit.lanAddressHint')}
+        icon="lan"
+      />
+      <FormField {...portField} name="port" label={t('routers.edit.port')} />
+      <FormField {...portField} name="webPort" label={t('routers.edit.webPort')} />
 
-        <SectionTitle title={t('routers.edit.atHome')} />
-        <FormField
-          {...VERBATIM_INPUT}
-          form={form}
-          name="homeSsid"
-          label={t('routers.edit.homeSsid')}
-          hint={t('routers.edit.homeSsidHint')}
-          icon="wifi"
-          control={
-            <IconButton
-              icon="my-location"
-              color="primary"
-              label={t('routers.edit.useCurrentSsid')}
-              onPress={ssidLookup.mutate}
-            />
-          }
-        />
-        <FormField
-          {...hostField}
-          name="localHost"
-          label={t('routers.edit.localHost')}
-          icon="router"
-        />
-        <FormField
-          {...hostField}
-          name="lanAddress"
-          label={t('routers.edit.lanAddress')}
-          hint={t('routers.edit.lanAddressHint')}
-          icon="lan"
-        />
-        <FormField {...portField} name="port" label={t('routers.edit.port')} />
-        <FormField {...portField} name="webPort" label={t('routers.edit.webPort')} />
-
-        <SectionTitle title={t('routers.edit.away')} />
-        <FormField
-          {...hostField}
-          name="remoteHost"
-          label={t('routers.edit.remoteHost')}
-          hint={t('routers.edit.remoteHostHint')}
-          icon="public"
-        />
-        <FormField {...portField} name="remotePort" label={t('routers.edit.remotePort')} />
-      </ScrollContent>
-      <FormExitGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
-    </StackScreen>
+      <SectionTitle title={t('routers.edit.away')} />
+      <FormField
+        {...hostField}
+        name="remoteHost"
+        label={t('routers.edit.remoteHost')}
+        hint={t('routers.edit.remoteHostHint')}
+        icon="public"
+      />
+      <FormField {...portField} name="remotePort" label={t('routers.edit.remotePort')} />
+    </FormScreen>
   );
 }

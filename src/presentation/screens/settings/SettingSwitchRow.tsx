@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SettingsRow } from '../../components/SettingsRow';
-import { ToggleSwitch } from '../../components/ToggleSwitch';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useSetting } from '../../hooks/useSetting';
 
 const APPEARANCE_BY_SETTING = {
@@ -27,19 +26,14 @@ export function SettingSwitchRow({ name, disabledReason, errorText }: SettingSwi
   const title = t(`settings.switches.${name}.title`);
   const isDisabled = disabledReason !== undefined;
   return (
-    <SettingsRow
+    <SwitchRow
       {...APPEARANCE_BY_SETTING[name]}
       title={title}
       subtitle={errorText ?? disabledReason ?? t(`settings.switches.${name}.subtitle`)}
       subtitleColor={errorText ? 'error' : undefined}
-      control={
-        <ToggleSwitch
-          label={title}
-          isOn={isOn && !isDisabled}
-          isDisabled={isDisabled}
-          onChange={setIsOn}
-        />
-      }
+      isOn={isOn && !isDisabled}
+      isDisabled={isDisabled}
+      onChange={setIsOn}
     />
   );
 }

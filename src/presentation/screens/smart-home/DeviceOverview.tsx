@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { hasCapability } from '../../../domain/smart-home/smart-device';
 import { TIMED_MODES } from '../../../domain/smart-home/thermostat';
 import { AppText } from '../../components/AppText';
+import { CardTitle } from '../../components/CardTitle';
 import { HeaderCard } from '../../components/HeaderCard';
 import { RowGroup } from '../../components/RowGroup';
 import { SurfaceCard } from '../../components/SurfaceCard';
@@ -42,12 +42,9 @@ function LevelSettings(control: DeviceControl) {
   const isBlind = control.device.kind === 'blind';
   return (
     <SurfaceCard>
-      <View style={styles.heading}>
-        <AppText variant="bodyStrong" role="heading">
-          {t(isBlind ? 'smartHome.details.position' : 'smartHome.details.brightness')}
-        </AppText>
+      <CardTitle title={t(isBlind ? 'smartHome.details.position' : 'smartHome.details.brightness')}>
         {isBlind && <BlindButtons {...control} />}
-      </View>
+      </CardTitle>
       <PercentSlider {...control} />
     </SurfaceCard>
   );
@@ -85,7 +82,3 @@ export function DeviceOverview(control: DeviceControl) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-});

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { hasCapability, type SmartDevice } from '../../../domain/smart-home/smart-device';
 import { toggleFavoriteDevice } from '../../../infrastructure/queries/smart-devices.query';
-import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
+import { MissingDeviceView } from '../../components/MissingDeviceView';
 import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
-import { useApp, useRouterId } from '../../hooks/useApp';
 import { useRouterMutation } from '../../hooks/useAppMutation';
+import { useScreenRefresh } from '../../hooks/useScreenRefresh';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeviceListRow } from './DeviceListRow';
 import { DeviceOverview } from './DeviceOverview';
@@ -63,28 +63,22 @@ function DeviceDetails({ control, devices }: { control: DeviceControl; devices: 
 
 export function SmartDeviceScreen({ route, navigation }: ScreenProps<'SmartDevice'>) {
   const { t } = useTranslation();
-  const { queryClient } = useApp();
-  const routerId = useRouterId();
   const query = useSmartDevices();
   const control = useDeviceControl(route.params.ain);
-  const refreshVisibleData = () =>
-    queryClient.refetchQueries({ queryKey: [routerId], type: 'active' });
+  const refreshScreen = useScreenRefresh();
 
   return (
     <StackScreen
-      title={control?.device.name ?? t('smartHome.details.title')}
+      title={control?.device.name ?? t('common.device')}
       action={control && <FavoriteButton ain={route.params.ain} />}
     >
-      <ScrollContent onRefresh={refreshVisibleData}>
+      <ScrollContent onRefresh={refreshScreen}>
         <QueryContent query={query} rowCount={3}>
           {devices =>
             control ? (
               <DeviceDetails control={control} devices={devices} />
             ) : (
-              <EmptyView
-                icon="device-unknown"
-                title={t('smartHome.notFound.title')}
-                message={t('smartHome.notFound.message')}
+              <MissingDeviceView
                 action={{
                   label: t('smartHome.noMatches.action'),
                   onPress: () => navigation.popTo('SmartHome'),

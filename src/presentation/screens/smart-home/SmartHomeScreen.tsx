@@ -11,9 +11,11 @@ import {
 import { EmptyView } from '../../components/EmptyView';
 import { FilterTabs } from '../../components/FilterTabs';
 import { GroupedList } from '../../components/GroupedList';
+import { NoResultsView } from '../../components/NoResultsView';
 import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryContent';
 import { TabScreen } from '../../components/TabScreen';
 import { SPACING } from '../../constants/theme';
+import { useRouterPageAction } from '../../hooks/useRouterPageAction';
 import { DeviceCard } from './DeviceCard';
 import { useFavoriteAins, useSmartDevices } from './useSmartDevices';
 
@@ -34,6 +36,7 @@ function renderRow({ ains }: DeviceRow) {
 
 export function SmartHomeScreen() {
   const { t } = useTranslation();
+  const routerPageAction = useRouterPageAction();
   const query = useSmartDevices();
   const devices = query.data;
   const favoriteAins = useFavoriteAins();
@@ -61,13 +64,12 @@ export function SmartHomeScreen() {
           icon="lightbulb"
           title={t('smartHome.empty.title')}
           message={t('smartHome.empty.message')}
+          action={routerPageAction}
         />
       );
     }
     return (
-      <EmptyView
-        icon="search-off"
-        title={t('common.noResults')}
+      <NoResultsView
         message={t('smartHome.noMatches.message')}
         action={{
           label: t('smartHome.noMatches.action'),

@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isConnectionError } from '../../../domain/errors';
 import { STAT_PERIODS, type StatPeriod } from '../../../domain/smart-home/stat-series';
 import { AppText } from '../../components/AppText';
+import { CardTitle } from '../../components/CardTitle';
 import { FilterTabs } from '../../components/FilterTabs';
 import { ProgressLabel } from '../../components/ProgressLabel';
 import { RefreshErrorNotice } from '../../components/QueryContent';
@@ -46,17 +47,14 @@ export function StatisticsCard({
 
   return (
     <SurfaceCard role="group" aria-label={title} style={styles.card}>
-      <View style={styles.header}>
-        <AppText variant="bodyStrong" role="heading">
-          {title}
-        </AppText>
+      <CardTitle title={title}>
         <FilterTabs
           values={STAT_PERIODS}
           selectedValue={period}
           getLabel={value => t(`smartHome.statistics.periods.${value}`)}
           onSelect={onSelectPeriod}
         />
-      </View>
+      </CardTitle>
       <RefreshErrorNotice query={query} />
       {children || renderPlaceholder()}
       {hint ? (
@@ -70,12 +68,5 @@ export function StatisticsCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm },
-  header: {
-    marginBottom: -SPACING.xs,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   placeholder: { paddingVertical: SPACING.gap },
 });

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TimedMode } from '../../../domain/smart-home/thermostat';
 import type { IconName } from '../../components/Icon';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
-import { SettingsRow } from '../../components/SettingsRow';
-import { ToggleSwitch } from '../../components/ToggleSwitch';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useFormat } from '../../hooks/useFormat';
 import type { DeviceControl } from './useSmartDevices';
 import { useTimeLabels } from './useTimeLabels';
@@ -41,18 +40,13 @@ export function TimedModeRow({
 
   return (
     <>
-      <SettingsRow
+      <SwitchRow
         icon={ICONS[mode]}
         title={title}
         subtitle={activeMode?.endsAt ? describeEnd(activeMode.endsAt) : description}
-        control={
-          <ToggleSwitch
-            label={title}
-            isOn={activeMode !== undefined}
-            isDisabled={isDisabled || !isSupported}
-            onChange={isOn => (isOn ? setIsChoosingDuration(true) : setEndTime(undefined))}
-          />
-        }
+        isOn={activeMode !== undefined}
+        isDisabled={isDisabled || !isSupported}
+        onChange={isOn => (isOn ? setIsChoosingDuration(true) : setEndTime(undefined))}
       />
       {isChoosingDuration && (
         <MenuSheet

@@ -3,11 +3,9 @@ import type { AnsweringMachine } from '../../../domain/voicemail/voicemail';
 import { formatMachineName } from '../../../i18n/format-machine-name';
 import { setMachineEnabled } from '../../../infrastructure/queries/voicemail.query';
 import { IconBadge } from '../../components/IconBadge';
-import { ListRow } from '../../components/ListRow';
-import { ToggleSwitch } from '../../components/ToggleSwitch';
-import { useRouterMutation } from '../../hooks/useAppMutation';
-import { useIsOffline } from '../../hooks/useConnectionState';
+import { SwitchRow } from '../../components/SwitchRow';
 import { joinDetails } from '../../hooks/useFormat';
+import { useRouterSwitch } from '../../hooks/useRouterSwitch';
 
 export function MachineRow({
   machine,
@@ -17,27 +15,20 @@ export function MachineRow({
   unheardCount: number;
 }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const write = useRouterMutation(setMachineEnabled);
-  const isOn = write.isPending ? write.variables.enabled : machine.enabled;
+  const switchState = useRouterSwitch(machine.enabled, (app, routerId, enabled) =>
+    setMachineEnabled(app, routerId, { index: machine.index, enabled }),
+  );
   const name = formatMachineName(t, machine);
 
   return (
-    <ListRow
-      leading={<IconBadge name="voicemail" tone={isOn ? 'primary' : 'neutral'} />}
+    <SwitchRow
+      {...switchState}
+      leading={<IconBadge name="voicemail" tone={switchState.isOn ? 'primary' : 'neutral'} />}
       title={name}
       subtitle={joinDetails(
-        t(isOn ? 'voicemail.machine.on' : 'voicemail.machine.off'),
+        t(switchState.isOn ? 'voicemail.machine.on' : 'voicemail.machine.off'),
         unheardCount > 0 && t('voicemail.machine.newCount', { messageCount: unheardCount }),
       )}
-      control={
-        <ToggleSwitch
-          label={name}
-          isOn={isOn}
-          isDisabled={isOffline || write.isPending}
-          onChange={enabled => write.mutate({ index: machine.index, enabled })}
-        />
-      }
     />
   );
 }

@@ -55,13 +55,8 @@ export function MessageRow({
       title={title}
       subtitle={subtitle}
       isDisabled={isDeleting}
-      trailing={
-        message.heard ? (
-          !isOpen && <Icon name="play-arrow" />
-        ) : (
-          <StatusBadge label={t('voicemail.new')} tone="primary" />
-        )
-      }
+      trailing={!message.heard && <StatusBadge label={t('voicemail.new')} tone="primary" />}
+      trailingIcon={message.heard && !isOpen && <Icon name="play-arrow" />}
       control={
         isOpen && (
           <IconButton

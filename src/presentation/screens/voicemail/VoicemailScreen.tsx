@@ -10,6 +10,7 @@ import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryCont
 import { StackScreen } from '../../components/StackScreen';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useCallerName } from '../../hooks/useCallerName';
+import { useRouterPageAction } from '../../hooks/useRouterPageAction';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { MailboxHeader } from './MailboxHeader';
@@ -22,6 +23,7 @@ const getMessageId = (message: Voicemail) => message.id;
 export function VoicemailScreen({ navigation, route }: ScreenProps<'Voicemail'>) {
   const { voicemailId: openId, shouldPlay = false } = route.params ?? {};
   const { t } = useTranslation();
+  const routerPageAction = useRouterPageAction();
   const query = useRouterQuery(voicemailQuery);
   const mailbox = query.data;
   const getCallerName = useCallerName();
@@ -79,6 +81,7 @@ export function VoicemailScreen({ navigation, route }: ScreenProps<'Voicemail'>)
         icon="voicemail"
         title={t(`voicemail.${reason}.title`)}
         message={t(`voicemail.${reason}.message`)}
+        action={reason === 'noMachines' ? routerPageAction : undefined}
       />
     );
   }
