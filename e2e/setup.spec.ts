@@ -61,6 +61,22 @@ test('a router added from the switcher shows only its own calls', async ({ phone
   await expect(phone.getText('No calls yet')).toBeVisible();
 });
 
+test('the switcher counts the unreturned calls of another router', async ({
+  phone,
+  page,
+  router,
+}) => {
+  router.calls.clear();
+  router.calls.add({ type: 'missed', name: 'Plumber', number: '03023125177' });
+  await phone.launchWithRouter();
+  await phone.getText('Plumber').waitFor();
+  await phone.addRouter({ name: 'Parents', host: '192.168.178.2' });
+
+  await phone.pressButton(/Switch router/);
+
+  await expect(page.getByRole('radio', { name: /^Home/ })).toContainText('1 missed');
+});
+
 test('the app opens with the default router', async ({ phone }) => {
   await phone.launchWithRouter();
   await phone.addRouter({ name: 'Parents', host: '192.168.178.2' });

@@ -60,6 +60,6 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.sm },
+  heading: { gap: SPACING.sm, marginBottom: SPACING.xs },
   centered: { alignItems: 'center' },
 });

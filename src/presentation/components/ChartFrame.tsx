@@ -99,7 +99,7 @@ const useStyles = createThemedStyles(theme => ({
   body: { marginTop: SPACING.xs, flexDirection: 'row', gap: SPACING.sm },
   fill: { flex: 1 },
   labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
-  selectionText: { flexShrink: 1 },
+  selectionText: { flexShrink: 1, paddingLeft: SPACING.sm, textAlign: 'right' },
   centeredLabel: { flex: 1, textAlign: 'center' },
   // The margin centres the first label on the top of the plot.
   valueAxis: {

@@ -50,6 +50,8 @@ export function FormScreen({
       <ActionButton
         label={t('common.save')}
         {...submitButton}
+        // The screen stays visible while it closes, and must not be submitted again.
+        isLoading={submitButton.isLoading || guardProps.isComplete}
         isDisabled={submitButton.isDisabled || (isOffline && !worksOffline)}
       />
     </>

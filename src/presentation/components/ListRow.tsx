@@ -53,22 +53,21 @@ export function ListRow(props: ListRowProps) {
     accessibilityLabel: props.accessibilityLabel,
     ...swipeAccessibility,
   };
-  const bodyStyle = [
-    styles.body,
-    control ? styles.bodyBeforeControl : null,
-    isDisabled && styles.disabled,
-  ];
+  const bodyStyle = [styles.body, control ? styles.bodyBeforeControl : null];
+  // The subtitle is not dimmed, because it says why the row is disabled.
+  const dimIcon = (icon: ReactNode) =>
+    icon && isDisabled ? <View style={styles.disabled}>{icon}</View> : icon;
 
   const body = (
     <>
-      {props.leading}
+      {dimIcon(props.leading)}
       <View style={styles.texts}>
         <View style={[styles.line, hasLargeText && styles.wrapped]}>
           <AppText
             variant="bodyMedium"
             color={titleColor}
             numberOfLines={maxLineCount}
-            style={styles.title}
+            style={[styles.title, isDisabled && styles.disabled]}
           >
             {title}
           </AppText>
@@ -82,8 +81,8 @@ export function ListRow(props: ListRowProps) {
         {hasLargeText && <View style={[styles.line, styles.wrapped]}>{props.trailing}</View>}
       </View>
       {!hasLargeText && props.trailing}
-      {props.trailingIcon}
-      {props.hasChevron && <Icon name="chevron-right" size={22} />}
+      {dimIcon(props.trailingIcon)}
+      {props.hasChevron && dimIcon(<Icon name="chevron-right" size={22} />)}
     </>
   );
 

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { describeError } from '../../i18n/describe-error';
 import { RADIUS, SPACING, type Tone } from '../constants/theme';
 import { useHasLargeText } from '../hooks/useHasLargeText';
@@ -60,13 +61,17 @@ export function NoticeCard({
 /** Shows an error inside a screen or a sheet. Renders nothing without one. */
 export function ErrorNotice({ error, action }: { error: unknown; action?: LabeledAction }) {
   const { t } = useTranslation();
-  return error ? (
-    <NoticeCard
-      icon="error-outline"
-      tone="error"
-      message={describeError(t, error)}
-      action={action}
-    />
+  const message = error ? describeError(t, error) : undefined;
+
+  // iOS does not announce a view with the alert role by itself.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return message ? (
+    <NoticeCard icon="error-outline" tone="error" message={message} action={action} />
   ) : null;
 }
 

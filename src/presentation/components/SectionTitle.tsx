@@ -46,17 +46,19 @@ export function SectionTitle({ title, variant = 'title', action, trailing }: Sec
 const styles = StyleSheet.create({
   section: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     alignItems: 'center',
     marginTop: SPACING.xs,
     marginBottom: -SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The negative margin keeps the touch target from making the title taller.
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     marginVertical: -SPACING.gap,
-    paddingLeft: SPACING.sm,
+    paddingVertical: SPACING.gap,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

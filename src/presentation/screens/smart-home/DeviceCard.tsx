@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppNavigation } from '../../navigation/routes';
 import { DeviceBadges } from './DeviceConditions';
 import { BlindButtons, MeterReadings, PercentSlider, PowerSwitch } from './DeviceControls';
@@ -47,15 +48,16 @@ function ThermostatCard({ device, isDisabled, onCommand }: DeviceControl) {
 
 function StandardCard(control: DeviceControl) {
   const { device } = control;
+  const hasLargeText = useHasLargeText();
+  const blindButtons = device.kind === 'blind' && <BlindButtons {...control} />;
   return (
     <SurfaceCard style={styles.card}>
       <DeviceListRow
         device={device}
-        control={
-          device.kind === 'blind' ? <BlindButtons {...control} /> : <PowerSwitch {...control} />
-        }
+        control={blindButtons ? !hasLargeText && blindButtons : <PowerSwitch {...control} />}
       />
       <DeviceBadges device={device} style={styles.section} />
+      {hasLargeText && blindButtons && <View style={styles.section}>{blindButtons}</View>}
       {hasCapability(device, 'level') && (
         <View style={styles.slider}>
           <PercentSlider {...control} />

@@ -50,6 +50,18 @@ describe('the tab', () => {
     expect(await screen.findByText('Not allowed for this user')).toBeOnTheScreen();
   });
 
+  test('keeps the error in place of a skeleton while it loads again', async () => {
+    const { app, router } = await startTestApp();
+    router.accounts.owner.rights = ['NAS'];
+    await renderTab(app);
+    await screen.findByText('Not allowed for this user');
+    router.faults.inject('*', 'silence');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Try again', busy: true })).toBeOnTheScreen();
+  });
+
   test('is read-only while the router is not reachable', async () => {
     const { network } = await renderDevices('Washing machine');
 
