@@ -144,3 +144,15 @@ export async function ignoreRefusal<T>(request: Promise<T>): Promise<T | undefin
     throw error;
   }
 }
+
+/** Resolves to undefined on any failure. For work that the caller's result does not depend on. */
+export function ignoreFailure<T>(work: Promise<T>): Promise<T | undefined> {
+  return work.catch(() => undefined);
+}
+
+/** For a failure after a write was sent. Any other code would invite the user to repeat the write. */
+export function rethrowAsOutcomeUnknown(error: unknown): never {
+  throw error instanceof AppError
+    ? new AppError('outcomeUnknown', `Write was sent, but not confirmed (${error.code})`)
+    : error;
+}

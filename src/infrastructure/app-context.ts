@@ -7,6 +7,7 @@ import type { SecondFactorStore } from '../data/store/second-factor.store';
 import type { Platform } from '../domain/platform/platform';
 import type { Settings } from '../domain/settings';
 import type { ConnectionRegistry } from './connection/connection-registry';
+import pLimit from 'p-limit';
 
 /** What every service receives. Screens, background tasks and widgets share one instance. */
 export interface AppContext {
@@ -44,4 +45,11 @@ export function defineRouterSingleton<T extends object>(
     getValues(app).set(routerId, value);
     return value;
   };
+}
+
+/** Returns a function that runs the operations of one router one after the other. */
+export function defineRouterLock() {
+  const getQueue = defineRouterSingleton(() => pLimit(1));
+  return <T>(app: AppContext, routerId: string, operation: () => Promise<T>): Promise<T> =>
+    getQueue(app, routerId)(operation);
 }

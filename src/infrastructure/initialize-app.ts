@@ -11,6 +11,8 @@ import type { AppContext } from './app-context';
 import { ConnectionRegistry } from './connection/connection-registry';
 import { createQueryClient, refetchStaleQueries } from './queries/query-client';
 import { refreshStaleDescription } from './services/routers.service';
+import { removeOrphanedData } from './services/router-data.service';
+import { ignoreFailure } from '../domain/errors';
 
 function createSecondFactorPrompt(
   platform: Platform,
@@ -46,7 +48,7 @@ export async function initializeApp(platform: Platform): Promise<AppContext> {
       onOnline(routerId) {
         if (platform.lifecycle.isForeground()) {
           void refetchStaleQueries(app.queryClient, routerId);
-          void Promise.allSettled([refreshStaleDescription(app, routerId)]);
+          void ignoreFailure(refreshStaleDescription(app, routerId));
         }
       },
     }),
@@ -58,5 +60,7 @@ export async function initializeApp(platform: Platform): Promise<AppContext> {
       void app.i18n.changeLanguage(getLanguage());
     }
   });
+  // A process can end during a deletion, and on iOS the keychain outlives an uninstall.
+  void removeOrphanedData(app);
   return app;
 }

@@ -7,6 +7,7 @@ import { getPollingPushChannel } from './notifications/polling-push-channel';
 import { runBackgroundTask } from './services/background-task.service';
 import { subscribeToLinks } from './services/links.service';
 import { getHomeScreenPublisher } from './widgets/home-screen-publisher';
+import { ignoreFailure } from '../domain/errors';
 
 export type AppLoader = () => Promise<AppContext>;
 
@@ -17,9 +18,7 @@ export function startServices(app: AppContext): void {
   superviseCallMonitors(app);
   getHomeScreenPublisher(app).start();
   // The permissions screen shows when the system refuses background tasks.
-  void Promise.allSettled([
-    app.platform.scheduler.schedule(signal => runBackgroundTask(app, signal)),
-  ]);
+  void ignoreFailure(app.platform.scheduler.schedule(signal => runBackgroundTask(app, signal)));
 }
 
 /** Returns the loader that all entry points of a process share. It tries again after a failure. */

@@ -98,7 +98,7 @@ export class AgentClient {
       return failure;
     } catch (error) {
       // The agent has accepted the action. Success can end the connection, even in its handshake.
-      if (hasErrorCode(error, 'agentUnreachable', 'agentUnexpectedReply')) {
+      if (hasErrorCode(error, 'agentUnreachable', 'agentUnexpectedReply', 'replyTooLarge')) {
         return null;
       }
       throw error;
@@ -109,7 +109,8 @@ export class AgentClient {
     const body = await this.request(config);
     const value = parseJson(body.toString('utf8'), schema);
     if (value === undefined) {
-      throw new AppError('agentUnexpectedReply', `Reply to ${config.url} has an unexpected shape`);
+      const code = config.kind === 'write' ? 'agentOutcomeUnknown' : 'agentUnexpectedReply';
+      throw new AppError(code, `Reply to ${config.url} has an unexpected shape`);
     }
     return value;
   }

@@ -1,17 +1,10 @@
 import pLimit from 'p-limit';
-import { AppError, hasErrorCode } from '../../domain/errors';
+import { AppError, hasErrorCode, ignoreFailure } from '../../domain/errors';
 import { HttpChannel, type ChannelRequest, type Transport } from './http-channel';
 import type { HttpResponse } from './http-response';
 import type { PinnedEndpoint } from './tls';
 
 const MAX_CHANNEL_COUNT = 4;
-
-/** A request that waited for a silent peer fails too, instead of starting its own timeout. */
-function rethrowTimeout(error: unknown): void {
-  if (hasErrorCode(error, 'timeout', 'unreachable')) {
-    throw error;
-  }
-}
 
 /** Spreads concurrent requests to one endpoint over a few channels. */
 export class ChannelPool {
@@ -22,6 +15,7 @@ export class ChannelPool {
   private runningLogin: Promise<HttpResponse> | undefined;
   /** Once set, every request fails with it and nothing more is sent. */
   private terminalError: AppError | undefined;
+  private lastSilenceError: unknown;
 
   constructor(
     private readonly transport: Transport,
@@ -36,9 +30,11 @@ export class ChannelPool {
     if (!request.credentials) {
       return this.runOnChannel(channel => channel.send(request));
     }
+    const assertNoSilence = this.watchForSilence();
     // Failed logins lock the account, so requests run one at a time until a login has succeeded.
     while (this.runningLogin) {
-      await this.runningLogin.catch(rethrowTimeout);
+      await ignoreFailure(this.runningLogin);
+      assertNoSilence();
     }
     if (this.isLoginVerified) {
       return this.sendAuthenticated(request);
@@ -70,15 +66,32 @@ export class ChannelPool {
     });
   }
 
+  /** A request that has waited for a silent peer fails too, instead of starting its own timeout. */
+  private watchForSilence(): () => void {
+    const earlierError = this.lastSilenceError;
+    return () => {
+      if (this.lastSilenceError !== earlierError) {
+        throw this.lastSilenceError;
+      }
+    };
+  }
+
   private runOnChannel<T>(operation: (channel: HttpChannel) => Promise<T>): Promise<T> {
+    const assertNoSilence = this.watchForSilence();
     return this.limitConcurrency(async () => {
       if (this.terminalError) {
         throw this.terminalError;
       }
+      assertNoSilence();
       // The most recently used channel is the most likely to have an open socket and a nonce.
       const channel = this.idleChannels.pop() ?? this.addChannel();
       try {
         return await operation(channel);
+      } catch (error) {
+        if (hasErrorCode(error, 'timeout', 'unreachable')) {
+          this.lastSilenceError = error;
+        }
+        throw error;
       } finally {
         this.idleChannels.push(channel);
       }

@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { AppError, hasErrorCode } from '../../domain/errors';
+import { AppError, hasErrorCode, rethrowAsOutcomeUnknown } from '../../domain/errors';
 import type { Platform } from '../../domain/platform/platform';
 import type { Credentials } from '../../domain/routers/router';
 import { DigestSession } from './digest';
@@ -14,6 +14,11 @@ export interface ChannelRequest extends HttpRequest {
   /** A write is never repeated once it may have reached the peer. */
   kind: 'read' | 'write';
   credentials: Credentials | undefined;
+}
+
+/** True when the request was sent, and its reply was missing or unusable. */
+function isReplyFailure(error: unknown): boolean {
+  return hasErrorCode(error, 'connectionLost', 'replyTooLarge', 'timeout', 'unexpectedReply');
 }
 
 /** A sequence of requests that share one socket at a time and one digest nonce. */
@@ -68,8 +73,8 @@ export class HttpChannel {
     try {
       return await this.sendOnce(request);
     } catch (error) {
-      if (request.kind === 'write' && hasErrorCode(error, 'connectionLost', 'timeout')) {
-        throw new AppError('outcomeUnknown', 'Write was sent, but no complete reply arrived');
+      if (request.kind === 'write' && isReplyFailure(error)) {
+        rethrowAsOutcomeUnknown(error);
       }
       if (hasErrorCode(error, 'connectionLost')) {
         return this.sendOnce(request);

@@ -32,8 +32,7 @@ export function createCachedLookup(
       const info = lookup.lookUpNumber(number);
       entries.set(number, { info, fetchedAt: Date.now() });
       hasUnsavedEntries = true;
-      // A failed write is not reported, because the number can be looked up again.
-      void Promise.allSettled([store.update(collectEntries)]);
+      void store.update(collectEntries);
       return info;
     },
   };

@@ -14,6 +14,7 @@ import { parseContact } from './contact-parser';
 import { fetchPhonebook, toPhonebookEntry } from './phonebook.api';
 import type { RouterClient } from './router-client';
 import { parseXml } from './xml';
+import { readBack } from './read-back';
 
 // Firmware before FRITZ!OS 7 answers the UID actions with this fault, and addresses entries by index.
 const UNKNOWN_ACTION = 401;
@@ -88,16 +89,12 @@ async function writeEntryXml(
   }
 }
 
-/** Adds or changes a contact, reads it back, and returns the book's entries. */
-export async function writeContact(
+/** Returns the book's entries, with the written one as the router has stored it. */
+async function fetchEntriesAfterWrite(
   client: RouterClient,
-  { phonebook, original, values }: ContactChange,
+  { id: phonebookId, entries }: Phonebook,
+  uniqueId: string | undefined,
 ): Promise<PhonebookEntry[]> {
-  const phonebookId = phonebook.id;
-  const xml = original
-    ? encodeEditedContact(await fetchEntryXml(client, original), original, values)
-    : encodeNewContact(values);
-  const uniqueId = await writeEntryXml(client, phonebookId, xml);
   if (!uniqueId) {
     return (await fetchPhonebook(client, phonebookId)).entries;
   }
@@ -106,7 +103,19 @@ export async function writeContact(
     routerId: client.routerId,
     phonebookId,
   });
-  return [...phonebook.entries.filter(entry => entry.id !== saved.id), saved];
+  return [...entries.filter(entry => entry.id !== saved.id), saved];
+}
+
+/** Adds or changes a contact, reads it back, and returns the book's entries. */
+export async function writeContact(
+  client: RouterClient,
+  { phonebook, original, values }: ContactChange,
+): Promise<PhonebookEntry[]> {
+  const xml = original
+    ? encodeEditedContact(await fetchEntryXml(client, original), original, values)
+    : encodeNewContact(values);
+  const uniqueId = await writeEntryXml(client, phonebook.id, xml);
+  return readBack(fetchEntriesAfterWrite(client, phonebook, uniqueId));
 }
 
 export async function removeContact(client: RouterClient, address: EntryAddress): Promise<void> {

@@ -8,16 +8,19 @@ function parseUtcOffsetMinutes(isoDateTime: string): number | undefined {
   return sign ? (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) : undefined;
 }
 
+/** The result has no key for a setting that the router refuses to tell. */
 export async function fetchRegion({ tr064 }: RouterClient): Promise<Region> {
   // In sequence on one socket: each further socket would cost a handshake and a digest challenge.
   const country = await ignoreRefusal(tr064.call(GET_COUNTRY_CODE, {}));
   const area = await ignoreRefusal(tr064.call(GET_AREA_CODE, {}));
   const time = await ignoreRefusal(tr064.call(GET_TIME_INFO, {}));
   return {
-    countryCode: country?.['NewX_AVM-DE_LKZ'] || undefined,
-    areaCode: area?.['NewX_AVM-DE_OKZ']
-      ? area['NewX_AVM-DE_OKZPrefix'] + area['NewX_AVM-DE_OKZ']
-      : undefined,
-    utcOffsetMinutes: time && parseUtcOffsetMinutes(time.NewCurrentLocalTime),
+    ...(country && { countryCode: country['NewX_AVM-DE_LKZ'] || undefined }),
+    ...(area && {
+      areaCode: area['NewX_AVM-DE_OKZ']
+        ? area['NewX_AVM-DE_OKZPrefix'] + area['NewX_AVM-DE_OKZ']
+        : undefined,
+    }),
+    ...(time && { utcOffsetMinutes: parseUtcOffsetMinutes(time.NewCurrentLocalTime) }),
   };
 }

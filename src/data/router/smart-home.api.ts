@@ -43,6 +43,15 @@ async function sendRequest(
   return text;
 }
 
+/** The replies to most commands are unspecified, but none of them is a web page. */
+async function sendCommand(client: RouterClient, fields: FormFields): Promise<string> {
+  const text = await sendRequest(client, 'write', fields);
+  if (/<(!doctype|html)/i.test(text)) {
+    throw new AppError('outcomeUnknown', `Reply to ${fields.switchcmd} is an HTML page`);
+  }
+  return text;
+}
+
 export async function fetchSmartDevices(client: RouterClient): Promise<SmartDevice[]> {
   const xml = await sendRequest(client, 'read', { switchcmd: 'getdevicelistinfos' });
   return parseDeviceList(xml, client.routerId);
@@ -71,7 +80,7 @@ function encodeCommand(command: DeviceCommand): FormFields {
 /** These commands exist on every firmware, and return the resulting state. */
 async function switchRelay(client: RouterClient, ain: string, on: boolean): Promise<void> {
   const switchcmd = on ? 'setswitchon' : 'setswitchoff';
-  const state = await sendRequest(client, 'write', { switchcmd, ain });
+  const state = await sendCommand(client, { switchcmd, ain });
   if (state !== (on ? '1' : '0')) {
     throw new AppError('writeNotApplied', `${switchcmd} did not return the requested state`);
   }
@@ -85,11 +94,7 @@ export async function writeDeviceCommand(
   if (command.type === 'switch' && hasCapability(device, 'relay')) {
     return switchRelay(client, device.ain, command.on);
   }
-  const text = await sendRequest(client, 'write', { ...encodeCommand(command), ain: device.ain });
-  // The replies to these commands are unspecified, but none of them is a web page.
-  if (/<(!doctype|html)/i.test(text)) {
-    throw new AppError('unexpectedReply', `Reply to the ${command.type} command is an HTML page`);
-  }
+  await sendCommand(client, { ...encodeCommand(command), ain: device.ain });
 }
 
 export async function fetchDeviceStatistics(

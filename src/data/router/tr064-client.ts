@@ -1,4 +1,11 @@
-import { AppError, hasFaultCode, LockoutError, type ErrorCode } from '../../domain/errors';
+import {
+  AppError,
+  hasErrorCode,
+  hasFaultCode,
+  rethrowAsOutcomeUnknown,
+  LockoutError,
+  type ErrorCode,
+} from '../../domain/errors';
 import type { Credentials, Router } from '../../domain/routers/router';
 import type { SecondFactorPrompt } from '../../domain/routers/second-factor';
 import type { FormFields } from '../http/http-request';
@@ -121,10 +128,15 @@ export class Tr064Client {
       throw new LockoutError(ASSUMED_LOCKOUT_SEC);
     }
     // A fault arrives with HTTP status 500.
-    return parseEnvelope(
-      reply.status === 500 ? reply.data.toString('utf8') : readText(reply),
-      action,
-    );
+    const xml = reply.status === 500 ? reply.data.toString('utf8') : readText(reply);
+    try {
+      return parseEnvelope(xml, action);
+    } catch (error) {
+      if (action.kind === 'write' && hasErrorCode(error, 'unexpectedReply')) {
+        rethrowAsOutcomeUnknown(error);
+      }
+      throw error;
+    }
   }
 
   /** Every firmware has `GetSecurityPort`, so fault 401 for it cannot mean a missing feature. */

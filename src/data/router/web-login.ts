@@ -1,4 +1,4 @@
-import { AppError, LockoutError } from '../../domain/errors';
+import { AppError, hasErrorCode, LockoutError } from '../../domain/errors';
 import type { CryptoProvider } from '../../domain/platform/device';
 import type { Credentials } from '../../domain/routers/router';
 import { encodeForm, type FormFields } from '../http/http-request';
@@ -53,7 +53,14 @@ export async function createSession(
     throw new LockoutError(blockTimeSec);
   }
   const response = await solveLoginChallenge(crypto, challenge, password);
-  const reply = await http.request(createFormRequest('write', LOGIN_URL, { username, response }));
+  // Sent as a write so that it is never repeated, although it changes nothing that a user could check.
+  const reply = await http
+    .request(createFormRequest('write', LOGIN_URL, { username, response }))
+    .catch(error => {
+      throw hasErrorCode(error, 'outcomeUnknown')
+        ? new AppError('connectionLost', 'Web UI login got no usable reply')
+        : error;
+    });
   const { sid } = parseSessionInfo(readText(reply));
   if (!sid) {
     throw new AppError('loginFailed', 'Web UI login was rejected');

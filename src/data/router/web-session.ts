@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { hasErrorCode } from '../../domain/errors';
+import { hasErrorCode, rethrowAsOutcomeUnknown } from '../../domain/errors';
 import type { CryptoProvider } from '../../domain/platform/device';
 import type { Credentials } from '../../domain/routers/router';
 import type { PinnedHttpClient, Reply, RequestConfig } from '../http/pinned-http-client';
@@ -15,6 +15,7 @@ export class WebSession {
   private readonly runExclusively = pLimit(1);
   private readonly runningRequests = new Set<Promise<Reply>>();
   private login: Promise<string> | undefined;
+  private pendingSid: Promise<string> | undefined;
   private lastUsedAt = 0;
 
   constructor(
@@ -32,29 +33,39 @@ export class WebSession {
     mayBeExpired: (reply: Reply) => boolean,
   ): Promise<Reply> {
     const sid = await this.getSid();
-    const reply = await this.trackRequest(createRequest(sid));
-    if (mayBeExpired(reply) && (await this.discardIfExpired(sid))) {
-      return this.trackRequest(createRequest(await this.getSid()));
+    const request = createRequest(sid);
+    const reply = await this.trackRequest(request);
+    if (!mayBeExpired(reply)) {
+      return reply;
     }
-    return reply;
+    const isExpired = await this.discardIfExpired(sid).catch((error: unknown) =>
+      request.kind === 'write' ? rethrowAsOutcomeUnknown(error) : Promise.reject(error),
+    );
+    return isExpired ? this.trackRequest(createRequest(await this.getSid())) : reply;
   }
 
+  /** Concurrent callers share one attempt, so a silent router costs them one timeout in total. */
   private getSid(): Promise<string> {
-    return this.runExclusively(async () => {
-      if (!this.login || Date.now() - this.lastUsedAt > MAX_IDLE_MS) {
-        this.login = createSession(this.http, this.crypto, this.credentials);
+    this.pendingSid ??= this.runExclusively(() => this.ensureLogin()).finally(
+      () => (this.pendingSid = undefined),
+    );
+    return this.pendingSid;
+  }
+
+  private async ensureLogin(): Promise<string> {
+    if (!this.login || Date.now() - this.lastUsedAt > MAX_IDLE_MS) {
+      this.login = createSession(this.http, this.crypto, this.credentials);
+    }
+    this.lastUsedAt = Date.now();
+    try {
+      return await this.login;
+    } catch (error) {
+      // Later callers share a rejected login, because each further attempt extends the lockout.
+      if (!hasErrorCode(error, 'loginFailed')) {
+        this.login = undefined;
       }
-      this.lastUsedAt = Date.now();
-      try {
-        return await this.login;
-      } catch (error) {
-        // Waiting callers share a rejected login, because each further attempt extends the lockout.
-        if (!hasErrorCode(error, 'loginFailed')) {
-          this.login = undefined;
-        }
-        throw error;
-      }
-    });
+      throw error;
+    }
   }
 
   private discardIfExpired(sid: string): Promise<boolean> {

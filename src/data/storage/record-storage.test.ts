@@ -24,7 +24,29 @@ test('applies concurrent updates in order', async () => {
   expect(keyValueStore.values.get('counter')).toBe('{"version":1,"data":10}');
 });
 
-test('keeps the state when the write fails', async () => {
+test('a cache takes its new state although the write fails', async () => {
+  const { keyValueStore, storage } = await loadStorage();
+  const store = storage.getStore({ ...COUNTER, kind: 'cache' });
+  keyValueStore.writeFailure = new Error('Disk full');
+
+  await store.update(() => 1);
+
+  expect(store.getState()).toBe(1);
+});
+
+test('a cache repeats a failed write with its next update', async () => {
+  const { keyValueStore, storage } = await loadStorage();
+  const store = storage.getStore({ ...COUNTER, kind: 'cache' });
+  keyValueStore.writeFailure = new Error('Disk full');
+  await store.update(() => 1);
+  keyValueStore.writeFailure = undefined;
+
+  await store.update(() => 1);
+
+  expect(keyValueStore.values.get('counter')).toBe('{"version":1,"data":1}');
+});
+
+test('user data keeps its state when the write fails', async () => {
   const { keyValueStore, storage } = await loadStorage();
   keyValueStore.writeFailure = new Error('Disk full');
 

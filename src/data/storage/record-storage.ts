@@ -9,8 +9,13 @@ export type ReadonlyStore<T> = Omit<StoreApi<T>, 'setState'>;
 
 /** A zustand store whose state is one stored record. */
 export interface RecordStore<T> extends ReadonlyStore<T> {
-  /** Updates run in order. The state changes only after the write has succeeded. */
+  /**
+   * Updates run in order. When the write fails, user data keeps its state and the update rejects.
+   * A cache takes the new state anyway, and its next update repeats the write.
+   */
   update(getNextValue: (current: T) => T): Promise<void>;
+  /** True while the state is the initial value because the stored user data could not be read. */
+  isCorrupt(): boolean;
 }
 
 /** All stored records. They are read once at start-up, and each is parsed on first use. */
@@ -39,6 +44,11 @@ export class RecordStorage {
     return this.stores.get(key) as RecordStore<T>;
   }
 
+  /** Returns the keys of the stored records, and of those that this process has opened. */
+  listKeys(): string[] {
+    return [...this.unparsedTexts.keys(), ...this.stores.keys()];
+  }
+
   /** Removes a router's records, and discards later writes, such as those of a late reply. */
   async removeRouterRecords(routerId: string): Promise<void> {
     const prefix = getRouterPrefix(routerId);
@@ -61,19 +71,29 @@ export class RecordStorage {
 
     const { setState, ...store } = createStore<T>(() => storedValue ?? definition.initialValue);
     const runInOrder = pLimit(1);
+    let isStateStored = true;
     return {
       ...store,
+      isCorrupt: () => Boolean(corruptText),
       update: getNextValue =>
         runInOrder(async () => {
           const nextValue = getNextValue(store.getState());
-          if (nextValue === store.getState()) {
+          if (nextValue === store.getState() && isStateStored) {
             return;
           }
           if (corruptText) {
             await this.write(`${key}.corrupt-${Date.now()}`, corruptText);
             corruptText = undefined;
           }
-          await this.write(key, serializeRecord(definition, nextValue));
+          try {
+            await this.write(key, serializeRecord(definition, nextValue));
+            isStateStored = true;
+          } catch (error) {
+            if (definition.kind === 'userData') {
+              throw error;
+            }
+            isStateStored = false;
+          }
           setState(nextValue, true);
         }),
     };

@@ -1,4 +1,3 @@
-import { AppError } from '../../domain/errors';
 import type { FileStore } from '../../domain/platform/storage';
 import { getRouterPrefix } from '../../domain/routers/router';
 import { getCalendarDay } from '../../domain/routers/router-time';
@@ -11,15 +10,6 @@ function getDirectory(routerId: string, message: Voicemail): string {
 /** The directory identifies the message, so the file can have a name that is fit for sharing. */
 export function getRecordingPath(routerId: string, message: Voicemail): string {
   return `${getDirectory(routerId, message)}/voicemail-${getCalendarDay(message.date)}.wav`;
-}
-
-export function writeRecording(files: FileStore, path: string, content: Uint8Array): Promise<void> {
-  return files.write(path, content).catch(() => {
-    throw new AppError(
-      'storageFailed',
-      `Recording of ${content.length} bytes could not be written`,
-    );
-  });
 }
 
 /** A failure is not reported: the messages are gone, and their files go with the router at the latest. */

@@ -52,7 +52,15 @@ export interface Credentials {
   password: string;
 }
 
-/** The prefix of a router's record keys, keychain keys and file paths. Deletion relies on it. */
+export const ROUTERS_DIRECTORY = 'routers';
+
+/** The prefix of a router's record keys, keychain keys, file paths and notification ids. */
 export function getRouterPrefix(routerId: string): string {
-  return `routers/${routerId}/`;
+  return `${ROUTERS_DIRECTORY}/${routerId}/`;
+}
+
+/** Returns undefined for a key that does not start with a router's prefix. */
+export function parseRouterId(key: string): string | undefined {
+  const [directory, routerId] = key.split('/');
+  return directory === ROUTERS_DIRECTORY ? routerId : undefined;
 }

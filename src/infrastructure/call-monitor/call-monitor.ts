@@ -7,6 +7,7 @@ import { defineRouterSingleton, type AppContext } from '../app-context';
 import { callsQuery } from '../queries/calls.query';
 import { MonitorConnection } from './monitor-connection';
 import { findVerifiedHost } from './monitor-host';
+import { ignoreFailure } from '../../domain/errors';
 
 // The router can finish a call's list entry and its recording after the DISCONNECT line.
 const FOLLOW_UP_SYNC_DELAY_MS = 5000;
@@ -116,7 +117,7 @@ class CallMonitor {
   /** A failure shows in the query's and the connection's state. */
   private async fetchCalls(): Promise<void> {
     if (this.subscriptions.length > 0) {
-      await Promise.allSettled([callsQuery.fetch(this.app, this.routerId)]);
+      await ignoreFailure(callsQuery.fetch(this.app, this.routerId));
     }
   }
 }

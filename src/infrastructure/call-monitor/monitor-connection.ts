@@ -1,6 +1,7 @@
 import { connectCallMonitor } from '../../data/router/call-monitor.api';
 import type { MonitorEvent, MonitorStatus } from '../../domain/call-monitor/monitor-event';
 import type { Socket, SocketFactory } from '../../domain/platform/sockets';
+import { ignoreFailure } from '../../domain/errors';
 
 const RETRY_BASE_DELAY_MS = 1000;
 const RETRY_MAX_DELAY_MS = 30_000;
@@ -65,7 +66,7 @@ export class MonitorConnection {
   private openSocket(host: string, isCurrent: () => boolean): Promise<Socket | undefined> {
     const { sockets, onEvents } = this.options;
     const onClose = () => isCurrent() && this.scheduleRetry('connecting');
-    return connectCallMonitor(sockets, host, { onEvents, onClose }).catch(() => undefined);
+    return ignoreFailure(connectCallMonitor(sockets, host, { onEvents, onClose }));
   }
 
   private handleConnection(socket: Socket): void {

@@ -2,6 +2,7 @@ import { fetchCertificate } from '../../data/http/tls';
 import type { SocketFactory } from '../../domain/platform/sockets';
 import { matchesPin } from '../../domain/routers/certificate';
 import type { Router } from '../../domain/routers/router';
+import { ignoreFailure } from '../../domain/errors';
 
 /**
  * Returns the local IP address at which the router presents an approved certificate, at home or over
@@ -12,7 +13,7 @@ export async function findVerifiedHost(
   { lanAddress, localHost, port, pins }: Router,
 ): Promise<string | undefined> {
   for (const host of new Set([lanAddress ?? localHost, localHost])) {
-    const peer = await fetchCertificate(sockets, { host, port }).catch(() => undefined);
+    const peer = await ignoreFailure(fetchCertificate(sockets, { host, port }));
     if (peer && Object.values(pins).some(pin => pin && matchesPin(pin, peer.certificate))) {
       return peer.remoteAddress ?? host;
     }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RouterClient } from '../../data/router/router-client';
 import type { RoutersStore } from '../../data/store/routers.store';
-import { AppError } from '../../domain/errors';
+import { AppError, ignoreFailure } from '../../domain/errors';
 import type { Platform } from '../../domain/platform/platform';
 import type { ConnectionState } from '../../domain/routers/connection-state';
 import type { Credentials, Router } from '../../domain/routers/router';
@@ -56,7 +56,7 @@ export class RouterConnection {
 
   /** Checks now whether the router answers. The result is in `state`. */
   async checkReachable(): Promise<void> {
-    await Promise.allSettled([this.run(client => client.checkReachable())]);
+    await ignoreFailure(this.run(client => client.checkReachable()));
   }
 
   /** Aborts running requests, and starts over from the stored router. */
@@ -146,7 +146,7 @@ export class RouterConnection {
 
   /** A failed write is not reported: `state` already holds what matters while the app runs. */
   private saveRouterChanges(changes: Partial<Router>): void {
-    void Promise.allSettled([this.dependencies.routers.updateRouter(this.routerId, () => changes)]);
+    void ignoreFailure(this.dependencies.routers.updateRouter(this.routerId, () => changes));
   }
 
   private setState(state: ConnectionState): void {

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { getCallHistoryStore } from '../../data/store/call-history.store';
 import { getDeliveryLogStore } from '../../data/store/delivery-log.store';
 import {
@@ -8,10 +7,10 @@ import {
   type ConnectionProblem,
 } from '../../domain/notifications/delivery-log';
 import type { PushListener } from '../../domain/notifications/push-channel';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterLock, type AppContext } from '../app-context';
 
 // The monitor, a screen and a poll can finish their syncs at the same time.
-const getDeliveryLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 /**
  * Call it after a successful sync. It delivers what the call history has and the delivery log lacks,
@@ -23,8 +22,7 @@ export function deliverNewEvents(
   deliver: PushListener,
 ): Promise<void> {
   const logStore = getDeliveryLogStore(app.storage, routerId);
-  const runExclusively = getDeliveryLock(app, routerId);
-  return runExclusively(async () => {
+  return runExclusively(app, routerId, async () => {
     const { entries } = getCallHistoryStore(app.storage, routerId).getState();
     const { calls: delivered, problem } = logStore.getState();
     if (problem) {
@@ -56,8 +54,7 @@ export function deliverProblem(
   deliver: PushListener,
 ): Promise<void> {
   const logStore = getDeliveryLogStore(app.storage, routerId);
-  const runExclusively = getDeliveryLock(app, routerId);
-  return runExclusively(async () => {
+  return runExclusively(app, routerId, async () => {
     if (logStore.getState().problem !== problem) {
       await deliver({ type: 'connectionProblem', routerId, problem });
       await logStore.update(log => ({ ...log, problem }));

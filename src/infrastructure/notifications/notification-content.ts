@@ -5,6 +5,7 @@ import type { LocalNotification } from '../../domain/platform/notifications';
 import type { AppContext } from '../app-context';
 import { identifyCaller } from '../services/caller-lookup.service';
 import { formatCallerNumber } from '../services/caller-number';
+import { getRouterPrefix } from '../../domain/routers/router';
 
 type Party = Pick<CallEntry, 'routerId' | 'number' | 'name'>;
 
@@ -41,7 +42,7 @@ export function createCallNotification(
 ): LocalNotification {
   const timeOfDay = call.date.slice(11, 16);
   return {
-    id: `${call.routerId}/call/${call.id}`,
+    id: `${getRouterPrefix(call.routerId)}call/${call.id}`,
     channel: getChannel(app, eventKind),
     title: app.i18n.t(`notifications.titles.${eventKind}`),
     body: [...listCallerDetails(app, call), timeOfDay].join(' · '),
@@ -63,7 +64,7 @@ export function createRingingNotification(
 }
 
 export function getProblemNotificationId(routerId: string): string {
-  return `${routerId}/connection`;
+  return `${getRouterPrefix(routerId)}connection`;
 }
 
 export function createProblemNotification(

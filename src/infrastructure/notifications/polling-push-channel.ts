@@ -3,6 +3,7 @@ import type { PushChannel, PushListener } from '../../domain/notifications/push-
 import { defineSingleton, type AppContext } from '../app-context';
 import { callsQuery } from '../queries/calls.query';
 import { deliverNewEvents, deliverProblem } from './message-delivery';
+import { ignoreFailure } from '../../domain/errors';
 
 /** A router cannot push, so the messages come from the syncs of its call list. */
 class PollingPushChannel implements PushChannel {
@@ -16,7 +17,7 @@ class PollingPushChannel implements PushChannel {
       const routerId = this.findSyncedRouterId(event);
       if (routerId) {
         // The next sync repeats a failed delivery.
-        void Promise.allSettled([deliverNewEvents(this.app, routerId, this.listener)]);
+        void ignoreFailure(deliverNewEvents(this.app, routerId, this.listener));
       }
     });
     return Promise.resolve();

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { addBlockRule, fetchBlockList, removeBlockRules } from '../../data/router/block-list.api';
 import type { RouterClient } from '../../data/router/router-client';
@@ -11,9 +10,10 @@ import {
   type BlockRuleFields,
 } from '../../domain/phonebook/block-rule';
 import type { Region } from '../../domain/routers/region';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterLock, type AppContext } from '../app-context';
 import { regionQuery } from './region.query';
 import { defineRouterQuery } from './router-query';
+import { readBack } from '../../data/router/read-back';
 
 export const blockListQuery = defineRouterQuery({
   name: 'block-list',
@@ -23,7 +23,7 @@ export const blockListQuery = defineRouterQuery({
 });
 
 // The router accepts duplicates, so the check for one must not overlap with another write.
-const getWriteLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 async function changeBlockList(
   app: AppContext,
@@ -31,9 +31,10 @@ async function changeBlockList(
   write: (client: RouterClient, region: Region) => Promise<void>,
 ): Promise<void> {
   const region = await regionQuery.fetch(app, routerId);
-  const runExclusively = getWriteLock(app, routerId);
   try {
-    await runExclusively(() => app.connections.run(routerId, client => write(client, region)));
+    await runExclusively(app, routerId, () =>
+      app.connections.run(routerId, client => write(client, region)),
+    );
   } catch (error) {
     // The write can have taken effect although its reply was lost.
     void blockListQuery.invalidate(app, routerId);
@@ -61,9 +62,7 @@ export function blockNumber(
       });
     }
     await addBlockRule(client, fields);
-    if (!(await reloadRules(app, client)).some(isCovering)) {
-      throw new AppError('writeNotApplied', 'Block list lacks the added rule');
-    }
+    await readBack(reloadRules(app, client), rules => rules.some(isCovering));
   });
 }
 
@@ -74,8 +73,6 @@ export function unblockNumber(app: AppContext, routerId: string, number: string)
       toBlockPattern(rule.number, region) === toBlockPattern(number, region);
     const rules = await reloadRules(app, client);
     await removeBlockRules(client, rules, rules.filter(isMatching));
-    if ((await reloadRules(app, client)).some(isMatching)) {
-      throw new AppError('writeNotApplied', 'Block list still has the removed rule');
-    }
+    await readBack(reloadRules(app, client), remainingRules => !remainingRules.some(isMatching));
   });
 }

@@ -1,5 +1,4 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import pLimit from 'p-limit';
 import { clearCallList, fetchCallList, fetchCallListUrl } from '../../data/router/calls.api';
 import type { RouterClient } from '../../data/router/router-client';
 import { getCallHistoryStore } from '../../data/store/call-history.store';
@@ -10,15 +9,15 @@ import {
   mergeCalls,
   type CallHistory,
 } from '../../domain/calls/call-history';
-import { AppError } from '../../domain/errors';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { readBack } from '../../data/router/read-back';
+import { defineRouterLock, type AppContext } from '../app-context';
 import { saveReferencedFaxes } from '../services/fax/fax-archive.service';
 import { defineRouterQuery } from './router-query';
 
 const NEWEST_CALL_COUNT = 5;
 
 // A refresh that overlapped with clearing the list would restore the cleared calls.
-const getHistoryLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 async function fetchChangedCalls(client: RouterClient, history: CallHistory): Promise<CallEntry[]> {
   const url = await fetchCallListUrl(client);
@@ -39,8 +38,7 @@ async function storeChangedCalls(client: RouterClient, app: AppContext): Promise
 }
 
 async function syncCallHistory(client: RouterClient, app: AppContext): Promise<null> {
-  const runExclusively = getHistoryLock(app, client.routerId);
-  await runExclusively(() => storeChangedCalls(client, app));
+  await runExclusively(app, client.routerId, () => storeChangedCalls(client, app));
   return null;
 }
 
@@ -62,23 +60,23 @@ export function setCallHidden(
 /** Clears the router's list, and the phone's history once the router's list is confirmed as cleared. */
 export function clearCalls(app: AppContext, routerId: string): Promise<void> {
   const store = getCallHistoryStore(app.storage, routerId);
-  const runExclusively = getHistoryLock(app, routerId);
   return app.connections.run(routerId, client =>
-    runExclusively(async () => {
+    runExclusively(app, routerId, async () => {
       // Only the call list leads to a received fax, also to one that arrived since the last refresh.
       await storeChangedCalls(client, app);
       await saveReferencedFaxes(app, routerId);
       await clearCallList(client);
-      const remainingCalls = await fetchCallList(client, await fetchCallListUrl(client));
+
       const finishedIds = new Set(
         store
           .getState()
           .entries.filter(call => call.type !== 'active')
           .map(call => call.id),
       );
-      if (remainingCalls.some(call => finishedIds.has(call.id))) {
-        throw new AppError('writeNotApplied', 'Call list still has its entries after clearing');
-      }
+      const remainingCalls = await readBack(
+        fetchCallListUrl(client).then(url => fetchCallList(client, url)),
+        calls => !calls.some(call => finishedIds.has(call.id)),
+      );
       await store.update(() => mergeCalls(EMPTY_CALL_HISTORY, remainingCalls));
     }),
   );

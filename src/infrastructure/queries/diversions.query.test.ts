@@ -77,7 +77,7 @@ test('updates the cache when the rule was deleted', async () => {
 test.each([
   [{ soapFault: 820 }, 'routerRefused'],
   [{ soapFault: 606 }, 'permissionDenied'],
-  ['unexpectedDocument', 'unexpectedReply'],
+  ['unexpectedDocument', 'outcomeUnknown'],
   ['lostReply', 'outcomeUnknown'],
 ] as const)('sends one write and keeps the cache after the fault %j', async (fault, code) => {
   const { router, enableRule, listCachedSwitches } = await startWithRules();

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { fetchDiversions, writeDiversionEnabled } from '../../data/router/diversions.api';
 import {
@@ -7,11 +6,11 @@ import {
   type DiversionReference,
 } from '../../domain/diversions/diversion';
 import { AppError } from '../../domain/errors';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterLock, type AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
 
 // Each write stores the list that it has read, which would undo an overlapping write in the cache.
-const getWriteLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 /** The router's diversions and call blocks, in the router's order. */
 export const diversionsQuery = defineRouterQuery({
@@ -26,8 +25,7 @@ export function setDiversionEnabled(
   routerId: string,
   { diversion, enabled }: { diversion: DiversionReference; enabled: boolean },
 ): Promise<void> {
-  const runExclusively = getWriteLock(app, routerId);
-  return runExclusively(() =>
+  return runExclusively(app, routerId, () =>
     app.connections.run(routerId, async client => {
       const diversions = await fetchDiversions(client);
       await diversionsQuery.setData(app, routerId, () => diversions);

@@ -10,6 +10,7 @@ import type { NetDevice } from '../../domain/network/net-device';
 import { familyDeviceSchema, type FamilyDevice } from '../../domain/parental-control/family-device';
 import { defineRouterSingleton, type AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
+import { ignoreFailure } from '../../domain/errors';
 
 // The host list shows the old state for 10 to 13 s after a write.
 const HOST_LIST_LAG_MS = 20_000;
@@ -58,7 +59,7 @@ async function fetchDevices(
     .filter(([, pausedAt]) => !isRecent(pausedAt, listedAt))
     .map(([mac]) => mac)
     .filter(mac => devices.some(device => device.mac === mac && !device.isBlocked));
-  await Promise.allSettled([removePauses(pauseStore, endedMacs)]);
+  await ignoreFailure(removePauses(pauseStore, endedMacs));
   return devices;
 }
 

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import {
   fetchFilterList,
@@ -11,11 +10,11 @@ import {
   type FilterEntry,
   type FilterList,
 } from '../../domain/parental-control/filter-entry';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterLock, type AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
 
 // Each write replaces the list, so of two overlapping writes the second would undo the first.
-const getListLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 function createFilterListQuery(list: FilterList) {
   return defineRouterQuery({
@@ -37,8 +36,7 @@ function writeFilterList(
   list: FilterList,
   getNextDomains: (current: string[]) => string[],
 ): Promise<void> {
-  const runExclusively = getListLock(app, routerId);
-  return runExclusively(async () => {
+  return runExclusively(app, routerId, async () => {
     const entries = await app.connections.run(routerId, client =>
       updateFilterList(client, list, getNextDomains),
     );

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { removeContact, writeContact, type ContactChange } from '../../data/router/contacts.api';
 import { assertSamePhonebook, fetchPhonebooks } from '../../data/router/phonebook.api';
@@ -11,7 +10,7 @@ import {
   type PhonebookEntry,
   type StoredContact,
 } from '../../domain/phonebook/phonebook';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterLock, type AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
 
 export const phonebookQuery = defineRouterQuery({
@@ -23,7 +22,7 @@ export const phonebookQuery = defineRouterQuery({
 });
 
 // Each write starts from the entries that the previous one cached.
-const getWriteLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 /** Runs `write` on the latest known state of a book, and caches the entries that it returns. */
 function changePhonebook(
@@ -32,8 +31,7 @@ function changePhonebook(
   { id, name }: Phonebook,
   write: (client: RouterClient, phonebook: Phonebook) => Promise<PhonebookEntry[]>,
 ): Promise<void> {
-  const runExclusively = getWriteLock(app, routerId);
-  return runExclusively(async () => {
+  return runExclusively(app, routerId, async () => {
     const phonebooks = await phonebookQuery.fetch(app, routerId);
     const phonebook = phonebooks.find(other => other.id === id && other.name === name);
     if (!phonebook) {

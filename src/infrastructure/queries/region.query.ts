@@ -1,10 +1,17 @@
 import { fetchRegion } from '../../data/router/region.api';
-import { regionSchema } from '../../domain/routers/region';
+import { regionSchema, type Region } from '../../domain/routers/region';
 import { defineRouterQuery } from './router-query';
+import type { RouterClient } from '../../data/router/router-client';
+import type { AppContext } from '../app-context';
+
+/** A refused setting keeps its last value, so that numbers still match their contacts. */
+async function syncRegion(client: RouterClient, app: AppContext): Promise<Region> {
+  return { ...regionQuery.getData(app, client.routerId), ...(await fetchRegion(client)) };
+}
 
 export const regionQuery = defineRouterQuery({
   name: 'region',
-  fetchData: fetchRegion,
+  fetchData: syncRegion,
   cacheSchema: regionSchema,
   staleTimeMs: 24 * 3600_000,
 });

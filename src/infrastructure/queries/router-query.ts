@@ -32,13 +32,11 @@ export function defineRouterQuery<T>({
   const getCacheStore = (app: AppContext, routerId: string) =>
     cacheRecord && app.storage.getStore(cacheRecord, routerId);
 
-  /** A failed write is not reported, because the data is in memory and can be fetched again. */
   function storeData(app: AppContext, routerId: string, data: T): void {
-    const write = getCacheStore(app, routerId)?.update(entry => {
+    void getCacheStore(app, routerId)?.update(entry => {
       const isUnchanged = entry && replaceEqualDeep(entry.data, data) === entry.data;
       return isUnchanged && !staleTimeMs ? entry : { data, updatedAt: Date.now() };
     });
-    void Promise.allSettled([write]);
   }
 
   function getOptions(app: AppContext, routerId: string) {

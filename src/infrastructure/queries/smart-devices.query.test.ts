@@ -113,7 +113,7 @@ describe('a command', () => {
   test.each<[Fault, string]>([
     ['lostReply', 'outcomeUnknown'],
     ['reset', 'outcomeUnknown'],
-    ['unexpectedDocument', 'unexpectedReply'],
+    ['unexpectedDocument', 'outcomeUnknown'],
     [{ status: 500 }, 'routerRefused'],
     [{ status: 403 }, 'permissionDenied'],
   ])('is neither cached nor repeated after the fault %j', async (fault, expectedCode) => {

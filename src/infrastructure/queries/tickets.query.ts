@@ -1,5 +1,4 @@
 import { queryOptions } from '@tanstack/react-query';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import { parseJson } from '../../data/json';
 import {
@@ -16,14 +15,14 @@ import {
   type TicketOverview,
 } from '../../domain/parental-control/ticket';
 import { getRouterPrefix } from '../../domain/routers/router';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterLock, type AppContext } from '../app-context';
 import { readSecret, writeSecret } from '../services/secrets.service';
 import { defineRouterQuery } from './router-query';
 
 const MAX_USED_TICKET_COUNT = 10;
 
 // Two overlapping calls could pick the same code, or overwrite each other's keychain entry.
-const getTicketLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 function getSecretKey(routerId: string): string {
   return `${getRouterPrefix(routerId)}issued-tickets`;
@@ -83,15 +82,13 @@ async function fetchTicketOverview(client: RouterClient, app: AppContext): Promi
 export const ticketsQuery = defineRouterQuery({
   name: 'tickets',
   fetchData(client, app) {
-    const runExclusively = getTicketLock(app, client.routerId);
-    return runExclusively(() => fetchTicketOverview(client, app));
+    return runExclusively(app, client.routerId, () => fetchTicketOverview(client, app));
   },
 });
 
 /** Returns a code that was not issued before. It is in the keychain before anyone sees it. */
 export function issueTicket(app: AppContext, routerId: string): Promise<Ticket> {
-  const runExclusively = getTicketLock(app, routerId);
-  return runExclusively(async () => {
+  return runExclusively(app, routerId, async () => {
     const ownTickets = await readOwnTickets(app, routerId);
     const issuedCodes = ownTickets.map(({ code }) => code);
     const ticket: Ticket = {
@@ -111,8 +108,7 @@ export function issueTicket(app: AppContext, routerId: string): Promise<Ticket> 
 
 /** Replaces all codes, so that the issued ones stop working. */
 export async function renewTickets(app: AppContext, routerId: string): Promise<void> {
-  const runExclusively = getTicketLock(app, routerId);
-  await runExclusively(async () => {
+  await runExclusively(app, routerId, async () => {
     await app.connections.run(routerId, replaceTicketPool);
     await writeOwnTickets(app, routerId, []);
     await ticketsQuery.setData(app, routerId, overview => ({ ...overview, tickets: [] }));

@@ -1,5 +1,6 @@
 import type { RouterClient } from '../../data/router/router-client';
-import { AppError, hasErrorCode } from '../../domain/errors';
+import { readBack } from '../../data/router/read-back';
+import { hasErrorCode } from '../../domain/errors';
 import type { AppContext } from '../app-context';
 
 interface VerifiedWrite {
@@ -7,14 +8,9 @@ interface VerifiedWrite {
   checkApplied: (client: RouterClient) => Promise<boolean>;
 }
 
-/** True when a write failed without a reply that says whether the router executed it. */
-export function mayHaveTakenEffect(error: unknown): boolean {
-  return hasErrorCode(error, 'outcomeUnknown', 'unexpectedReply');
-}
-
 /**
  * Sends `write` once. A change to the WiFi can drop the phone's own link, so without a usable reply
- * `checkApplied` decides. If that fails too, the error of `write` is thrown.
+ * `checkApplied` decides. If that fails too, the outcome stays unknown.
  */
 export async function runVerifiedWrite(
   app: AppContext,
@@ -24,14 +20,9 @@ export async function runVerifiedWrite(
   try {
     await app.connections.run(routerId, write);
   } catch (error) {
-    if (!mayHaveTakenEffect(error)) {
+    if (!hasErrorCode(error, 'outcomeUnknown')) {
       throw error;
     }
-    const isApplied = await app.connections.run(routerId, checkApplied).catch(() => {
-      throw error;
-    });
-    if (!isApplied) {
-      throw new AppError('writeNotApplied', 'Router still reports the state from before the write');
-    }
+    await readBack(app.connections.run(routerId, checkApplied), isApplied => isApplied);
   }
 }

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import type { RouterClient } from '../../data/router/router-client';
 import {
   deleteMessage,
@@ -8,18 +7,15 @@ import {
   markMessage,
   writeMachineEnabled,
 } from '../../data/router/voicemail.api';
-import {
-  getRecordingPath,
-  removeRecordings,
-  writeRecording,
-} from '../../data/storage/recording-files';
+import { getRecordingPath, removeRecordings } from '../../data/storage/recording-files';
 import { AppError } from '../../domain/errors';
 import { mailboxSchema, type Mailbox, type Voicemail } from '../../domain/voicemail/voicemail';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterLock, type AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
+import { writeFile } from '../../data/storage/files';
 
 // A write must not use an index that was read before another write.
-const getWriteLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 function excludeMessages(messages: Voicemail[], excluded: Voicemail[]): Voicemail[] {
   const excludedIds = new Set(excluded.map(message => message.id));
@@ -94,8 +90,7 @@ export function setVoicemailsHeard(
   routerId: string,
   { messages, heard }: { messages: Voicemail[]; heard: boolean },
 ): Promise<void> {
-  const runExclusively = getWriteLock(app, routerId);
-  return runExclusively(() =>
+  return runExclusively(app, routerId, () =>
     app.connections.run(routerId, async client => {
       for (const current of await revalidateMessages(client, app, messages)) {
         await markMessage(client, current, heard);
@@ -115,8 +110,7 @@ export function deleteVoicemail(
   routerId: string,
   message: Voicemail,
 ): Promise<void> {
-  const runExclusively = getWriteLock(app, routerId);
-  return runExclusively(() =>
+  return runExclusively(app, routerId, () =>
     app.connections.run(routerId, async client => {
       const [current] = await revalidateMessages(client, app, [message]);
       if (current) {
@@ -146,7 +140,7 @@ export async function loadRecording(
       }
       return fetchRecording(client, current);
     });
-    await writeRecording(files, path, content);
+    await writeFile(files, path, content);
   }
   return files.getUri(path);
 }

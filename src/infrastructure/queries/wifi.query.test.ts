@@ -74,7 +74,7 @@ describe('setGuestEnabled', () => {
 
   test.each([
     ['unexpectedDocument', 'writeNotApplied'],
-    ['oversizedBody', 'replyTooLarge'],
+    ['oversizedBody', 'writeNotApplied'],
     [{ soapFault: 606 }, 'permissionDenied'],
   ] as const)('under fault %j fails with %s and keeps the cache', async (fault, code) => {
     const context = await startWithCachedBands();

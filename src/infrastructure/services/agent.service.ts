@@ -7,6 +7,7 @@ import type { SocketAddress } from '../../domain/platform/sockets';
 import type { AppContext } from '../app-context';
 import { updateComputer } from './computers.service';
 import { readSecret, writeSecret } from './secrets.service';
+import { removeDirectory, writeFile } from '../../data/storage/files';
 
 export function getAgentAddress({ id, ip, agentPort }: Computer): SocketAddress {
   if (!ip) {
@@ -57,11 +58,7 @@ export async function captureScreenshot(
   const directory = `${getComputerPrefix(computer)}screenshots/`;
   // Images are cached by URI, so each screenshot needs its own name.
   const path = `${directory}screenshot-${format(capturedAt, 'yyyyMMdd-HHmmss-SSS')}.png`;
-  try {
-    await files.remove(directory);
-    await files.write(path, png);
-  } catch {
-    throw new AppError('storageFailed', `File ${path} could not be written`);
-  }
+  await removeDirectory(files, directory);
+  await writeFile(files, path, png);
   return { uri: files.getUri(path), size, capturedAt };
 }

@@ -3,6 +3,7 @@ import { getPollingPushChannel } from '../notifications/polling-push-channel';
 import { getHomeScreenPublisher } from '../widgets/home-screen-publisher';
 import { refreshWidgetData } from '../widgets/widgets.service';
 import { recordTemperatureHistoryIfDue } from './temperature-history.service';
+import { ignoreFailure } from '../../domain/errors';
 
 type RouterTask = (app: AppContext, routerId: string) => Promise<void>;
 
@@ -19,7 +20,7 @@ async function runRouterTasks(app: AppContext, routerId: string, signal: AbortSi
     await getPollingPushChannel(app).pollRouter(routerId);
     for (const runTask of FOLLOW_UP_TASKS) {
       if (!signal.aborted) {
-        await Promise.allSettled([runTask(app, routerId)]);
+        await ignoreFailure(runTask(app, routerId));
       }
     }
   } finally {

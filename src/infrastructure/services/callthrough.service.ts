@@ -3,7 +3,7 @@ import { needsTestCall } from '../../domain/dialing/callthrough';
 import type { CallthroughSettings } from '../../domain/dialing/dialing-forms';
 import { getRouterPrefix } from '../../domain/routers/router';
 import type { AppContext } from '../app-context';
-import { removeSecrets, writeSecret } from './secrets.service';
+import { removeSecret, writeSecret } from './secrets.service';
 
 function getPinRef(routerId: string): string {
   return `${getRouterPrefix(routerId)}callthrough-pin`;
@@ -38,6 +38,6 @@ export function confirmWithholding(app: AppContext, routerId: string): Promise<v
 }
 
 export async function removeCallthrough(app: AppContext, routerId: string): Promise<void> {
-  await removeSecrets(app.platform, getPinRef(routerId));
+  await removeSecret(app.platform, getPinRef(routerId));
   await getCallthroughStore(app.storage, routerId).update(() => null);
 }

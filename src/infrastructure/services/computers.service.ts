@@ -3,7 +3,8 @@ import { getComputerPrefix, type Computer } from '../../domain/computers/compute
 import type { CommandSettings, ComputerSettings } from '../../domain/computers/computer-forms';
 import { AppError } from '../../domain/errors';
 import type { AppContext } from '../app-context';
-import { removeSecrets } from './secrets.service';
+import { removeSecret } from './secrets.service';
+import { removeDirectory } from '../../data/storage/files';
 
 function assertUniqueMac(computers: Computer[], { id, mac }: Computer): void {
   const duplicate = computers.find(other => other.mac === mac && other.id !== id);
@@ -54,8 +55,8 @@ export function updateComputer(
 /** Removes the computer with its secret and its screenshot. */
 export async function deleteComputer(app: AppContext, computer: Computer): Promise<void> {
   // The record goes last: after a failure, the computer is still listed and the user can try again.
-  await removeSecrets(app.platform, getComputerPrefix(computer));
-  await app.platform.files.remove(getComputerPrefix(computer));
+  await removeSecret(app.platform, computer.agentSecretRef);
+  await removeDirectory(app.platform.files, getComputerPrefix(computer));
   await getComputersStore(app.storage, computer.routerId).update(computers =>
     computers.filter(({ id }) => id !== computer.id),
   );

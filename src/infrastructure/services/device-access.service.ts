@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import {
   addTicketTime,
   fetchTimeUsage,
@@ -6,9 +5,9 @@ import {
   writeDeviceProfile,
 } from '../../data/router/parental-control/device-access.api';
 import { getPausedDevicesStore, removePauses } from '../../data/store/paused-devices.store';
-import { hasErrorCode, isConnectionError } from '../../domain/errors';
+import { hasErrorCode, ignoreFailure, isConnectionError } from '../../domain/errors';
 import type { FamilyDevice } from '../../domain/parental-control/family-device';
-import { defineRouterSingleton, type AppContext } from '../app-context';
+import { defineRouterLock, type AppContext } from '../app-context';
 import {
   invalidateTimeUsage,
   recordDeviceWrite,
@@ -23,7 +22,7 @@ export interface DeviceResults {
 }
 
 // A resume that overlapped with a pause would miss the devices that the pause has not reached yet.
-const getDeviceLock = defineRouterSingleton(() => pLimit(1));
+const runExclusively = defineRouterLock();
 
 /** Runs `operation` exclusively, on `devices` as the router lists them at that moment. */
 function runWithCurrentDevices<T>(
@@ -32,8 +31,9 @@ function runWithCurrentDevices<T>(
   devices: FamilyDevice[],
   operation: (currentDevices: FamilyDevice[]) => Promise<T>,
 ): Promise<T> {
-  const runExclusively = getDeviceLock(app, routerId);
-  return runExclusively(async () => operation(await resolveDevices(app, routerId, devices)));
+  return runExclusively(app, routerId, async () =>
+    operation(await resolveDevices(app, routerId, devices)),
+  );
 }
 
 /** Writes to one device after the other. Rejects only if the write fails for all of them. */
@@ -65,9 +65,9 @@ async function writeEach(
 async function writeBlock(app: AppContext, device: FamilyDevice, isBlocked: boolean) {
   await app.connections.run(device.routerId, client => writeBlockState(client, device, isBlocked));
   // The router has the change, so a storage failure must not report it as failed.
-  await Promise.allSettled([
+  await ignoreFailure(
     removePauses(getPausedDevicesStore(app.storage, device.routerId), [device.mac]),
-  ]);
+  );
   await recordDeviceWrite(app, device, { isBlocked });
 }
 
@@ -78,15 +78,13 @@ async function writePause(app: AppContext, device: FamilyDevice): Promise<void> 
   try {
     await app.connections.run(device.routerId, client => writeBlockState(client, device, true));
   } catch (error) {
-    if (!isConnectionError(error) && !hasErrorCode(error, 'unexpectedReply')) {
+    if (!hasErrorCode(error, 'outcomeUnknown')) {
       await removePauses(pauseStore, [device.mac]);
     }
     throw error;
   }
   // The second factor can delay the write by minutes, and the host list lags from the write on.
-  await Promise.allSettled([
-    pauseStore.update(pauses => ({ ...pauses, [device.mac]: Date.now() })),
-  ]);
+  await ignoreFailure(pauseStore.update(pauses => ({ ...pauses, [device.mac]: Date.now() })));
   await recordDeviceWrite(app, device, { isBlocked: true });
 }
 

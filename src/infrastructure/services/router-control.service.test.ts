@@ -57,7 +57,7 @@ describe('restartRouter', () => {
   });
 
   test.each([
-    ['unexpectedDocument', 'unexpectedReply'],
+    ['unexpectedDocument', 'outcomeUnknown'],
     [{ soapFault: 606 }, 'permissionDenied'],
   ] as const)('under fault %j fails with %s and stays online', async (fault, code) => {
     const { app, router, routerId } = await startTestApp();

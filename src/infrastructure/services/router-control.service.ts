@@ -1,10 +1,14 @@
 import { rebootRouter, terminateConnection } from '../../data/router/internet.api';
 import { waitMs } from '../../domain/delay';
-import { AppError, hasErrorCode, isNetworkError } from '../../domain/errors';
+import {
+  AppError,
+  hasErrorCode,
+  isNetworkError,
+  rethrowAsOutcomeUnknown,
+} from '../../domain/errors';
 import type { InternetStatus } from '../../domain/network/internet-status';
 import { defineRouterSingleton, type AppContext } from '../app-context';
 import { internetQuery } from '../queries/internet.query';
-import { mayHaveTakenEffect } from '../queries/verified-write';
 import { updateRouter } from './routers.service';
 
 const RESTART_DURATION_MS = 180_000;
@@ -33,7 +37,7 @@ async function runRestart(app: AppContext, routerId: string): Promise<void> {
     await app.connections.run(routerId, rebootRouter);
   } catch (error) {
     // The router can shut down before its reply has left.
-    if (!mayHaveTakenEffect(error) || !(await isRouterDown(app, routerId))) {
+    if (!hasErrorCode(error, 'outcomeUnknown') || !(await isRouterDown(app, routerId))) {
       throw error;
     }
   }
@@ -56,12 +60,9 @@ async function waitForNewConnection(
   let wasDisconnected = false;
   while (true) {
     // Over remote access, the router is unreachable until its name points to the new address.
-    const status = await internetQuery.fetch(app, routerId).catch(error => {
-      if (!isNetworkError(error)) {
-        throw error;
-      }
-      return undefined;
-    });
+    const status = await internetQuery
+      .fetch(app, routerId)
+      .catch(error => (isNetworkError(error) ? undefined : rethrowAsOutcomeUnknown(error)));
     if (status?.isOnline && (wasDisconnected || isNewConnection(status))) {
       return status;
     }

@@ -1,9 +1,9 @@
 import { verifyCredentials } from '../../data/router/account.api';
 import { hasErrorCode } from '../../domain/errors';
-import { getRouterPrefix, type Credentials, type Router } from '../../domain/routers/router';
+import type { Credentials, Router } from '../../domain/routers/router';
 import type { AppContext } from '../app-context';
 import { RouteSelector } from '../connection/route-selector';
-import { removeSecrets, writeSecret } from './secrets.service';
+import { removeOrphanedData, savePassword } from './router-data.service';
 
 const DESCRIPTION_MAX_AGE_MS = 24 * 3600_000;
 
@@ -42,8 +42,10 @@ export async function changeLogin(
   } finally {
     selector.dispose();
   }
-  await writeSecret(app.platform, router.passwordRef, credentials.password);
-  await updateRouter(app, routerId, { username: credentials.username, isPasswordRejected: false });
+  const { username, password } = credentials;
+  await savePassword(app, { routerId, password }, passwordRef =>
+    updateRouter(app, routerId, { username, passwordRef, isPasswordRejected: false }),
+  );
 }
 
 /** Notices a firmware update, which can add services, within a day. */
@@ -62,13 +64,10 @@ export async function refreshStaleDescription(app: AppContext, routerId: string)
   }));
 }
 
-/** Removes the router with its secrets, records and files. */
+/** Removes the router with its secrets, records, files and notifications. */
 export async function deleteRouter(app: AppContext, routerId: string): Promise<void> {
-  const prefix = getRouterPrefix(routerId);
-  // The secrets go first: if that fails, the router is still listed and the user can try again.
-  await removeSecrets(app.platform, prefix);
   await app.routers.removeRouter(routerId);
   app.connections.removeConnection(routerId);
   app.queryClient.removeQueries({ queryKey: [routerId] });
-  await Promise.all([app.storage.removeRouterRecords(routerId), app.platform.files.remove(prefix)]);
+  await removeOrphanedData(app);
 }

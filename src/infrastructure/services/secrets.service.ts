@@ -14,10 +14,6 @@ export function writeSecret({ credentials }: Platform, key: string, secret: stri
   return credentials.write(key, secret).catch(throwKeychainError);
 }
 
-export async function removeSecrets({ credentials }: Platform, keyPrefix: string): Promise<void> {
-  const keys = await credentials.listKeys().catch(throwKeychainError);
-  const removals = keys
-    .filter(key => key.startsWith(keyPrefix))
-    .map(key => credentials.remove(key));
-  await Promise.all(removals).catch(throwKeychainError);
+export function removeSecret({ credentials }: Platform, key: string): Promise<void> {
+  return credentials.remove(key).catch(throwKeychainError);
 }

@@ -7,14 +7,14 @@ import {
 } from '../../data/router/account.api';
 import { NO_SECOND_FACTOR_PROMPT } from '../../data/router/second-factor';
 import { Tr064Client } from '../../data/router/tr064-client';
-import { AppError } from '../../domain/errors';
-import { getRouterPrefix, type Credentials } from '../../domain/routers/router';
+import { AppError, ignoreFailure } from '../../domain/errors';
+import type { Credentials } from '../../domain/routers/router';
 import type { AccessSettings } from '../../domain/routers/router-forms';
 import { isSupportedRouter } from '../../domain/routers/router-support';
 import type { AppContext } from '../app-context';
 import { readCurrentSsid } from '../connection/phone-location';
 import { runWithCertificate, type RouterCandidate } from './router-probe.service';
-import { removeSecrets, writeSecret } from './secrets.service';
+import { savePassword } from './router-data.service';
 
 /** A candidate whose certificate the user approved, and that accepted the credentials. */
 export interface VerifiedLogin {
@@ -73,9 +73,7 @@ async function findWebEndpoint(
   httpsPort = webPort,
 ) {
   for (const port of new Set([webPort, httpsPort])) {
-    const presented = await fetchCertificate(app.platform.sockets, { host, port }).catch(
-      () => undefined,
-    );
+    const presented = await ignoreFailure(fetchCertificate(app.platform.sockets, { host, port }));
     if (presented) {
       return {
         webPort: port,
@@ -112,31 +110,27 @@ export async function addRouter(
 ): Promise<string> {
   const { host, certificate, ...candidate } = login.candidate;
   const id = app.platform.crypto.createUuid();
-  const passwordRef = `${getRouterPrefix(id)}password`;
+  const { username, password } = login.credentials;
   const pin = { ...certificate, allowsRenewal: false };
   const homeSsid = await readCurrentSsid(app.platform);
 
-  await writeSecret(app.platform, passwordRef, login.credentials.password);
-  try {
-    await app.routers.addRouter({
+  await savePassword(app, { routerId: id, password }, passwordRef =>
+    app.routers.addRouter({
       ...candidate,
       ...settings,
       id,
       localHost: host,
       webPort: login.webPort,
       homeSsid,
-      username: login.credentials.username,
+      username,
       passwordRef,
       isPasswordRejected: false,
       pins: { tr064: pin, web: login.isWebCertificateApproved ? pin : undefined },
       isDefault: false,
       describedAt: Date.now(),
       lastSeen: Date.now(),
-    });
-  } catch (error) {
-    await removeSecrets(app.platform, passwordRef);
-    throw error;
-  }
+    }),
+  );
   app.selectedRouterId.setState(id);
   return id;
 }

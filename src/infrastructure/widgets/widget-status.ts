@@ -4,7 +4,6 @@ import { hasErrorCode } from '../../domain/errors';
 import type { Widget, WidgetConfig, WidgetTap } from '../../domain/widgets/widget';
 import type { WidgetStatus } from '../../domain/widgets/widget-content';
 import { defineSingleton, type AppContext } from '../app-context';
-import { mayHaveTakenEffect } from '../queries/verified-write';
 import { findFetchProblem, getFetchTime, listShownResources } from './widget-resources';
 
 /** The widget id of each tap that waits for the router. */
@@ -23,7 +22,7 @@ function findProblem(app: AppContext, widget: Widget, { routerId, items }: Widge
   if (!failure || failure.failedAt < (getFetchTime(app, routerId, resources) ?? 0)) {
     return fetchProblem;
   }
-  if (mayHaveTakenEffect(failure.error)) {
+  if (hasErrorCode(failure.error, 'outcomeUnknown')) {
     return 'unconfirmed';
   }
   if (hasErrorCode(failure.error, 'secondFactorRequired')) {

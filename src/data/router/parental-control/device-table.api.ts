@@ -12,6 +12,7 @@ import {
   parseClosedElements,
 } from './html';
 import { fetchPage, submitPage } from './web-pages';
+import { readBack } from '../read-back';
 
 // Before FRITZ!OS 8.20, only the web UI's device table has the profile of each device.
 
@@ -135,9 +136,7 @@ export async function blockInDeviceTable(
     throw new AppError('featureUnavailable', 'Device table has no block control');
   }
   await submitPage(client, { page: 'kidLis', toBeBlocked: row.uid, blocked: String(isBlocked) });
-  if ((await fetchAccessByMac(client)).get(mac)?.isBlocked !== isBlocked) {
-    throw new AppError('writeNotApplied', `isBlocked is not ${isBlocked} after the write`);
-  }
+  await readBack(fetchAccessByMac(client), access => access.get(mac)?.isBlocked === isBlocked);
 }
 
 export async function assignInDeviceTable(
@@ -154,7 +153,5 @@ export async function assignInDeviceTable(
     [`profile:${uid}`]: profileId,
     apply: '',
   });
-  if ((await fetchAccessByMac(client)).get(mac)?.profileId !== profileId) {
-    throw new AppError('writeNotApplied', `profileId is not ${profileId} after the write`);
-  }
+  await readBack(fetchAccessByMac(client), access => access.get(mac)?.profileId === profileId);
 }

@@ -8,6 +8,7 @@ import {
 import { parseJson } from '../../json';
 import type { RouterClient } from '../router-client';
 import { fetchPage, submitPage } from './web-pages';
+import { readBack } from '../read-back';
 
 const listPageSchema = z.object({
   data: z.object({
@@ -34,6 +35,12 @@ export async function fetchFilterList(
   }));
 }
 
+function hasDomains(entries: FilterEntry[], domains: string[]): boolean {
+  const expected = new Set(domains.map(normalizeEntry));
+  const actual = new Set(entries.map(({ domain }) => normalizeEntry(domain)));
+  return actual.size === expected.size && [...actual].every(domain => expected.has(domain));
+}
+
 /** A write replaces the whole list, so it starts from a fresh read. Returns the list as read back. */
 export async function updateFilterList(
   client: RouterClient,
@@ -47,11 +54,5 @@ export async function updateFilterList(
     urllist: domains.join('\r'),
     apply: '',
   });
-  const entries = await fetchFilterList(client, list);
-  const expected = new Set(domains.map(normalizeEntry));
-  const actual = new Set(entries.map(({ domain }) => normalizeEntry(domain)));
-  if (actual.size !== expected.size || [...actual].some(domain => !expected.has(domain))) {
-    throw new AppError('writeNotApplied', `Site list of type ${list} differs after the write`);
-  }
-  return entries;
+  return readBack(fetchFilterList(client, list), entries => hasDomains(entries, domains));
 }

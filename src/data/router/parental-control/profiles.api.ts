@@ -20,6 +20,7 @@ import {
 } from './profile-form';
 import { fetchProfileSummaries, fetchProfileTable } from './profile-list.api';
 import { fetchPage, submitPage } from './web-pages';
+import { readBack } from '../read-back';
 
 const FORM_PAGE = 'kids_profileedit';
 
@@ -60,11 +61,10 @@ async function verifySettings(
   profileId: string,
   expected: ProfileSettings,
 ): Promise<void> {
-  const actual = await fetchProfileSettings(client, profileId);
-  const fieldNames = Object.keys(findChanges(actual, expected));
-  if (fieldNames.length > 0) {
-    throw new AppError('writeNotApplied', `Profile differs in ${fieldNames.join(', ')}`);
-  }
+  await readBack(
+    fetchProfileSettings(client, profileId),
+    actual => Object.keys(findChanges(actual, expected)).length === 0,
+  );
 }
 
 function assertNameUnused(profiles: ProfileSummary[], name: string): void {
@@ -95,7 +95,8 @@ export async function createProfile(
   // The reply has no id, so the name must identify the new profile.
   assertNameUnused(await fetchProfileTable(client), settings.name);
   const sentSettings = await submitChanges(client, NEW_PROFILE_ID, settings);
-  const profile = (await fetchProfileTable(client)).find(({ name }) => name === settings.name);
+  const profiles = await readBack(fetchProfileTable(client));
+  const profile = profiles.find(({ name }) => name === settings.name);
   if (!profile) {
     throw new AppError('writeNotApplied', 'Profile list lacks the new profile');
   }
@@ -105,9 +106,9 @@ export async function createProfile(
 
 export async function deleteProfile(client: RouterClient, profileId: string): Promise<void> {
   await submitPage(client, { page: 'kidPro', delete: profileId });
-  if ((await fetchProfileTable(client)).some(({ id }) => id === profileId)) {
-    throw new AppError('writeNotApplied', `Profile list still has profileId ${profileId}`);
-  }
+  await readBack(fetchProfileTable(client), profiles =>
+    profiles.every(({ id }) => id !== profileId),
+  );
 }
 
 /** Returns every profile with its settings and devices. It reads one form for each profile. */

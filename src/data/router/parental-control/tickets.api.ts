@@ -11,6 +11,7 @@ import {
 import type { RouterClient } from '../router-client';
 import { createFormRequest } from '../web-login';
 import { fetchPage } from './web-pages';
+import { readBack } from '../read-back';
 
 const TICKET_CODE = /^\d{6}$/;
 
@@ -112,7 +113,8 @@ export async function replaceTicketPool(client: RouterClient): Promise<void> {
   const reply = await client.web.send(sid =>
     createFormRequest('write', '/internet/kids_profilelist.lua', { sid, refresh: '' }),
   );
-  if ((await fetchTicketPool(client)).every(({ code }) => oldCodes.includes(code))) {
+  const pool = await readBack(fetchTicketPool(client));
+  if (pool.every(({ code }) => oldCodes.includes(code))) {
     assertSuccess(reply);
     throw new AppError('writeNotApplied', 'Ticket pool is unchanged after the write');
   }

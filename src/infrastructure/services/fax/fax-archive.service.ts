@@ -5,7 +5,8 @@ import { AppError, hasErrorCode } from '../../../domain/errors';
 import { getFaxDirectory, getFaxPdfPath, type Fax } from '../../../domain/fax/fax';
 import { dropFax, listFaxes, patchFax, putFax } from '../../../domain/fax/fax-archive';
 import type { AppContext } from '../../app-context';
-import { countPdfPages, writeFaxFile } from './fax-files';
+import { countPdfPages } from './pdf-page-count';
+import { removeDirectory, writeFile } from '../../../data/storage/files';
 
 export function updateFax(app: AppContext, fax: Fax, changes: Partial<Fax>): Promise<void> {
   return getFaxArchiveStore(app.storage, fax.routerId).update(archive =>
@@ -27,7 +28,7 @@ async function downloadFax(app: AppContext, fax: Fax): Promise<void> {
     fetchFaxDocument(client, downloadPath),
   );
   const path = getFaxPdfPath(fax);
-  await writeFaxFile(app, path, content);
+  await writeFile(app.platform.files, path, content);
   const pages = await countPdfPages(app, app.platform.files.getUri(path));
   await getFaxArchiveStore(app.storage, routerId).update(archive =>
     putFax(archive, { ...fax, pages }),
@@ -39,7 +40,7 @@ export async function saveFax(app: AppContext, fax: Fax): Promise<string> {
   if (!(await isOnPhone(app, fax))) {
     // The viewer and "Clear call list" share a download in flight, instead of writing one file twice.
     await app.queryClient.fetchQuery({
-      queryKey: ['fax-download', fax.routerId, fax.id],
+      queryKey: [fax.routerId, `fax-download/${fax.id}`],
       queryFn: () => downloadFax(app, fax).then(() => null),
       staleTime: 0,
     });
@@ -70,5 +71,5 @@ export async function saveReferencedFaxes(app: AppContext, routerId: string): Pr
 /** Removes a fax from the phone, which also cancels it while it is queued. The router keeps its copy. */
 export async function removeFax(app: AppContext, fax: Fax): Promise<void> {
   await getFaxArchiveStore(app.storage, fax.routerId).update(archive => dropFax(archive, fax));
-  await app.platform.files.remove(getFaxDirectory(fax));
+  await removeDirectory(app.platform.files, getFaxDirectory(fax));
 }

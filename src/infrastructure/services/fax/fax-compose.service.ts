@@ -7,8 +7,9 @@ import { toRouterDateTime } from '../../../domain/routers/router-time';
 import type { AppContext } from '../../app-context';
 import { regionQuery } from '../../queries/region.query';
 import type { FaxDraft } from './fax-draft';
-import { writeFaxFile } from './fax-files';
 import { enqueueFax } from './fax-outbox.service';
+import { writeFile } from '../../../data/storage/files';
+import { ignoreFailure } from '../../../domain/errors';
 
 interface AddressedDraft extends Pick<Fax, 'number' | 'ownNumber'> {
   draft: FaxDraft;
@@ -55,11 +56,11 @@ async function storeAndEnqueue(app: AppContext, input: AddressedDraft): Promise<
     isRead: true,
   };
   try {
-    await writeFaxFile(app, getFaxPdfPath(fax), pdf);
-    await writeFaxFile(app, getFaxSffPath(fax), encodeSffDocument(sffPages));
+    await writeFile(app.platform.files, getFaxPdfPath(fax), pdf);
+    await writeFile(app.platform.files, getFaxSffPath(fax), encodeSffDocument(sffPages));
     await enqueueFax(app, fax);
   } catch (error) {
-    await Promise.allSettled([app.platform.files.remove(getFaxDirectory(fax))]);
+    await ignoreFailure(app.platform.files.remove(getFaxDirectory(fax)));
     throw error;
   }
 }

@@ -1,14 +1,15 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { createThumbnail } from '../../../data/fax/thumbnail';
-import { AppError, type ErrorCode } from '../../../domain/errors';
+import { AppError, ignoreFailure, type ErrorCode } from '../../../domain/errors';
 import { assertFileSize, assertPageCount, MAX_PAGE_COUNT } from '../../../domain/fax/fax-form';
 import { createPageBody, rotateHalfTurn } from '../../../domain/fax/page-body';
 import { getPageLayout, type Bitmap } from '../../../domain/fax/page-layout';
 import type { DecodedImage, PickedFile } from '../../../domain/platform/fax';
 import { getRouterPrefix } from '../../../domain/routers/router';
 import { defineRouterSingleton, type AppContext } from '../../app-context';
-import { countPdfPages, writeFaxFile } from './fax-files';
+import { countPdfPages } from './pdf-page-count';
+import { writeFile } from '../../../data/storage/files';
 
 export type PageSource = 'camera' | 'pictures' | 'pdf';
 
@@ -26,7 +27,7 @@ interface DraftState {
 /** Resolves to the directory of all drafts, once the drafts of an earlier launch are removed. */
 const prepareDraftsDirectory = defineRouterSingleton(async (app, routerId) => {
   const directory = `${getRouterPrefix(routerId)}fax-drafts`;
-  await Promise.allSettled([app.platform.files.remove(directory)]);
+  await ignoreFailure(app.platform.files.remove(directory));
   return directory;
 });
 
@@ -89,7 +90,7 @@ export class FaxDraft {
   /** Returns the path of a new file. No path is used twice, because views cache by URI. */
   async createFile(extension: string, content: Uint8Array): Promise<string> {
     const path = `${await this.getDirectory()}/${this.app.platform.crypto.createUuid()}.${extension}`;
-    await writeFaxFile(this.app, path, content);
+    await writeFile(this.app.platform.files, path, content);
     return path;
   }
 

@@ -1,11 +1,10 @@
-import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { authorizeRecipient, uploadFax } from '../../../data/router/fax.api';
 import { getFaxArchiveStore } from '../../../data/store/fax-archive.store';
-import { AppError, hasErrorCode } from '../../../domain/errors';
+import { AppError, hasErrorCode, ignoreFailure } from '../../../domain/errors';
 import { getFaxSffPath, type Fax } from '../../../domain/fax/fax';
 import { putFax, type FaxJobs } from '../../../domain/fax/fax-archive';
-import { defineRouterSingleton, type AppContext } from '../../app-context';
+import { defineRouterLock, defineRouterSingleton, type AppContext } from '../../app-context';
 import { updateFax } from './fax-archive.service';
 import { waitForIdleLine, waitForResult } from './fax-transmission';
 
@@ -23,7 +22,7 @@ const NOT_STARTED: Outcome = {
 };
 
 export const getFaxJobsStore = defineRouterSingleton(() => createStore<FaxJobs>(() => ({})));
-const getSendQueue = defineRouterSingleton(() => pLimit(1));
+const runInOrder = defineRouterLock();
 
 function toFailedOutcome(error: unknown): Outcome {
   const failure =
@@ -75,12 +74,11 @@ export async function enqueueFax(app: AppContext, fax: Fax): Promise<void> {
   const storing = getFaxArchiveStore(app.storage, fax.routerId).update(archive =>
     putFax(archive, { ...fax, ...NOT_STARTED }),
   );
-  const runInOrder = getSendQueue(app, fax.routerId);
   const job = storing.then(() =>
-    runInOrder(async () => updateFax(app, fax, await runJob(app, fax))),
+    runInOrder(app, fax.routerId, async () => updateFax(app, fax, await runJob(app, fax))),
   );
   // If the outcome cannot be stored, the fax keeps its cautious status.
-  void Promise.allSettled([job]).then(() =>
+  void ignoreFailure(job).then(() =>
     jobs.setState(({ [fax.id]: endedJob, ...otherJobs }) => otherJobs, true),
   );
   await storing;

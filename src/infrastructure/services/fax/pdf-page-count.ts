@@ -1,18 +1,6 @@
 import { AppError } from '../../../domain/errors';
 import type { AppContext } from '../../app-context';
 
-export async function writeFaxFile(
-  app: AppContext,
-  path: string,
-  content: Uint8Array,
-): Promise<void> {
-  try {
-    await app.platform.files.write(path, content);
-  } catch {
-    throw new AppError('storageFailed', 'Fax file could not be written');
-  }
-}
-
 export async function countPdfPages(app: AppContext, uri: string): Promise<number> {
   const pageCount = await app.platform.imageDecoder.countPdfPages(uri).catch((error: Error) => {
     const code = /password/i.test(error.message) ? 'faxPdfEncrypted' : 'faxPdfDamaged';
