@@ -74,7 +74,25 @@ export class FakeCallList {
 
   /** Returns the stored call, which a test can change, for instance to end an active call. */
   add(fields: Partial<FakeCall>): FakeCall {
-    const call: FakeCall = {
+    const call = this.createCall(fields);
+    this.insertCalls([call]);
+    return call;
+  }
+
+  /** As on a real router, ids then restart at 1. */
+  clear(): void {
+    this.entries = [];
+    this.nextId = 1;
+  }
+
+  loadSamples(count: number): void {
+    this.clear();
+    const samples = createSampleCalls(count, this.core.options.sampleTime);
+    this.insertCalls(samples.map(fields => this.createCall(fields)).reverse());
+  }
+
+  private createCall(fields: Partial<FakeCall>): FakeCall {
+    return {
       id: this.nextId++,
       type: 'missed',
       number: '',
@@ -87,20 +105,11 @@ export class FakeCallList {
       path: '',
       ...fields,
     };
-    this.entries = [call, ...this.entries]
+  }
+
+  private insertCalls(newestFirst: FakeCall[]): void {
+    this.entries = [...newestFirst, ...this.entries]
       .sort((first, second) => second.date.getTime() - first.date.getTime())
       .slice(0, this.capacity);
-    return call;
-  }
-
-  /** As on a real router, ids then restart at 1. */
-  clear(): void {
-    this.entries = [];
-    this.nextId = 1;
-  }
-
-  loadSamples(count: number): void {
-    this.clear();
-    createSampleCalls(count, this.core.options.sampleTime).forEach(call => this.add(call));
   }
 }

@@ -16,7 +16,7 @@ interface TestOptions extends SampleRouterOptions {
   device?: Partial<DeviceInfo>;
 }
 
-function createPhone(
+export function createPhone(
   { sockets, location }: FakeNetwork,
   device?: Partial<DeviceInfo>,
 ): FakePhone<FakeFileStore> {

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
+import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { RecordStorage, RecordStore } from '../data/storage/record-storage';
 import type { RoutersStore } from '../data/store/routers.store';
@@ -7,7 +8,6 @@ import type { SecondFactorStore } from '../data/store/second-factor.store';
 import type { Platform } from '../domain/platform/platform';
 import type { Settings } from '../domain/settings';
 import type { ConnectionRegistry } from './connection/connection-registry';
-import pLimit from 'p-limit';
 
 /** What every service receives. Screens, background tasks and widgets share one instance. */
 export interface AppContext {

@@ -3,6 +3,7 @@ import { RecordStorage } from '../data/storage/record-storage';
 import { getPreferencesStore } from '../data/store/preferences.store';
 import { createRoutersStore } from '../data/store/routers.store';
 import { createSecondFactorStore, type SecondFactorStore } from '../data/store/second-factor.store';
+import { ignoreFailure } from '../domain/errors';
 import type { Platform } from '../domain/platform/platform';
 import type { SecondFactorPrompt } from '../domain/routers/second-factor';
 import { resolveLanguage } from '../domain/settings';
@@ -10,9 +11,8 @@ import { createI18n } from '../i18n/create-i18n';
 import type { AppContext } from './app-context';
 import { ConnectionRegistry } from './connection/connection-registry';
 import { createQueryClient, refetchStaleQueries } from './queries/query-client';
-import { refreshStaleDescription } from './services/routers.service';
 import { removeOrphanedData } from './services/router-data.service';
-import { ignoreFailure } from '../domain/errors';
+import { refreshStaleDescription } from './services/routers.service';
 
 function createSecondFactorPrompt(
   platform: Platform,

@@ -1,3 +1,4 @@
+import { ignoreFailure } from '../domain/errors';
 import type { Platform } from '../domain/platform/platform';
 import type { AppContext } from './app-context';
 import { superviseCallMonitors } from './call-monitor/monitor-supervisor';
@@ -7,7 +8,6 @@ import { getPollingPushChannel } from './notifications/polling-push-channel';
 import { runBackgroundTask } from './services/background-task.service';
 import { subscribeToLinks } from './services/links.service';
 import { getHomeScreenPublisher } from './widgets/home-screen-publisher';
-import { ignoreFailure } from '../domain/errors';
 
 export type AppLoader = () => Promise<AppContext>;
 

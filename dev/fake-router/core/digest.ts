@@ -53,7 +53,7 @@ export class DigestVerifier {
     const reply = createStatusReply(401);
     reply.headers['WWW-Authenticate'] =
       `Digest realm="${REALM}",nonce="${nonce}",algorithm=MD5,qop="auth"`;
-    return reply;
+    return { ...reply, needsLogin: true };
   }
 
   expireNonces(): void {

@@ -15,13 +15,26 @@ export type Fault =
 
 const OVERSIZED_BYTE_COUNT = 60 * 1024 * 1024;
 
+interface FaultRule {
+  requestName: string;
+  fault: Fault;
+  /** How many more requests are answered normally before the fault applies. */
+  skipCount: number;
+  remainingCount: number;
+}
+
 export class FaultInjector {
   latencyMs = 0;
-  private rules: { requestName: string; fault: Fault; remainingCount: number }[] = [];
+  private rules: FaultRule[] = [];
 
   /** Applies `fault` to the requests with this name in the request log, or to all for `*`. */
   inject(requestName: string, fault: Fault, count = Infinity): void {
-    this.rules.push({ requestName, fault, remainingCount: count });
+    this.rules.push({ requestName, fault, skipCount: 0, remainingCount: count });
+  }
+
+  /** Applies `fault` to all requests after the next `skipCount`. Digest challenges do not count. */
+  injectAfter(skipCount: number, fault: Fault): void {
+    this.rules.push({ requestName: '*', fault, skipCount, remainingCount: Infinity });
   }
 
   clear(): void {
@@ -34,15 +47,18 @@ export class FaultInjector {
       candidate =>
         candidate.remainingCount > 0 && ['*', requestName].includes(candidate.requestName),
     );
-    const substitute = rule && createSubstituteReply(rule.fault);
+    const substitute = rule?.skipCount === 0 ? createSubstituteReply(rule.fault) : undefined;
     const reply = substitute ?? execute();
     // A digest challenge passes, so that the fault hits the request that takes effect.
     if (!rule || (!substitute && reply.status === 401)) {
       writeReply(response, reply);
-      return;
+    } else if (rule.skipCount > 0) {
+      rule.skipCount -= 1;
+      writeReply(response, reply);
+    } else {
+      rule.remainingCount -= 1;
+      writeFaultyReply(response, reply, rule.fault);
     }
-    rule.remainingCount -= 1;
-    writeFaultyReply(response, reply, rule.fault);
   }
 }
 

@@ -21,6 +21,8 @@ export interface FakeReply {
   status: number;
   headers: Record<string, string>;
   body: string | Uint8Array;
+  /** True when the request was not executed, because it had no valid nonce or session id. */
+  needsLogin?: boolean;
 }
 
 export type RequestHandler = (request: FakeRequest) => FakeReply;

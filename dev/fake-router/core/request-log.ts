@@ -5,6 +5,8 @@ export interface LoggedRequest extends FakeRequest {
   name: string;
   /** The status that the router's handler returned. Undefined when an injected fault replaced it. */
   status: number | undefined;
+  /** True when the router demanded a login instead of executing the request. */
+  needsLogin?: boolean;
   /** HTTP bytes in both directions, with headers. */
   byteCount: number;
 }

@@ -1,6 +1,6 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import https from 'node:https';
-import { buffer } from 'node:stream/consumers';
+import type { Duplex } from 'node:stream';
 import { setTimeout as waitMs } from 'node:timers/promises';
 import type { FakeNetwork } from '../../fake-network';
 import { LoopbackListener } from '../../node/loopback-listener';
@@ -31,7 +31,7 @@ async function readRequest(listener: ListenerName, message: IncomingMessage): Pr
   const { method = '', url: target = '', headers } = message;
   const url = new URL(target, 'https://router');
   const prefix = listener !== 'tr064' && url.pathname.startsWith('/tr064/') ? '/tr064' : '';
-  const body = await buffer(message);
+  const body = Buffer.concat(await message.toArray());
   const form =
     headers['content-type'] === 'application/x-www-form-urlencoded' ? body.toString() : '';
   const fields = new URLSearchParams(`${url.search}&${form}`);
@@ -62,6 +62,7 @@ export class RouterCore {
   readonly triggers = new Map<string, () => unknown>();
   restartDurationMs = 10_000;
   private readonly tlsServers = new Map<ListenerName, https.Server>();
+  private readonly memoryStreams = new Set<Duplex>();
   private identity: TlsIdentity;
   private restartEndsAt = 0;
 
@@ -110,6 +111,14 @@ export class RouterCore {
 
   dropConnections(): void {
     this.listeners.forEach(listener => listener.dropConnections());
+    this.memoryStreams.forEach(stream => stream.destroy());
+  }
+
+  /** Serves `stream` as if its TLS handshake were complete. Returns the PEM certificate. */
+  acceptStream(name: ListenerName, stream: Duplex): string {
+    this.memoryStreams.add(stream.on('close', () => this.memoryStreams.delete(stream)));
+    this.tlsServers.get(name)?.emit('secureConnection', stream);
+    return this.identity.cert;
   }
 
   async changeCertificate({
@@ -163,6 +172,7 @@ export class RouterCore {
       const isTr064 = request.listener === 'tr064' || request.baseUrl.endsWith('/tr064');
       const reply = isTr064 ? this.tr064.handleRequest(request) : this.web.handleRequest(request);
       entry.status = reply.status;
+      entry.needsLogin = reply.needsLogin;
       return reply;
     });
     entry.byteCount += socket.bytesWritten - bytesWrittenBefore;

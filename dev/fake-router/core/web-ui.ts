@@ -65,7 +65,7 @@ export class FakeWebUi {
     }
     const user = this.login.authenticate(readSid(request));
     if (!user) {
-      return createExpiredReply(request);
+      return { ...createExpiredReply(request), needsLogin: true };
     }
     if (route.right !== 'any' && !user.rights.includes(route.right)) {
       return createStatusReply(403);

@@ -12,9 +12,9 @@ import {
 import { encodeEditedContact, encodeNewContact } from './contact-encoder';
 import { parseContact } from './contact-parser';
 import { fetchPhonebook, toPhonebookEntry } from './phonebook.api';
+import { readBack } from './read-back';
 import type { RouterClient } from './router-client';
 import { parseXml } from './xml';
-import { readBack } from './read-back';
 
 // Firmware before FRITZ!OS 7 answers the UID actions with this fault, and addresses entries by index.
 const UNKNOWN_ACTION = 401;

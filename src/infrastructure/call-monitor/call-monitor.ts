@@ -2,12 +2,12 @@ import { getCallHistoryStore } from '../../data/store/call-history.store';
 import { createCallMonitorStore } from '../../data/store/call-monitor.store';
 import { applyMonitorEvent, findActiveEntry } from '../../domain/call-monitor/live-calls';
 import type { MonitorEvent, MonitorStatus } from '../../domain/call-monitor/monitor-event';
+import { ignoreFailure } from '../../domain/errors';
 import { isDisconnected, type ConnectionState } from '../../domain/routers/connection-state';
 import { defineRouterSingleton, type AppContext } from '../app-context';
 import { callsQuery } from '../queries/calls.query';
 import { MonitorConnection } from './monitor-connection';
 import { findVerifiedHost } from './monitor-host';
-import { ignoreFailure } from '../../domain/errors';
 
 // The router can finish a call's list entry and its recording after the DISCONNECT line.
 const FOLLOW_UP_SYNC_DELAY_MS = 5000;

@@ -1,7 +1,7 @@
 import { connectCallMonitor } from '../../data/router/call-monitor.api';
 import type { MonitorEvent, MonitorStatus } from '../../domain/call-monitor/monitor-event';
-import type { Socket, SocketFactory } from '../../domain/platform/sockets';
 import { ignoreFailure } from '../../domain/errors';
+import type { Socket, SocketFactory } from '../../domain/platform/sockets';
 
 const RETRY_BASE_DELAY_MS = 1000;
 const RETRY_MAX_DELAY_MS = 30_000;

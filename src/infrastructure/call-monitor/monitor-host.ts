@@ -1,8 +1,8 @@
 import { fetchCertificate } from '../../data/http/tls';
+import { ignoreFailure } from '../../domain/errors';
 import type { SocketFactory } from '../../domain/platform/sockets';
 import { matchesPin } from '../../domain/routers/certificate';
 import type { Router } from '../../domain/routers/router';
-import { ignoreFailure } from '../../domain/errors';
 
 /**
  * Returns the local IP address at which the router presents an approved certificate, at home or over

@@ -2,10 +2,10 @@ import type { CallEntry } from '../../domain/calls/call';
 import { formatAppLink, type AppLink } from '../../domain/links/app-link';
 import type { CallEventKind, ConnectionProblem } from '../../domain/notifications/delivery-log';
 import type { LocalNotification } from '../../domain/platform/notifications';
+import { getRouterPrefix } from '../../domain/routers/router';
 import type { AppContext } from '../app-context';
 import { identifyCaller } from '../services/caller-lookup.service';
 import { formatCallerNumber } from '../services/caller-number';
-import { getRouterPrefix } from '../../domain/routers/router';
 
 type Party = Pick<CallEntry, 'routerId' | 'number' | 'name'>;
 

@@ -1,9 +1,9 @@
 import { hashKey, type QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { ignoreFailure } from '../../domain/errors';
 import type { PushChannel, PushListener } from '../../domain/notifications/push-channel';
 import { defineSingleton, type AppContext } from '../app-context';
 import { callsQuery } from '../queries/calls.query';
 import { deliverNewEvents, deliverProblem } from './message-delivery';
-import { ignoreFailure } from '../../domain/errors';
 
 /** A router cannot push, so the messages come from the syncs of its call list. */
 class PollingPushChannel implements PushChannel {

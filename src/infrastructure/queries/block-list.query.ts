@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { addBlockRule, fetchBlockList, removeBlockRules } from '../../data/router/block-list.api';
+import { readBack } from '../../data/router/read-back';
 import type { RouterClient } from '../../data/router/router-client';
 import { AppError } from '../../domain/errors';
 import {
@@ -13,7 +14,6 @@ import type { Region } from '../../domain/routers/region';
 import { defineRouterLock, type AppContext } from '../app-context';
 import { regionQuery } from './region.query';
 import { defineRouterQuery } from './router-query';
-import { readBack } from '../../data/router/read-back';
 
 export const blockListQuery = defineRouterQuery({
   name: 'block-list',

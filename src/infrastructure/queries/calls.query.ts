@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { clearCallList, fetchCallList, fetchCallListUrl } from '../../data/router/calls.api';
+import { readBack } from '../../data/router/read-back';
 import type { RouterClient } from '../../data/router/router-client';
 import { getCallHistoryStore } from '../../data/store/call-history.store';
 import type { CallEntry } from '../../domain/calls/call';
@@ -9,7 +10,6 @@ import {
   mergeCalls,
   type CallHistory,
 } from '../../domain/calls/call-history';
-import { readBack } from '../../data/router/read-back';
 import { defineRouterLock, type AppContext } from '../app-context';
 import { saveReferencedFaxes } from '../services/fax/fax-archive.service';
 import { defineRouterQuery } from './router-query';

@@ -6,11 +6,11 @@ import {
 } from '../../data/router/parental-control/device-access.api';
 import type { RouterClient } from '../../data/router/router-client';
 import { getPausedDevicesStore, removePauses } from '../../data/store/paused-devices.store';
+import { ignoreFailure } from '../../domain/errors';
 import type { NetDevice } from '../../domain/network/net-device';
 import { familyDeviceSchema, type FamilyDevice } from '../../domain/parental-control/family-device';
 import { defineRouterSingleton, type AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
-import { ignoreFailure } from '../../domain/errors';
 
 // The host list shows the old state for 10 to 13 s after a write.
 const HOST_LIST_LAG_MS = 20_000;

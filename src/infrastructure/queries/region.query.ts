@@ -1,8 +1,8 @@
 import { fetchRegion } from '../../data/router/region.api';
-import { regionSchema, type Region } from '../../domain/routers/region';
-import { defineRouterQuery } from './router-query';
 import type { RouterClient } from '../../data/router/router-client';
+import { regionSchema, type Region } from '../../domain/routers/region';
 import type { AppContext } from '../app-context';
+import { defineRouterQuery } from './router-query';
 
 /** A refused setting keeps its last value, so that numbers still match their contacts. */
 async function syncRegion(client: RouterClient, app: AppContext): Promise<Region> {

@@ -7,12 +7,12 @@ import {
   markMessage,
   writeMachineEnabled,
 } from '../../data/router/voicemail.api';
+import { writeFile } from '../../data/storage/files';
 import { getRecordingPath, removeRecordings } from '../../data/storage/recording-files';
 import { AppError } from '../../domain/errors';
 import { mailboxSchema, type Mailbox, type Voicemail } from '../../domain/voicemail/voicemail';
 import { defineRouterLock, type AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';
-import { writeFile } from '../../data/storage/files';
 
 // A write must not use an index that was read before another write.
 const runExclusively = defineRouterLock();

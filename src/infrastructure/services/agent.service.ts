@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { AgentClient, type AgentPairing } from '../../data/agent/agent-client';
+import { removeDirectory, writeFile } from '../../data/storage/files';
 import type { ImageSize, SystemAction } from '../../domain/computers/agent';
 import { getComputerPrefix, type Computer } from '../../domain/computers/computer';
 import { AppError } from '../../domain/errors';
@@ -7,7 +8,6 @@ import type { SocketAddress } from '../../domain/platform/sockets';
 import type { AppContext } from '../app-context';
 import { updateComputer } from './computers.service';
 import { readSecret, writeSecret } from './secrets.service';
-import { removeDirectory, writeFile } from '../../data/storage/files';
 
 export function getAgentAddress({ id, ip, agentPort }: Computer): SocketAddress {
   if (!ip) {

@@ -1,9 +1,9 @@
+import { ignoreFailure } from '../../domain/errors';
 import type { AppContext } from '../app-context';
 import { getPollingPushChannel } from '../notifications/polling-push-channel';
 import { getHomeScreenPublisher } from '../widgets/home-screen-publisher';
 import { refreshWidgetData } from '../widgets/widgets.service';
 import { recordTemperatureHistoryIfDue } from './temperature-history.service';
-import { ignoreFailure } from '../../domain/errors';
 
 type RouterTask = (app: AppContext, routerId: string) => Promise<void>;
 

@@ -1,10 +1,10 @@
+import { removeDirectory } from '../../data/storage/files';
 import { getComputersStore } from '../../data/store/computers.store';
 import { getComputerPrefix, type Computer } from '../../domain/computers/computer';
 import type { CommandSettings, ComputerSettings } from '../../domain/computers/computer-forms';
 import { AppError } from '../../domain/errors';
 import type { AppContext } from '../app-context';
 import { removeSecret } from './secrets.service';
-import { removeDirectory } from '../../data/storage/files';
 
 function assertUniqueMac(computers: Computer[], { id, mac }: Computer): void {
   const duplicate = computers.find(other => other.mac === mac && other.id !== id);

@@ -13,8 +13,8 @@ import type { AccessSettings } from '../../domain/routers/router-forms';
 import { isSupportedRouter } from '../../domain/routers/router-support';
 import type { AppContext } from '../app-context';
 import { readCurrentSsid } from '../connection/phone-location';
-import { runWithCertificate, type RouterCandidate } from './router-probe.service';
 import { savePassword } from './router-data.service';
+import { runWithCertificate, type RouterCandidate } from './router-probe.service';
 
 /** A candidate whose certificate the user approved, and that accepted the credentials. */
 export interface VerifiedLogin {

@@ -3,6 +3,7 @@ import { AppError, ignoreRefusal } from '../../../domain/errors';
 import { parseMacAddress } from '../../../domain/network/mac-address';
 import { parseJson } from '../../json';
 import { HOST_FILTER_SERVICE } from '../actions/parental-control.actions';
+import { readBack } from '../read-back';
 import type { RouterClient } from '../router-client';
 import {
   findAttribute,
@@ -12,7 +13,6 @@ import {
   parseClosedElements,
 } from './html';
 import { fetchPage, submitPage } from './web-pages';
-import { readBack } from '../read-back';
 
 // Before FRITZ!OS 8.20, only the web UI's device table has the profile of each device.
 

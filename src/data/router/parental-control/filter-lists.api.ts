@@ -6,9 +6,9 @@ import {
   type FilterList,
 } from '../../../domain/parental-control/filter-entry';
 import { parseJson } from '../../json';
+import { readBack } from '../read-back';
 import type { RouterClient } from '../router-client';
 import { fetchPage, submitPage } from './web-pages';
-import { readBack } from '../read-back';
 
 const listPageSchema = z.object({
   data: z.object({

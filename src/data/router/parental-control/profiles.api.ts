@@ -9,6 +9,7 @@ import {
   type ProfileSettings,
   type ProfileSummary,
 } from '../../../domain/parental-control/profile';
+import { readBack } from '../read-back';
 import type { RouterClient } from '../router-client';
 import { fetchDevicesWithProfiles } from './device-access.api';
 import {
@@ -20,7 +21,6 @@ import {
 } from './profile-form';
 import { fetchProfileSummaries, fetchProfileTable } from './profile-list.api';
 import { fetchPage, submitPage } from './web-pages';
-import { readBack } from '../read-back';
 
 const FORM_PAGE = 'kids_profileedit';
 

@@ -8,10 +8,10 @@ import {
   HOST_FILTER_SERVICE,
   MARK_TICKET,
 } from '../actions/parental-control.actions';
+import { readBack } from '../read-back';
 import type { RouterClient } from '../router-client';
 import { createFormRequest } from '../web-login';
 import { fetchPage } from './web-pages';
-import { readBack } from '../read-back';
 
 const TICKET_CODE = /^\d{6}$/;
 

@@ -1,4 +1,5 @@
 import { fetchFaxDocument } from '../../../data/router/fax.api';
+import { removeDirectory, writeFile } from '../../../data/storage/files';
 import { getCallHistoryStore } from '../../../data/store/call-history.store';
 import { getFaxArchiveStore } from '../../../data/store/fax-archive.store';
 import { AppError, hasErrorCode } from '../../../domain/errors';
@@ -6,7 +7,6 @@ import { getFaxDirectory, getFaxPdfPath, type Fax } from '../../../domain/fax/fa
 import { dropFax, listFaxes, patchFax, putFax } from '../../../domain/fax/fax-archive';
 import type { AppContext } from '../../app-context';
 import { countPdfPages } from './pdf-page-count';
-import { removeDirectory, writeFile } from '../../../data/storage/files';
 
 export function updateFax(app: AppContext, fax: Fax, changes: Partial<Fax>): Promise<void> {
   return getFaxArchiveStore(app.storage, fax.routerId).update(archive =>

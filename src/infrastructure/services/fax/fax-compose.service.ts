@@ -1,5 +1,7 @@
 import { createFaxPdf } from '../../../data/fax/fax-pdf';
 import { encodeSffDocument, encodeSffPage } from '../../../data/fax/sff';
+import { writeFile } from '../../../data/storage/files';
+import { ignoreFailure } from '../../../domain/errors';
 import { getFaxDirectory, getFaxPdfPath, getFaxSffPath, type Fax } from '../../../domain/fax/fax';
 import { addPageHeader, createPageHeader } from '../../../domain/fax/page-header';
 import type { Bitmap } from '../../../domain/fax/page-layout';
@@ -8,8 +10,6 @@ import type { AppContext } from '../../app-context';
 import { regionQuery } from '../../queries/region.query';
 import type { FaxDraft } from './fax-draft';
 import { enqueueFax } from './fax-outbox.service';
-import { writeFile } from '../../../data/storage/files';
-import { ignoreFailure } from '../../../domain/errors';
 
 interface AddressedDraft extends Pick<Fax, 'number' | 'ownNumber'> {
   draft: FaxDraft;

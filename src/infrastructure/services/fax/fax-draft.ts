@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { createThumbnail } from '../../../data/fax/thumbnail';
+import { writeFile } from '../../../data/storage/files';
 import { AppError, ignoreFailure, type ErrorCode } from '../../../domain/errors';
 import { assertFileSize, assertPageCount, MAX_PAGE_COUNT } from '../../../domain/fax/fax-form';
 import { createPageBody, rotateHalfTurn } from '../../../domain/fax/page-body';
@@ -9,7 +10,6 @@ import type { DecodedImage, PickedFile } from '../../../domain/platform/fax';
 import { getRouterPrefix } from '../../../domain/routers/router';
 import { defineRouterSingleton, type AppContext } from '../../app-context';
 import { countPdfPages } from './pdf-page-count';
-import { writeFile } from '../../../data/storage/files';
 
 export type PageSource = 'camera' | 'pictures' | 'pdf';
 

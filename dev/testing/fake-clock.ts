@@ -1,0 +1,28 @@
+import { setImmediate as runMicrotasks } from 'node:timers/promises';
+import { addCleanup } from './cleanup';
+
+const MAX_TIMER_COUNT = 1000;
+
+/** Stops the clock at a fixed local time until the end of the test. */
+export function installFakeClock(): void {
+  jest.useFakeTimers({
+    now: new Date(2027, 0, 8, 12),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate', 'performance'],
+  });
+  addCleanup(() => jest.useRealTimers());
+}
+
+/** Settles like `promise`, and jumps to the next timer whenever nothing else can make progress. */
+export async function advanceUntilSettled<T>(promise: Promise<T>): Promise<T> {
+  let isSettled = false;
+  void Promise.allSettled([promise]).then(() => (isSettled = true));
+  await runMicrotasks();
+  for (let timerCount = 0; !isSettled; timerCount++) {
+    if (timerCount === MAX_TIMER_COUNT) {
+      throw new Error(`Promise is still pending after ${MAX_TIMER_COUNT} timers`);
+    }
+    jest.advanceTimersToNextTimer();
+    await runMicrotasks();
+  }
+  return promise;
+}

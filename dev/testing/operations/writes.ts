@@ -1,0 +1,6 @@
+import { FAMILY_WRITES } from './family-writes';
+import { NETWORK_WRITES } from './network-writes';
+import { PHONE_WRITES } from './phone-writes';
+
+/** Every write that a screen sends to a router. The restart is last, so they can run in sequence. */
+export const ROUTER_WRITES = [...PHONE_WRITES, ...FAMILY_WRITES, ...NETWORK_WRITES];
