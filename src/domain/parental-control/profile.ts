@@ -34,7 +34,12 @@ export const profileSettingsSchema = z.object({
   filterMode: z.enum(FILTER_MODES),
 });
 
-export const profileNameFormSchema = z.object({ name: nameField });
+// The limit of the router's own form.
+const MAX_PROFILE_NAME_LENGTH = 30;
+
+export const profileNameFormSchema = z.object({
+  name: nameField.max(MAX_PROFILE_NAME_LENGTH, 'validation.tooLong'),
+});
 
 export type ProfileSummary = z.infer<typeof profileSummarySchema>;
 export type ProfileSettings = z.infer<typeof profileSettingsSchema>;
