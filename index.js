@@ -21,7 +21,7 @@ void installCrashHandlers();
 
 const platform = { ...nativePlatform, widgetHost: createNativeWidgetHost(renderWidget) };
 const loadApp = createAppLoader(platform);
-// A notification tap needs its listener at once. `App` shows a failure.
+// A background launch renders nothing, and needs the services too. `App` shows a failure.
 void Promise.allSettled([loadApp()]);
 
 function Root() {

@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import type { Platform } from '../../src/domain/platform/platform';
 import type { AppContext } from '../../src/infrastructure/app-context';
+import { subscribeToLinks } from '../../src/infrastructure/services/links.service';
 import { startServices, type AppLoader } from '../../src/infrastructure/start-app';
 
 const METRICS = {
@@ -27,8 +28,10 @@ export async function renderRoot(platform: Platform, loadApp: AppLoader): Promis
 
 /** Starts the app's services and renders its screens, as index.js does. */
 export async function renderApp(app: AppContext): Promise<void> {
+  const loadApp = () => Promise.resolve(app);
+  subscribeToLinks(app.platform, loadApp);
   startServices(app);
-  await renderRoot(app.platform, () => Promise.resolve(app));
+  await renderRoot(app.platform, loadApp);
 }
 
 /** Waits for the enabled control with this role and accessible name, and presses it. */

@@ -13,7 +13,6 @@ export type AppLoader = () => Promise<AppContext>;
 
 /** Starts what runs for the lifetime of the process, with or without a screen. */
 export function startServices(app: AppContext): void {
-  subscribeToLinks(app);
   void startNotifications(app, getPollingPushChannel(app));
   superviseCallMonitors(app);
   getHomeScreenPublisher(app).start();
@@ -35,5 +34,8 @@ export function createAppLoader(platform: Platform): AppLoader {
       throw error;
     }
   }
-  return () => (appPromise ??= startApp());
+
+  const loadApp = () => (appPromise ??= startApp());
+  subscribeToLinks(platform, loadApp);
+  return loadApp;
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { parseAppLink, type AppLink } from '../../domain/links/app-link';
+import type { Platform } from '../../domain/platform/platform';
 import { defineSingleton, type AppContext } from '../app-context';
 
 /** Holds a link until the navigator has shown it. A link can arrive before any screen exists. */
@@ -31,6 +32,6 @@ export function subscribeToLinks(app: AppContext): void {
 /** Call it for each new window: on Android, the process can be older than the window. */
 export async function openInitialLink(app: AppContext): Promise<void> {
   await Promise.allSettled(
-    listLinkSources(app).map(async source => openUrl(app, await source.getInitialUrl())),
+    listLinkSources(app.platform).map(async source => openUrl(app, await source.getInitialUrl())),
   );
 }
