@@ -27,7 +27,14 @@ export function SwipeToDelete({
   const { t } = useTranslation();
   const styles = useStyles();
   const [swipedItemId, setSwipedItemId] = useState<string>();
+  const [resetCount, setResetCount] = useState(0);
   const label = t('common.delete');
+
+  // Mounting a Swipeable is slow, so a reused row gets a new one only when it was swiped.
+  if (swipedItemId !== undefined && swipedItemId !== itemId) {
+    setSwipedItemId(undefined);
+    setResetCount(resetCount + 1);
+  }
 
   // The button is mounted only in a swiped row, which keeps a long list light.
   const renderActions = () => (
@@ -50,7 +57,7 @@ export function SwipeToDelete({
 
   return (
     <Swipeable
-      key={itemId}
+      key={resetCount}
       overshootRight={false}
       renderRightActions={renderActions}
       childrenContainerStyle={styles.row}

@@ -27,6 +27,16 @@ export function formatClock(totalSec: number): string {
   return `${Math.floor(wholeSec / 60)}:${String(wholeSec % 60).padStart(2, '0')}`;
 }
 
+// `toLocaleString` would create a native formatter for each value.
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+
+function getNumberFormat(language: string, fractionDigits: number): Intl.NumberFormat {
+  return (numberFormats[`${language} ${fractionDigits}`] ??= new Intl.NumberFormat(language, {
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  }));
+}
+
 function createFormatters(t: TFunction, language: string, region: Region, today: string) {
   const locale = language === 'de' ? de : enGB;
   const formatTime = (dateTime: RouterDateTime) => dateTime.slice(11, 16).replace(/^0/, '');
@@ -53,10 +63,7 @@ function createFormatters(t: TFunction, language: string, region: Region, today:
     formatTimestamp: (timeMs: number) =>
       formatDateTime(toRouterDateTime(timeMs, region.utcOffsetMinutes)),
     formatDecimal: (value: number, fractionDigits = 0) =>
-      value.toLocaleString(language, {
-        minimumFractionDigits: fractionDigits,
-        maximumFractionDigits: fractionDigits,
-      }),
+      getNumberFormat(language, fractionDigits).format(value),
     formatPhoneNumber: (number: string) =>
       number ? formatPhoneNumber(number, region) : t('calls.withheld'),
     formatDuration: (durationSec: number): string => {

@@ -1,4 +1,6 @@
 import { WidgetsHelpScreen } from '../../screens/widgets/WidgetsHelpScreen';
 import { Stack } from '../routes';
 
-export const widgetsScreens = <Stack.Screen name="WidgetsHelp" component={WidgetsHelpScreen} />;
+export const widgetsScreens = (
+  <Stack.Screen name="WidgetsHelp" getComponent={() => WidgetsHelpScreen} />
+);

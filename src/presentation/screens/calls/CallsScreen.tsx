@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CallEntry } from '../../../domain/calls/call';
 import {
@@ -70,12 +70,15 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   }, [requestedType, navigation]);
 
   const isOffline = useIsOffline();
+  // The swipe gesture costs more than the rest of a row, so the first rows show without it.
+  const isFirstRender = useDeferredValue(false, true);
+  const canDelete = !isOffline && !isFirstRender;
   const deleteCall = useCallDeletion();
   const renderRow = useCallback(
     (call: CallEntry) => (
-      <CallRow call={call} directory={directory} onDelete={isOffline ? undefined : deleteCall} />
+      <CallRow call={call} directory={directory} onDelete={canDelete ? deleteCall : undefined} />
     ),
-    [directory, isOffline, deleteCall],
+    [directory, canDelete, deleteCall],
   );
 
   function renderPlaceholder() {
