@@ -19,14 +19,17 @@ function openUrl(app: AppContext, url: string | undefined): void {
   }
 }
 
-const listLinkSources = ({ platform }: AppContext) => [
+const listLinkSources = (platform: Platform) => [
   platform.links,
   platform.notificationTaps,
   platform.shortcutMenu,
 ];
 
-export function subscribeToLinks(app: AppContext): void {
-  listLinkSources(app).forEach(source => source.subscribe(url => openUrl(app, url)));
+/** On a cold start, iOS can report a notification tap before the app has loaded. */
+export function subscribeToLinks(platform: Platform, loadApp: () => Promise<AppContext>): void {
+  for (const source of listLinkSources(platform)) {
+    source.subscribe(url => void Promise.allSettled([loadApp().then(app => openUrl(app, url))]));
+  }
 }
 
 /** Call it for each new window: on Android, the process can be older than the window. */
