@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { formatPhoneNumber, normalizePhoneNumber, parseTypedNumber } from './phone-number';
+import {
+  formatPhoneNumber,
+  normalizePhoneNumber,
+  parsePhoneNumber,
+  parseTypedNumber,
+} from './phone-number';
 
 const BERLIN = { countryCode: '49', areaCode: '030' };
 
@@ -13,6 +18,18 @@ test.each([
 ])('normalises %s to E.164', text => {
   expect(normalizePhoneNumber(text, BERLIN)).toBe('+493023125103');
 });
+
+test.each(['41', '43', '49'])(
+  'normalises a domestic number of +%s as the parser does',
+  countryCode => {
+    fc.assert(
+      fc.property(fc.stringMatching(/^0[1-9]\d{5,11}$/), text => {
+        const region = { countryCode };
+        expect(normalizePhoneNumber(text, region)).toBe(parsePhoneNumber(text, region)?.number);
+      }),
+    );
+  },
+);
 
 test.each(['112', '116117', '**610', ''])('leaves the code %j as it is', code => {
   expect(normalizePhoneNumber(code, BERLIN)).toBe(code);

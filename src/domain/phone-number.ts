@@ -46,13 +46,27 @@ export function parsePhoneNumber(text: string, region: Region): PhoneNumber | un
     : undefined;
 }
 
+/** In these countries, a domestic number is a 0 followed by its digits after the calling code. */
+const DOMESTIC_NUMBER_BY_CALLING_CODE: Record<string, RegExp> = {
+  41: /^(?:\+41|0041|0)([1-9]\d{8})$/,
+  43: /^(?:\+43|0043|0)([1-9]\d{6,10})$/,
+  49: /^(?:\+49|0049|0)([1-9]\d{6,10})$/,
+};
+
+/** The usual numbers need no parser, which would take seconds for a large phone book on Hermes. */
+function convertToE164(text: string, region: Region): string | undefined {
+  const pattern = DOMESTIC_NUMBER_BY_CALLING_CODE[region.countryCode ?? ''];
+  const match = pattern?.exec(addAreaCode(stripFormatting(text), region));
+  return match ? `+${region.countryCode}${match[1]}` : parsePhoneNumber(text, region)?.number;
+}
+
 // Parsing is slow on Hermes, and lists compare the same numbers again and again.
 const normalizedNumbersByRegion = new WeakMap<Region, Map<string, string>>();
 
 /** Returns one value for all spellings of a number: E.164 where possible, else the dialled digits. */
 export function normalizePhoneNumber(text: string, region: Region): string {
   const cache = normalizedNumbersByRegion.get(region) ?? new Map<string, string>();
-  const number = cache.get(text) ?? parsePhoneNumber(text, region)?.number ?? stripFormatting(text);
+  const number = cache.get(text) ?? convertToE164(text, region) ?? stripFormatting(text);
   normalizedNumbersByRegion.set(region, cache.set(text, number));
   return number;
 }

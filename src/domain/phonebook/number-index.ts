@@ -14,6 +14,12 @@ function stripDialCodes(number: string): string {
   return stripFormatting(number).replace(/^\*31#|#$/g, '');
 }
 
+/** Runs for every stored number before the first row shows, so it strips a number only if needed. */
+function getSuffix(number: string): string {
+  const suffix = number.slice(-SUFFIX_LENGTH);
+  return /\D/.test(suffix) ? stripDialCodes(number).slice(-SUFFIX_LENGTH) : suffix;
+}
+
 function groupItems<T>(items: T[], getKey: (item: T) => string): Map<string, T[]> {
   const groups = new Map<string, T[]>();
   for (const item of items) {
@@ -50,9 +56,7 @@ export class NumberIndex<T extends { number: string }> {
       items.filter(item => isPrefixPattern(item.number)),
       item => toSearchableDigits(item.number.slice(0, -1), region),
     );
-    this.itemsBySuffix = groupItems(items, item =>
-      stripDialCodes(item.number).slice(-SUFFIX_LENGTH),
-    );
+    this.itemsBySuffix = groupItems(items, item => getSuffix(item.number));
   }
 
   /** Returns the exact matches, followed by the prefix patterns from the longest to the shortest. */
@@ -73,6 +77,9 @@ export class NumberIndex<T extends { number: string }> {
   }
 
   private listPrefixMatches(digits: string): T[] {
+    if (this.itemsByPrefix.size === 0) {
+      return [];
+    }
     return listPrefixes(toSearchableDigits(digits, this.region)).flatMap(
       prefix => this.itemsByPrefix.get(prefix) ?? [],
     );
