@@ -87,3 +87,9 @@ body {
   overflow: auto;
   font-size: 12px;
 }
+
+/* A covered screen keeps its size, as on a phone. FlashList would otherwise mount all of its rows. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
