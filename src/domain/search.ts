@@ -1,8 +1,14 @@
 import { toDomesticDigits, toSearchableDigits } from './phone-number';
 import type { Region } from './routers/region';
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 /** Removes case and accents, so that `GROSS` finds `Groß` and `muller` finds `Müller`. */
 export function foldText(text: string): string {
+  // Lists fold thousands of names, and most of them do not need the slow `normalize`.
+  if (PRINTABLE_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .toLowerCase()
     .normalize('NFD')
