@@ -22,7 +22,7 @@ import {
   setDeviceBlocked,
 } from '../../../src/infrastructure/services/device-access.service';
 import { JONAS_PROFILE_ID, MIA_PROFILE_ID } from '../test-family';
-import { createProfileSettings, createUniqueText, loadUnblockedDevice } from './inputs';
+import { createProfileSettings, createUniqueText, loadDevice, loadUnblockedDevice } from './inputs';
 import {
   defineOperation,
   READS_PROFILE_FORM,
@@ -31,12 +31,12 @@ import {
 } from './operation';
 
 const BLOCK_DEVICE = defineOperation('block a device', setDeviceBlocked, async context => ({
-  device: await loadUnblockedDevice(context),
+  device: await loadDevice(context),
   isBlocked: true,
 }));
 
 const ASSIGN_PROFILE = defineOperation('assign a profile', assignProfile, async context => ({
-  device: await loadUnblockedDevice(context),
+  device: await loadDevice(context),
   profileId: JONAS_PROFILE_ID,
 }));
 
@@ -89,9 +89,7 @@ export const FAMILY_WRITES: RouterOperation[] = [
     return { list: 'black' as const, domain };
   }),
 
-  defineOperation('grant extra time', grantExtraTime, async context => [
-    await loadUnblockedDevice(context),
-  ]),
+  defineOperation('grant extra time', grantExtraTime, async context => [await loadDevice(context)]),
   BLOCK_DEVICE,
   ASSIGN_PROFILE,
   defineOperation('resume a device', resumeDevices, async context => {

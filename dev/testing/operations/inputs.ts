@@ -59,9 +59,13 @@ export function createProfileSettings() {
   return { ...NEW_PROFILE_SETTINGS, name: createUniqueText('Profile ') };
 }
 
-export async function loadUnblockedDevice(context: TestApp) {
+export async function loadDevice(context: TestApp) {
   const devices = await reloadQuery(context, familyDevicesQuery);
-  const device = devices.find(({ name }) => name === 'Mia’s tablet')!;
+  return devices.find(({ name }) => name === 'Mia’s tablet')!;
+}
+
+export async function loadUnblockedDevice(context: TestApp) {
+  const device = await loadDevice(context);
   await setDeviceBlocked(context.app, context.routerId, { device, isBlocked: false });
   return device;
 }

@@ -33,6 +33,7 @@ import {
 import { loadRecording, voicemailQuery } from '../../../src/infrastructure/queries/voicemail.query';
 import { wifiClientsQuery, wifiQuery } from '../../../src/infrastructure/queries/wifi.query';
 import { wpsQuery } from '../../../src/infrastructure/queries/wps.query';
+import { approveCertificate } from '../../../src/infrastructure/services/certificate.service';
 import { saveFax } from '../../../src/infrastructure/services/fax/fax-archive.service';
 import {
   changeLogin,
@@ -59,6 +60,21 @@ export const ROUTER_READS: RouterOperation[] = [
     'description',
     refreshStaleDescription,
     ({ app, routerId }) => app.routers.updateRouter(routerId, () => ({ describedAt: 0 })),
+    NEEDS_NO_RIGHT,
+  ),
+  defineOperation(
+    'certificate approval',
+    approveCertificate,
+    ({ app, routerId }) => {
+      const { localHost: host, port, pins } = app.routers.getRouter(routerId);
+      const change = {
+        endpoint: 'tr064' as const,
+        address: { host, port },
+        approved: pins.tr064,
+        presented: pins.tr064,
+      };
+      return { change, allowsRenewal: false };
+    },
     NEEDS_NO_RIGHT,
   ),
   defineRefresh('region', regionQuery, NEEDS_NO_RIGHT),

@@ -66,7 +66,6 @@ export function clearCalls(app: AppContext, routerId: string): Promise<void> {
       await storeChangedCalls(client, app);
       await saveReferencedFaxes(app, routerId);
       await clearCallList(client);
-
       const finishedIds = new Set(
         store
           .getState()
