@@ -56,7 +56,6 @@ test.describe('on FRITZ!OS 8.20', () => {
     await phone.pressButton(/^Website filter /);
     await page.getByRole('radio', { name: 'Allow only listed sites' }).click();
     await phone.pressButton('Save');
-    await phone.pressButton('Assign devices: Lea');
     await phone.getField('Device name').fill('study');
     await page.getByRole('checkbox', { name: 'Study PC' }).click();
 

@@ -17,7 +17,6 @@ export const routers = {
   edit: {
     title: 'Router bearbeiten',
     saved: 'Router gespeichert',
-    name: 'Name',
     login: 'Anmeldung',
     loginSaved: 'Angemeldet',
     atHome: 'Zu Hause',

@@ -17,7 +17,6 @@ export const routers = {
   edit: {
     title: 'Edit router',
     saved: 'Router saved',
-    name: 'Name',
     login: 'Login',
     loginSaved: 'Signed in',
     atHome: 'At home',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHasLargeText } from '../hooks/useHasLargeText';
+import { SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { SurfaceCard } from './SurfaceCard';
 
@@ -14,28 +14,29 @@ interface HeaderCardProps {
 
 /** The first card of a detail screen. */
 export function HeaderCard({ leading, title, subtitle, trailing }: HeaderCardProps) {
-  const hasLargeText = useHasLargeText();
   return (
     <SurfaceCard style={styles.card}>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="heading" selectable>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="detail" color="secondaryText">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="heading" selectable>
+            {title}
           </AppText>
-        ) : null}
-        {hasLargeText && <View style={styles.stacked}>{trailing}</View>}
+          {subtitle ? (
+            <AppText variant="detail" color="secondaryText">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {!hasLargeText && trailing}
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1 },
-  stacked: { alignItems: 'flex-start' },
+  // Beside a long title, `trailing` moves to the next line.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,12 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
-import { AppText } from './AppText';
+import { BackButton } from './BackButton';
 import { ConnectionBanner } from './connection/ConnectionBanner';
-import { IconButton } from './IconButton';
 import { ScreenFrame } from './ScreenFrame';
+import { StackHeader } from './StackHeader';
 
 interface StackScreenProps {
   title: string;
@@ -25,28 +21,7 @@ export function StackScreen({
   hidesConnectionBanner,
   children,
 }: PropsWithChildren<StackScreenProps>) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const header = (
-    <View style={styles.header}>
-      <IconButton
-        icon="arrow-back-ios-new"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-      <AppText
-        variant="subheading"
-        role="heading"
-        isCentered
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      <View style={styles.action}>{action}</View>
-    </View>
-  );
+  const header = <StackHeader leading={<BackButton />} title={title} action={action} />;
 
   return (
     <ScreenFrame header={header} footer={footer}>
@@ -55,14 +30,3 @@ export function StackScreen({
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: 52,
-    paddingHorizontal: SPACING.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  title: { flex: 1 },
-  action: { minWidth: MIN_TOUCH_SIZE },
-});

@@ -12,10 +12,11 @@ import { QueryContent } from '../../components/QueryContent';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useRouterPageAction } from '../../hooks/useRouterPageAction';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
+import type { ScreenProps } from '../../navigation/routes';
 import { ProfileNameField, useProfileNameForm } from './ProfileNameField';
 import { ProfileRules } from './ProfileRules';
 
-export function NewProfileScreen() {
+export function NewProfileScreen({ navigation }: ScreenProps<'NewProfile'>) {
   const { t } = useTranslation();
   const routerPageAction = useRouterPageAction();
   // Reading the empty form shows whether a profile can be created before anything is typed.
@@ -39,6 +40,9 @@ export function NewProfileScreen() {
       error={save.error}
       isDirty={form.formState.isDirty || settings !== NEW_PROFILE_SETTINGS}
       isComplete={save.isSuccess}
+      onComplete={() =>
+        save.data && navigation.replace('ProfileAssignment', { profileId: save.data.id })
+      }
     >
       {isUnavailable ? (
         <EmptyView

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { FamilyDevice } from '../../../domain/parental-control/family-device';
 import { STANDARD_PROFILE_ID, type ProfileSummary } from '../../../domain/parental-control/profile';
 import { assignProfile } from '../../../infrastructure/services/device-access.service';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { CheckRow } from '../../components/CheckRow';
 import { StackScreen } from '../../components/StackScreen';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
@@ -29,7 +28,7 @@ function AssignmentRow({ device, profileId, profiles }: AssignmentRowProps) {
   const isMember = currentId === profileId;
 
   return (
-    <ListRow
+    <CheckRow
       role="checkbox"
       isChecked={isMember}
       isDisabled={isOffline || !device.ip}
@@ -39,12 +38,6 @@ function AssignmentRow({ device, profileId, profiles }: AssignmentRowProps) {
         device.ip
           ? currentProfile && formatProfileName(currentProfile)
           : t('family.devices.noAddress')
-      }
-      trailingIcon={
-        <Icon
-          name={isMember ? 'check-box' : 'check-box-outline-blank'}
-          color={isMember ? 'primary' : 'secondaryText'}
-        />
       }
       onPress={() =>
         write.mutate({ device, profileId: isMember ? STANDARD_PROFILE_ID : profileId })

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { displayName } from '../../../../app.json';
 import { version } from '../../../../package.json';
+import { AppMark } from '../../components/AppMark';
 import { AppText } from '../../components/AppText';
 import { HeaderCard } from '../../components/HeaderCard';
-import { IconBadge } from '../../components/IconBadge';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -17,7 +17,7 @@ export function AboutScreen() {
     <StackScreen title={t('settings.about.title')} hidesConnectionBanner>
       <ScrollContent>
         <HeaderCard
-          leading={<IconBadge name="router" size={56} />}
+          leading={<AppMark />}
           title={displayName}
           subtitle={t('settings.about.version', { version })}
         />

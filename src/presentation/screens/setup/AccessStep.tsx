@@ -36,7 +36,7 @@ export function AccessStep({
       action={{ label: t('common.continue'), onPress: () => void form.handleSubmit(onComplete)() }}
     >
       <CandidateRow candidate={candidate} />
-      <FormField form={form} name="name" label={t('routers.edit.name')} icon="home" />
+      <FormField form={form} name="name" label={t('common.name')} icon="home" />
       <FormField
         {...VERBATIM_INPUT}
         form={form}

@@ -10,7 +10,6 @@ import {
 } from '../../../infrastructure/services/router-probe.service';
 import { assertCanAddRouter } from '../../../infrastructure/services/setup.service';
 import { FormField } from '../../components/FormField';
-import { ErrorNotice } from '../../components/NoticeCard';
 import { SectionTitle } from '../../components/SectionTitle';
 import { VERBATIM_INPUT } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
@@ -44,6 +43,7 @@ export function FindRouterStep({
       step={1}
       title={t(isFirstRouter ? 'setup.find.welcome' : 'setup.find.title')}
       message={t('setup.find.message')}
+      error={selection.error}
       action={{
         label: t('setup.find.connect'),
         isLoading: selection.isPending,
@@ -62,7 +62,6 @@ export function FindRouterStep({
         enterKeyHint="go"
         onSubmitEditing={submitAddress}
       />
-      <ErrorNotice error={selection.error} />
     </WizardStep>
   );
 }

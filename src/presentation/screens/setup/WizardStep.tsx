@@ -3,13 +3,14 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, type LabeledAction } from '../../components/ActionButton';
+import { AppMark } from '../../components/AppMark';
 import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
+import { BackButton } from '../../components/BackButton';
+import { ErrorNotice } from '../../components/NoticeCard';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SPACING } from '../../constants/theme';
-import { AppMark } from './AppMark';
 
 const STEP_COUNT = 5;
 
@@ -18,6 +19,8 @@ interface WizardStepProps {
   title: string;
   message: string;
   action: LabeledAction;
+  /** Stands above the button, where the keyboard cannot cover it. */
+  error?: unknown;
 }
 
 export function WizardStep({
@@ -25,6 +28,7 @@ export function WizardStep({
   title,
   message,
   action,
+  error,
   children,
 }: PropsWithChildren<WizardStepProps>) {
   const { t } = useTranslation();
@@ -34,13 +38,7 @@ export function WizardStep({
 
   const header = (
     <View style={styles.header}>
-      {canGoBack && (
-        <IconButton
-          icon="arrow-back-ios-new"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
-      )}
+      {canGoBack && <BackButton />}
       <View style={styles.progress}>
         <ProgressBar label={stepLabel} fraction={step / STEP_COUNT} />
       </View>
@@ -50,8 +48,15 @@ export function WizardStep({
     </View>
   );
 
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <ActionButton {...action} />
+    </>
+  );
+
   return (
-    <ScreenFrame header={header} footer={<ActionButton {...action} />}>
+    <ScreenFrame header={header} footer={footer}>
       <ScrollContent>
         {step === 1 && <AppMark />}
         <View style={styles.heading}>

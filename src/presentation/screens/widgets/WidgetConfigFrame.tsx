@@ -1,11 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { WidgetKind } from '../../../domain/widgets/widget';
-import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { StackHeader } from '../../components/StackHeader';
 
 interface WidgetConfigFrameProps {
   kind: WidgetKind;
@@ -25,12 +23,10 @@ export function WidgetConfigFrame({
   const { t } = useTranslation();
   const header = (
     <>
-      <View style={styles.titleRow}>
-        <IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />
-        <AppText variant="subheading" role="heading" isCentered style={styles.title}>
-          {t(`widgets.kinds.${kind}`)}
-        </AppText>
-      </View>
+      <StackHeader
+        leading={<IconButton icon="close" label={t('common.cancel')} onPress={onCancel} />}
+        title={t(`widgets.kinds.${kind}`)}
+      />
       {routerTabs}
     </>
   );
@@ -40,13 +36,3 @@ export function WidgetConfigFrame({
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-  },
-  title: { flex: 1, marginRight: MIN_TOUCH_SIZE },
-});

@@ -1,21 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { WidgetKind } from '../../../domain/widgets/widget';
+import { CheckRow } from '../../components/CheckRow';
 import { EmptyView } from '../../components/EmptyView';
 import { GroupedList } from '../../components/GroupedList';
-import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
-import { ListRow } from '../../components/ListRow';
 import { ErrorNotice } from '../../components/NoticeCard';
 import { QueryPlaceholder } from '../../components/QueryContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { getSubjectBadge } from '../../widgets/WidgetParts';
 import { getOptionKey, type WidgetOption } from './useWidgetOptions';
-
-const SELECTION_ICONS = {
-  checkbox: { selected: 'check-box', unselected: 'check-box-outline-blank' },
-  radio: { selected: 'radio-button-checked', unselected: 'radio-button-unchecked' },
-} as const;
 
 interface WidgetOptionListProps {
   kind: Exclude<WidgetKind, 'calls'>;
@@ -44,19 +38,13 @@ export function WidgetOptionList({
       ? selectedKeys.filter(other => other !== key)
       : [...selectedKeys, key];
     return (
-      <ListRow
+      <CheckRow
         role={role}
         isChecked={isSelected}
         leading={<IconBadge {...getSubjectBadge(option.subject)} />}
         title={option.item.title}
         titleBadge={isSelected && role === 'checkbox' ? String(position) : undefined}
         subtitle={option.description}
-        trailing={
-          <Icon
-            name={SELECTION_ICONS[role][isSelected ? 'selected' : 'unselected']}
-            color={isSelected ? 'primary' : 'secondaryText'}
-          />
-        }
         onPress={() => onChange(role === 'checkbox' ? toggledKeys : [key])}
       />
     );

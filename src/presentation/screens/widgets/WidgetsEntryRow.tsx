@@ -8,6 +8,7 @@ export function WidgetsEntryRow() {
   return (
     <SettingsRow
       icon="widgets"
+      tone="warning"
       title={t('widgets.title')}
       subtitle={t('widgets.summary')}
       onPress={() => navigation.navigate('WidgetsHelp')}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import { APP_MARK } from '../../constants/app-mark';
+import { APP_MARK } from '../constants/app-mark';
 
-const DISPLAY_SIZE = 64;
+const DISPLAY_SIZE = 56;
 
 export function AppMark() {
   const { size, cornerRadius, background, strokeWidth, strokes } = APP_MARK;

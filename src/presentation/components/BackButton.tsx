@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="arrow-back-ios-new"
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
