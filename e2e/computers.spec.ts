@@ -159,3 +159,14 @@ test('executes nothing after a certificate change, until paired again', async ({
   await expect(phone.getButton('Shut down')).toBeEnabled();
   expect(home.agent.executor.commands).toEqual([]);
 });
+
+test('a double tap on Save adds the computer once', async ({ phone }) => {
+  await phone.launchWithRouter();
+  await phone.openTab('More');
+  await phone.pressButton(/Add computer/);
+  await phone.pressButton(/Study PC/);
+
+  await phone.getButton('Save').dblclick();
+
+  await expect(phone.getButton(/Set up remote control/)).toBeVisible();
+});

@@ -19,3 +19,7 @@ test.each([
 test.each(['metzger', 'gross metzger', '040', '.*'])('does not match the query %j', query => {
   expect(createSearchMatcher(query, BERLIN)(BAKERY)).toBe(false);
 });
+
+test('matches a typographic apostrophe with a typed one', () => {
+  expect(createSearchMatcher("mia's")(createSearchKey('Mia’s tablet'))).toBe(true);
+});

@@ -3,7 +3,7 @@ import type { Region } from './routers/region';
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
-/** Removes case and accents, so that `GROSS` finds `Groß` and `muller` finds `Müller`. */
+/** Folds case, accents and apostrophes: `GROSS` finds `Groß`, and `muller's` finds `Müller’s`. */
 export function foldText(text: string): string {
   // Lists fold thousands of names, and most of them do not need the slow `normalize`.
   if (PRINTABLE_ASCII.test(text)) {
@@ -13,7 +13,8 @@ export function foldText(text: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ß/g, 'ss');
+    .replace(/ß/g, 'ss')
+    .replace(/[‘’]/g, "'");
 }
 
 /** What a search compares, computed once for each list item. */

@@ -1,10 +1,12 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query';
 import type { AppLifecycle } from '../../domain/platform/device';
 
 // Long enough that the components of one screen share a fetch.
 const DEFAULT_STALE_TIME_MS = 1000;
 
 export function createQueryClient(lifecycle: AppLifecycle): QueryClient {
+  // With the default timer, a second tap can arrive before its button knows that a write is pending.
+  notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
   focusManager.setFocused(lifecycle.isForeground());
   lifecycle.subscribe(isForeground => focusManager.setFocused(isForeground));
 

@@ -16,6 +16,7 @@ import { ActionTile, ActionTileRow } from '../../components/ActionTile';
 import { EmptyView } from '../../components/EmptyView';
 import { FilterTabs } from '../../components/FilterTabs';
 import { GroupedList } from '../../components/GroupedList';
+import { NoResultsView } from '../../components/NoResultsView';
 import { NoticeCard } from '../../components/NoticeCard';
 import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryContent';
 import { TabScreen } from '../../components/TabScreen';
@@ -91,9 +92,7 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
       );
     }
     return (
-      <EmptyView
-        icon="search-off"
-        title={t('common.noResults')}
+      <NoResultsView
         message={t('calls.noMatches.message')}
         action={{ label: t('calls.noMatches.action'), onPress: () => setFilter(NO_CALL_FILTER) }}
       />
