@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { ignoreFailure } from '../../domain/errors';
 import { parseAppLink, type AppLink } from '../../domain/links/app-link';
 import type { Platform } from '../../domain/platform/platform';
 import { defineSingleton, type AppContext } from '../app-context';
@@ -28,7 +29,7 @@ const listLinkSources = (platform: Platform) => [
 /** On a cold start, iOS can report a notification tap before the app has loaded. */
 export function subscribeToLinks(platform: Platform, loadApp: () => Promise<AppContext>): void {
   for (const source of listLinkSources(platform)) {
-    source.subscribe(url => void Promise.allSettled([loadApp().then(app => openUrl(app, url))]));
+    source.subscribe(url => void ignoreFailure(loadApp().then(app => openUrl(app, url))));
   }
 }
 
