@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { AppError } from '../../domain/errors';
 import { routerSchema, type Router } from '../../domain/routers/router';
-import type { RecordStorage } from '../storage/record-storage';
+import type { RecordStorage, RecordStore } from '../storage/record-storage';
 
 function ensureDefault(routers: Router[]): Router[] {
   return routers.some(router => router.isDefault)
@@ -42,3 +42,13 @@ export function createRoutersStore(storage: RecordStorage) {
 }
 
 export type RoutersStore = ReturnType<typeof createRoutersStore>;
+
+/** The ids of the routers that had data when an unreadable router list was replaced. */
+export function getLostRoutersStore(storage: RecordStorage): RecordStore<string[]> {
+  return storage.getStore({
+    name: 'lost-routers',
+    kind: 'userData',
+    schema: z.array(z.string()),
+    initialValue: [],
+  });
+}

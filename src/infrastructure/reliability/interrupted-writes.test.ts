@@ -161,3 +161,13 @@ test('nothing is removed while the router list is unreadable', async () => {
 
   expect(await readInstallation(relaunched)).toEqual({ ...UNCHANGED, logins: [] });
 });
+
+test('the records and files of a lost router survive a new setup', async () => {
+  const { phone, platform } = await startUsedApp();
+  platform.keyValueStore.values.set('routers', '{"version":1,"da');
+  const relaunched = await launchHeadless(phone);
+
+  await addSampleRouter(relaunched.app);
+
+  expect(await readInstallation(relaunched)).toEqual({ ...UNCHANGED, secretCount: 1 });
+});

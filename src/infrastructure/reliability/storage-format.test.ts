@@ -16,7 +16,7 @@ import { getDeviceIconsStore } from '../../data/store/device-icons.store';
 import { getFaxArchiveStore } from '../../data/store/fax-archive.store';
 import { getPausedDevicesStore } from '../../data/store/paused-devices.store';
 import { getPreferencesStore } from '../../data/store/preferences.store';
-import { createRoutersStore } from '../../data/store/routers.store';
+import { createRoutersStore, getLostRoutersStore } from '../../data/store/routers.store';
 import {
   getFavoriteDevicesStore,
   getTariffStore,
@@ -125,6 +125,12 @@ test('finds the secrets that the records refer to', async () => {
   const secrets = await Promise.all(keys.map(key => readSecret(platform, key)));
 
   expect(secrets).toEqual(['lindenweg12', '73918', '7K2M-9QXD-4HTB-W6RC-1ZP0']);
+});
+
+test('opens the list of lost routers', async () => {
+  const { app } = await launchWithSnapshot();
+
+  expect(getLostRoutersStore(app.storage).getState()).toEqual(['previous']);
 });
 
 test('opens the issued tickets', async () => {

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { getLostRoutersStore } from '../../data/store/routers.store';
 import { getRouterPrefix, parseRouterId, ROUTERS_DIRECTORY } from '../../domain/routers/router';
 import { defineSingleton, type AppContext } from '../app-context';
 import { writeSecret } from './secrets.service';
@@ -18,6 +19,16 @@ function isOrphaned(app: AppContext, key: string): boolean {
   return routerId !== undefined && app.routers.getState().every(({ id }) => id !== routerId);
 }
 
+/** The user never deleted a lost router, so its history and files stay for a later recovery. */
+function isRemovable(app: AppContext, key: string): boolean {
+  const lostRouterIds = getLostRoutersStore(app.storage).getState();
+  return isOrphaned(app, key) && lostRouterIds.every(id => id !== parseRouterId(key));
+}
+
+function listRouterIds(keys: string[]): string[] {
+  return [...new Set(keys.flatMap(key => parseRouterId(key) ?? []))];
+}
+
 function isReplacedPassword(app: AppContext, key: string): boolean {
   return app.routers
     .getState()
@@ -32,15 +43,14 @@ async function removeOrphanedSecrets(app: AppContext): Promise<void> {
 }
 
 async function removeOrphanedRecords(app: AppContext): Promise<void> {
-  const orphanedKeys = app.storage.listKeys().filter(key => isOrphaned(app, key));
-  const routerIds = new Set(orphanedKeys.flatMap(key => parseRouterId(key) ?? []));
-  await Promise.allSettled([...routerIds].map(id => app.storage.removeRouterRecords(id)));
+  const routerIds = listRouterIds(app.storage.listKeys().filter(key => isRemovable(app, key)));
+  await Promise.allSettled(routerIds.map(id => app.storage.removeRouterRecords(id)));
 }
 
 async function removeOrphanedFiles(app: AppContext): Promise<void> {
   const { files } = app.platform;
   const paths = (await files.listDirectory(ROUTERS_DIRECTORY)).map(getRouterPrefix);
-  const orphanedPaths = paths.filter(path => isOrphaned(app, path));
+  const orphanedPaths = paths.filter(path => isRemovable(app, path));
   await Promise.allSettled(orphanedPaths.map(path => files.remove(path)));
 }
 
@@ -76,6 +86,9 @@ export async function savePassword(
   const runExclusively = getCleanupLock(app);
   try {
     await runExclusively(async () => {
+      if (app.routers.isCorrupt()) {
+        await getLostRoutersStore(app.storage).update(() => listRouterIds(app.storage.listKeys()));
+      }
       await writeSecret(app.platform, passwordRef, password);
       await saveRouter(passwordRef);
     });
