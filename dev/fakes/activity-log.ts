@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface Activity {
+interface Activity {
   /** What the phone did: `notification`, `speech`, `share`, `dial` and so on. */
   kind: string;
   text: string;

@@ -5,7 +5,7 @@ import { launchHeadless } from './running-app';
 import type { SimulatedApp } from './simulated-app';
 
 /** With `failure` one write rejects. With `termination` it never settles, nor does any later one. */
-export type Interruption = 'failure' | 'termination';
+type Interruption = 'failure' | 'termination';
 
 type Write = (...args: never[]) => Promise<void>;
 

@@ -8,7 +8,7 @@ const MIN_NEIGHBOR_COUNT = 3;
 // Shorter codes belong to large cities, whose neighbouring codes can lie far away.
 const RURAL_CODE_LENGTH = 4;
 
-export interface Area {
+interface Area {
   /** The area code without the trunk prefix. */
   code: string;
   names: { de: string; en: string };

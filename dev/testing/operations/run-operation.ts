@@ -9,7 +9,7 @@ import { startSimulatedApp } from '../simulated-app';
 import type { TestApp } from '../test-app';
 import type { Result, RouterOperation } from './operation';
 
-export interface Outcome {
+interface Outcome {
   result: Result;
   /** How often the router received one and the same write. */
   writeCount: number;

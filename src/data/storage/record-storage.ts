@@ -5,7 +5,7 @@ import type { KeyValueStore } from '../../domain/platform/storage';
 import { getRouterPrefix } from '../../domain/routers/router';
 import { parseRecord, serializeRecord, type RecordDefinition } from './record';
 
-export type ReadonlyStore<T> = Omit<StoreApi<T>, 'setState'>;
+type ReadonlyStore<T> = Omit<StoreApi<T>, 'setState'>;
 
 /** A zustand store whose state is one stored record. */
 export interface RecordStore<T> extends ReadonlyStore<T> {

@@ -49,7 +49,7 @@ function drawText(page: Bitmap, text: string, left: number): void {
   );
 }
 
-export interface PageHeader {
+interface PageHeader {
   parties: string;
   day: string;
 }

@@ -18,7 +18,7 @@ const LINK_TARGET_BY_TYPE = {
 } as const;
 
 /** The cached state of guest WiFi, an answering machine or a diversion. */
-export interface RouterSwitch {
+interface RouterSwitch {
   routerId: string;
   item: SwitchItem;
   isOn: boolean;

@@ -1,6 +1,6 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-export type HtmlElement = ReturnType<typeof DomUtils.getElementsByTagName>[number];
+type HtmlElement = ReturnType<typeof DomUtils.getElementsByTagName>[number];
 
 const UNSUBMITTED_INPUT_TYPES = ['submit', 'button', 'reset', 'image', 'file'];
 
