@@ -4,7 +4,7 @@ import { RADIUS } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { ChartFrame } from './ChartFrame';
 
-export interface ChartColumn {
+interface ChartColumn {
   /** Undefined is a gap, which looks different from zero. */
   value: number | undefined;
   /** Shown while the column is selected, and read by screen readers: "Saturday: 1.4 kWh". */

@@ -130,7 +130,7 @@ const useStyles = createThemedStyles(theme => ({
   texts: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   wrapped: { flexWrap: 'wrap' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   control: { paddingRight: SPACING.gap, flexDirection: 'row', alignItems: 'center' },
   pressed: { backgroundColor: theme.pressedOverlay },
   disabled: { opacity: DISABLED_OPACITY },

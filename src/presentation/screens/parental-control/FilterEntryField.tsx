@@ -10,13 +10,16 @@ import { addFilterDomains } from '../../../infrastructure/queries/filter-lists.q
 import { ActionButton } from '../../components/ActionButton';
 import { FormExitGuard } from '../../components/FormExitGuard';
 import { FormField } from '../../components/FormField';
+import { IconButton } from '../../components/IconButton';
 import { VERBATIM_INPUT } from '../../components/TextField';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 export function FilterEntryField({ list }: { list: FilterList }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const hasLargeText = useHasLargeText();
   const form = useForm({
     resolver: zodResolver(filterEntryFormSchema),
     defaultValues: { domains: '' },
@@ -32,6 +35,8 @@ export function FilterEntryField({ list }: { list: FilterList }) {
       void form.handleSubmit(({ domains }) => addition.mutate({ list, domains }))();
     }
   }
+
+  const addAction = { label: t('common.add'), isDisabled: isOffline, onPress: submitForm };
 
   return (
     <>
@@ -54,13 +59,11 @@ export function FilterEntryField({ list }: { list: FilterList }) {
         onChange={addition.reset}
         onSubmitEditing={submitForm}
         control={
-          <ActionButton
-            variant="text"
-            label={t('common.add')}
-            isDisabled={isOffline}
-            isLoading={addition.isPending}
-            onPress={submitForm}
-          />
+          hasLargeText ? (
+            <IconButton {...addAction} icon="add" color="primary" />
+          ) : (
+            <ActionButton {...addAction} variant="text" isLoading={addition.isPending} />
+          )
         }
       />
       <FormExitGuard isDirty={form.formState.isDirty} />

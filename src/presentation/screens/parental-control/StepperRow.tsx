@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ValueStepper } from '../../components/ValueStepper';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 interface StepperRowProps {
   label: string;
@@ -20,6 +21,7 @@ interface StepperRowProps {
 export function StepperRow(props: StepperRowProps) {
   const { label, value, valueText, isDisabled, onChange } = props;
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const createStep = (direction: 'decrease' | 'increase', nextValue: number) => ({
     label: t(`family.${direction}`, { label }),
     isDisabled: isDisabled || nextValue === value,
@@ -32,7 +34,7 @@ export function StepperRow(props: StepperRowProps) {
     return <ValueStepper valueText={valueText} decrement={decrement} increment={increment} />;
   }
   return (
-    <View style={styles.row}>
+    <View style={!hasLargeText && styles.row}>
       <AppText variant="bodyMedium" style={styles.label}>
         {label}
       </AppText>
@@ -50,5 +52,5 @@ export function StepperRow(props: StepperRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   label: { flexGrow: 1 },
-  value: { minWidth: 112 },
+  value: { flexGrow: 1, minWidth: 112 },
 });

@@ -72,14 +72,16 @@ function StandardCard(control: DeviceControl) {
   );
 }
 
-/** Without controls, the badges fit beside the name. */
+/** Without controls, the badges fit beside the name at the normal text size. */
 function UnreachableCard({ device }: DeviceControl) {
+  const hasLargeText = useHasLargeText();
   return (
     <SurfaceCard style={styles.card}>
       <DeviceListRow
         device={device}
-        control={<DeviceBadges device={device} style={styles.badgeColumn} />}
+        control={!hasLargeText && <DeviceBadges device={device} style={styles.badgeColumn} />}
       />
+      {hasLargeText && <DeviceBadges device={device} style={styles.section} />}
     </SurfaceCard>
   );
 }
