@@ -38,14 +38,17 @@ test('list widget', async ({ phone, home, router, captureScreen }) => {
   await captureScreen('widget-list-offline');
 });
 
-test('switch widget', async ({ phone, captureScreen }) => {
+test('switch widget', async ({ phone, page, captureScreen }) => {
   await phone.launch('widget=switch');
   await phone.getText('Guest WiFi').click();
   await captureScreen('widget-config-switch');
   await phone.pressButton('Save');
   await captureScreen('widget-switch');
-  await phone.launch('widget=switch');
-  await phone.pressButton('Cancel');
+  await page.evaluate(async () => {
+    const { routers } = (await window.preview).app;
+    await routers.removeRouter(routers.getState()[0]!.id);
+  });
+  await phone.getText('Not set up').waitFor();
   await captureScreen('widget-unconfigured');
 });
 
