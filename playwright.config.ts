@@ -6,7 +6,7 @@ export default defineConfig({
   globalSetup: './e2e/support/build-bundle.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

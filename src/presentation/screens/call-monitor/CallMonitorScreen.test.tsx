@@ -6,7 +6,6 @@ import {
   renderApp,
   waitForRemoval,
 } from '../../../../dev/testing/render-app';
-import { waitForMonitorStatus } from '../../../../dev/testing/running-app';
 import { addSecondRouter, startTestApp, type TestApp } from '../../../../dev/testing/test-app';
 import { formatAppLink } from '../../../domain/links/app-link';
 import { updateSettings } from '../../../infrastructure/services/settings.service';
@@ -24,7 +23,7 @@ async function renderScreen({ app, platform, router, routerId }: TestApp) {
 async function renderConnectedScreen() {
   const context = await startTestApp();
   await renderScreen(context);
-  await waitForMonitorStatus(context, 'connected');
+  await screen.findByText('Live');
   return context;
 }
 
