@@ -108,3 +108,19 @@ test('the control panel adds the sample router to the framed app', async ({ page
 
   await expect(page.frameLocator('iframe').getByText('Dental practice').first()).toBeVisible();
 });
+
+test('the address field stays in view above its error on a small phone', async ({
+  phone,
+  page,
+  home,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  home.network.moveTo('away');
+  await phone.launch();
+  await phone.getText('No router found').waitFor();
+
+  await phone.pressButton('Connect');
+  await phone.getText('Router not reachable').waitFor();
+
+  await expect(phone.getField('Router address')).toBeInViewport({ ratio: 1 });
+});

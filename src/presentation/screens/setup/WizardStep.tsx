@@ -57,7 +57,7 @@ export function WizardStep({
 
   return (
     <ScreenFrame header={header} footer={footer}>
-      <ScrollContent>
+      <ScrollContent keepsEndVisible={Boolean(error)}>
         {step === 1 && <AppMark />}
         <View style={styles.heading}>
           <AppText variant="title" role="heading">
