@@ -7,7 +7,7 @@ test('a swiped row is closed when the list reuses it', async ({ phone, page, rou
   await phone.launchWithRouter();
   await phone.pressButton('Search');
   await page.getByRole('searchbox').fill('Alpha');
-  await phone.swipeLeft(page.getByLabel(/^Alpha/));
+  await phone.revealDeleteButton(page.getByLabel(/^Alpha/));
   await phone.getButton('Delete').waitFor();
 
   await page.getByRole('searchbox').fill('Bravo');
