@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Platform } from './src/domain/platform/platform';
 import { redactError } from './src/domain/redact-error';
 import type { AppContext } from './src/infrastructure/app-context';
-import { openInitialLink } from './src/infrastructure/services/links.service';
+import { openInitialLink } from './src/infrastructure/services/app/links.service';
 import type { AppLoader } from './src/infrastructure/start-app';
 import { RootNavigator } from './src/presentation/navigation/RootNavigator';
 import { AppProviders } from './src/presentation/providers/AppProviders';

@@ -11,9 +11,9 @@ import { installCrashHandlers } from './src/infrastructure/native/crash-reporter
 import { registerForegroundServiceTask } from './src/infrastructure/native/notifications';
 import { nativePlatform } from './src/infrastructure/native/platform';
 import { registerHeadlessTask } from './src/infrastructure/native/scheduler';
-import { runBackgroundTask } from './src/infrastructure/services/background-task.service';
+import { runBackgroundTask } from './src/infrastructure/services/app/background-task.service';
+import { handleWidgetEvent } from './src/infrastructure/services/widgets/widgets.service';
 import { createAppLoader } from './src/infrastructure/start-app';
-import { handleWidgetEvent } from './src/infrastructure/widgets/widgets.service';
 import { WidgetConfigScreen } from './src/presentation/screens/widgets/WidgetConfigScreen';
 import { renderWidget } from './src/presentation/widgets/WidgetLayout';
 

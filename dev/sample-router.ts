@@ -1,11 +1,11 @@
 import { DEFAULT_HOST, DEFAULT_HTTPS_PORT } from '../src/domain/routers/router';
 import type { AppContext } from '../src/infrastructure/app-context';
-import { probeRouter } from '../src/infrastructure/services/router-probe.service';
+import { probeRouter } from '../src/infrastructure/services/routers/router-probe.service';
 import {
   addRouter,
   assertCanAddRouter,
   verifyLogin,
-} from '../src/infrastructure/services/setup.service';
+} from '../src/infrastructure/services/routers/setup.service';
 import { SAMPLE_LOGIN } from './sample-login';
 
 export interface SampleRouterOptions {

@@ -1,6 +1,6 @@
 import { toRouterDateTime } from '../../src/domain/routers/router-time';
 import type { AppContext } from '../../src/infrastructure/app-context';
-import { startNotifications } from '../../src/infrastructure/notifications/notifications.service';
+import { startNotifications } from '../../src/infrastructure/services/notifications/notifications.service';
 import type { FakePlatform } from '../fakes/fake-platform';
 import { FakePushChannel } from '../fakes/fake-push-channel';
 import { addSampleRouter } from '../sample-router';

@@ -2,7 +2,7 @@ import { getCallHistoryStore } from '../../src/data/store/call-history.store';
 import { ignoreFailure } from '../../src/domain/errors';
 import type { LocalNotification } from '../../src/domain/platform/notifications';
 import { callsQuery } from '../../src/infrastructure/queries/calls.query';
-import { updateSettings } from '../../src/infrastructure/services/settings.service';
+import { updateSettings } from '../../src/infrastructure/services/app/settings.service';
 import type { Fault } from '../fake-router/core/faults';
 import type { FakeCall } from '../fake-router/sample-calls';
 import { advanceUntilSettled } from './fake-clock';

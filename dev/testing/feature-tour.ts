@@ -6,22 +6,25 @@ import { getTariffStore } from '../../src/data/store/smart-home.store';
 import { setCallHidden } from '../../src/infrastructure/queries/calls.query';
 import { toggleFavoriteDevice } from '../../src/infrastructure/queries/smart-devices.query';
 import { startWps } from '../../src/infrastructure/queries/wps.query';
+import { updateSettings } from '../../src/infrastructure/services/app/settings.service';
 import {
   captureScreenshot,
   pairAgent,
   runSystemAction,
-} from '../../src/infrastructure/services/agent.service';
-import { identifyCaller } from '../../src/infrastructure/services/caller-lookup.service';
-import { saveCallthrough } from '../../src/infrastructure/services/callthrough.service';
-import { runCommand } from '../../src/infrastructure/services/command-runs.service';
-import { addCommand, addComputer } from '../../src/infrastructure/services/computers.service';
-import { setDeviceIcon } from '../../src/infrastructure/services/device-icons.service';
+} from '../../src/infrastructure/services/computers/agent.service';
+import { runCommand } from '../../src/infrastructure/services/computers/command-runs.service';
+import {
+  addCommand,
+  addComputer,
+} from '../../src/infrastructure/services/computers/computers.service';
+import { saveCallthrough } from '../../src/infrastructure/services/dialing/callthrough.service';
 import {
   placeCallthroughCall,
   placeDirectCall,
-} from '../../src/infrastructure/services/dialing.service';
-import { updateSettings } from '../../src/infrastructure/services/settings.service';
-import { configureWidget } from '../../src/infrastructure/widgets/widgets.service';
+} from '../../src/infrastructure/services/dialing/dialing.service';
+import { setDeviceIcon } from '../../src/infrastructure/services/network/device-icons.service';
+import { identifyCaller } from '../../src/infrastructure/services/phonebook/caller-lookup.service';
+import { configureWidget } from '../../src/infrastructure/services/widgets/widgets.service';
 import { FakeAgent } from '../fake-agent/fake-agent';
 import { KNOWN_PARTIES, UNKNOWN_NUMBERS } from '../fake-router/sample-household';
 import { SAMPLE_LOGIN } from '../sample-login';

@@ -10,7 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import type { Platform } from '../../src/domain/platform/platform';
 import type { AppContext } from '../../src/infrastructure/app-context';
-import { subscribeToLinks } from '../../src/infrastructure/services/links.service';
+import { subscribeToLinks } from '../../src/infrastructure/services/app/links.service';
 import { startServices, type AppLoader } from '../../src/infrastructure/start-app';
 
 const METRICS = {

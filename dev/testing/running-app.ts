@@ -1,9 +1,9 @@
 import type { MonitorStatus } from '../../src/domain/call-monitor/monitor-event';
 import type { Settings } from '../../src/domain/settings';
-import { getCallMonitor } from '../../src/infrastructure/call-monitor/call-monitor';
 import { callsQuery } from '../../src/infrastructure/queries/calls.query';
 import { regionQuery } from '../../src/infrastructure/queries/region.query';
-import { updateSettings } from '../../src/infrastructure/services/settings.service';
+import { updateSettings } from '../../src/infrastructure/services/app/settings.service';
+import { getCallMonitor } from '../../src/infrastructure/services/call-monitor/call-monitor';
 import { startServices } from '../../src/infrastructure/start-app';
 import { addCleanup } from './cleanup';
 import { launchApp, startTestApp, type TestApp } from './test-app';

@@ -1,8 +1,8 @@
 import { AgentClient } from '../../src/data/agent/agent-client';
 import { getComputersStore } from '../../src/data/store/computers.store';
 import type { ComputerSettings } from '../../src/domain/computers/computer-forms';
-import { pairAgent } from '../../src/infrastructure/services/agent.service';
-import { addComputer } from '../../src/infrastructure/services/computers.service';
+import { pairAgent } from '../../src/infrastructure/services/computers/agent.service';
+import { addComputer } from '../../src/infrastructure/services/computers/computers.service';
 import { FAKE_AGENT_ADDRESS, FakeAgent } from '../fake-agent/fake-agent';
 import { FakeNetwork } from '../fake-network';
 import { nodeCrypto } from '../node/node-transport';

@@ -1,5 +1,5 @@
 import { pinEndpoint } from '../../src/data/http/tls';
-import { RouterClient } from '../../src/data/router/router-client';
+import { RouterClient } from '../../src/data/router/client/router-client';
 import type { SecondFactorPrompt } from '../../src/domain/routers/second-factor';
 import { FakeNetwork } from '../fake-network';
 import { getControlUrl } from '../fake-router/core/services';

@@ -5,15 +5,15 @@ import type {
   WidgetTap,
 } from '../../src/domain/widgets/widget';
 import { smartDevicesQuery } from '../../src/infrastructure/queries/smart-devices.query';
-import { listRouterSwitches } from '../../src/infrastructure/widgets/router-switches';
+import { listRouterSwitches } from '../../src/infrastructure/services/widgets/router-switches';
 import {
   fetchResources,
   RESOURCES_BY_KIND,
-} from '../../src/infrastructure/widgets/widget-resources';
+} from '../../src/infrastructure/services/widgets/widget-resources';
 import {
   configureWidget,
   handleWidgetEvent,
-} from '../../src/infrastructure/widgets/widgets.service';
+} from '../../src/infrastructure/services/widgets/widgets.service';
 import { launchHeadless } from './running-app';
 import { startTestApp, type TestApp } from './test-app';
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { createMonitorParser } from '../../src/data/router/call-monitor.api';
+import { createMonitorParser } from '../../src/data/router/telephony/call-monitor.api';
 import type { CaptureCheck } from './capture-check';
 
 export const CAPTURE_CHECKS: CaptureCheck[] = [

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { SoapAction } from '../../src/data/router/soap';
-import { findChild, findChildren, getText, parseXml } from '../../src/data/router/xml';
+import type { SoapAction } from '../../src/data/router/client/soap';
+import { findChild, findChildren, getText, parseXml } from '../../src/data/router/client/xml';
 import { loadModules } from '../load-modules';
 
 interface Signature {

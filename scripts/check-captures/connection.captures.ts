@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { ResponseReader } from '../../src/data/http/http-response';
 import { GET_SECURITY_PORT } from '../../src/data/router/actions/device.actions';
-import { parseCallList } from '../../src/data/router/calls.api';
-import { parseBoxInfoFirmware, parseDescription } from '../../src/data/router/description.api';
-import { parseEnvelope } from '../../src/data/router/soap';
-import { parseSessionInfo } from '../../src/data/router/web-login';
+import { parseEnvelope } from '../../src/data/router/client/soap';
+import { parseSessionInfo } from '../../src/data/router/client/web-login';
+import {
+  parseBoxInfoFirmware,
+  parseDescription,
+} from '../../src/data/router/device/description.api';
+import { parseCallList } from '../../src/data/router/telephony/calls.api';
 import type { CaptureCheck } from './capture-check';
 
 export const CAPTURE_CHECKS: CaptureCheck[] = [

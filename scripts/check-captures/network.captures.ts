@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { parseHostList } from '../../src/data/router/hosts.api';
-import { parseSampleList, parseWebMonitor } from '../../src/data/router/total-traffic.api';
+import { parseHostList } from '../../src/data/router/network/hosts.api';
+import { parseSampleList, parseWebMonitor } from '../../src/data/router/network/total-traffic.api';
 import { netDeviceSchema } from '../../src/domain/network/net-device';
 import type { CaptureCheck } from './capture-check';
 

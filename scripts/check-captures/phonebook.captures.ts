@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { parseBlockList } from '../../src/data/router/block-list.api';
-import { encodeEditedContact } from '../../src/data/router/contact-encoder';
-import { parseContact, parseContactList } from '../../src/data/router/contact-parser';
-import { parseXml } from '../../src/data/router/xml';
+import { parseXml } from '../../src/data/router/client/xml';
+import { parseBlockList } from '../../src/data/router/phonebook/block-list.api';
+import { encodeEditedContact } from '../../src/data/router/phonebook/contact-encoder';
+import { parseContact, parseContactList } from '../../src/data/router/phonebook/contact-parser';
 import { toContactFormValues } from '../../src/domain/phonebook/contact-form';
 import type { CaptureCheck } from './capture-check';
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { parseMessageList } from '../../src/data/router/voicemail.api';
+import { parseMessageList } from '../../src/data/router/telephony/voicemail.api';
 import { listUnheard } from '../../src/domain/voicemail/voicemail';
 import type { CaptureCheck } from './capture-check';
 

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import type { Transport } from '../../src/data/http/http-channel';
 import { fetchCertificate, pinEndpoint } from '../../src/data/http/tls';
-import { RouterClient } from '../../src/data/router/router-client';
+import { RouterClient } from '../../src/data/router/client/router-client';
 import { parseHostAddress, parsePort } from '../../src/domain/routers/host-address';
 import { DEFAULT_HTTPS_PORT, DEFAULT_TR064_PORT } from '../../src/domain/routers/router';
 import { RESOURCE_READERS } from './resources';

@@ -1,12 +1,12 @@
-import { fetchCallList, fetchCallListUrl } from '../../src/data/router/calls.api';
-import { fetchDiversions } from '../../src/data/router/diversions.api';
-import { fetchHosts } from '../../src/data/router/hosts.api';
+import type { RouterClient } from '../../src/data/router/client/router-client';
+import { fetchHosts } from '../../src/data/router/network/hosts.api';
+import { fetchWifiBands } from '../../src/data/router/network/wifi.api';
 import { fetchAccessProfiles } from '../../src/data/router/parental-control/profiles.api';
-import { fetchPhonebooks } from '../../src/data/router/phonebook.api';
-import type { RouterClient } from '../../src/data/router/router-client';
-import { fetchSmartDevices } from '../../src/data/router/smart-home.api';
-import { fetchMailbox } from '../../src/data/router/voicemail.api';
-import { fetchWifiBands } from '../../src/data/router/wifi.api';
+import { fetchPhonebooks } from '../../src/data/router/phonebook/phonebook.api';
+import { fetchSmartDevices } from '../../src/data/router/smart-home/smart-home.api';
+import { fetchCallList, fetchCallListUrl } from '../../src/data/router/telephony/calls.api';
+import { fetchDiversions } from '../../src/data/router/telephony/diversions.api';
+import { fetchMailbox } from '../../src/data/router/telephony/voicemail.api';
 import { listContacts } from '../../src/domain/phonebook/phonebook';
 import type { RouterDescription } from '../../src/domain/routers/router';
 

@@ -11,8 +11,8 @@ import { createI18n } from '../i18n/create-i18n';
 import type { AppContext } from './app-context';
 import { ConnectionRegistry } from './connection/connection-registry';
 import { createQueryClient, refetchStaleQueries } from './queries/query-client';
-import { removeOrphanedData } from './services/router-data.service';
-import { refreshStaleDescription } from './services/routers.service';
+import { removeOrphanedData } from './services/routers/router-data.service';
+import { refreshStaleDescription } from './services/routers/routers.service';
 
 function createSecondFactorPrompt(
   platform: Platform,

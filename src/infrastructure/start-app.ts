@@ -1,13 +1,13 @@
 import { ignoreFailure } from '../domain/errors';
 import type { Platform } from '../domain/platform/platform';
 import type { AppContext } from './app-context';
-import { superviseCallMonitors } from './call-monitor/monitor-supervisor';
 import { initializeApp } from './initialize-app';
-import { startNotifications } from './notifications/notifications.service';
-import { getPollingPushChannel } from './notifications/polling-push-channel';
-import { runBackgroundTask } from './services/background-task.service';
-import { subscribeToLinks } from './services/links.service';
-import { getHomeScreenPublisher } from './widgets/home-screen-publisher';
+import { runBackgroundTask } from './services/app/background-task.service';
+import { subscribeToLinks } from './services/app/links.service';
+import { superviseCallMonitors } from './services/call-monitor/monitor-supervisor';
+import { startNotifications } from './services/notifications/notifications.service';
+import { getPollingPushChannel } from './services/notifications/polling-push-channel';
+import { getHomeScreenPublisher } from './services/widgets/home-screen-publisher';
 
 export type AppLoader = () => Promise<AppContext>;
 

@@ -20,7 +20,7 @@ import {
   pauseDevices,
   resumeDevices,
   setDeviceBlocked,
-} from '../../../src/infrastructure/services/device-access.service';
+} from '../../../src/infrastructure/services/parental-control/device-access.service';
 import { JONAS_PROFILE_ID, MIA_PROFILE_ID } from '../test-family';
 import { createProfileSettings, createUniqueText, loadDevice, loadUnblockedDevice } from './inputs';
 import {

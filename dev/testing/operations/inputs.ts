@@ -4,7 +4,7 @@ import { NEW_PROFILE_SETTINGS } from '../../../src/domain/parental-control/profi
 import { familyDevicesQuery } from '../../../src/infrastructure/queries/family-devices.query';
 import { phonebookQuery } from '../../../src/infrastructure/queries/phonebook.query';
 import { voicemailQuery } from '../../../src/infrastructure/queries/voicemail.query';
-import { setDeviceBlocked } from '../../../src/infrastructure/services/device-access.service';
+import { setDeviceBlocked } from '../../../src/infrastructure/services/parental-control/device-access.service';
 import { OWN_NUMBERS } from '../../fake-router/sample-household';
 import type { TestApp } from '../test-app';
 import { reloadQuery } from './operation';

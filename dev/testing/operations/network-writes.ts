@@ -16,12 +16,12 @@ import {
   enableAndStartWps,
   startWps,
 } from '../../../src/infrastructure/queries/wps.query';
-import { getCommandScheduler } from '../../../src/infrastructure/services/device-commands.service';
 import {
   reconnectInternet,
   restartRouter,
-} from '../../../src/infrastructure/services/router-control.service';
-import { updateRouter } from '../../../src/infrastructure/services/routers.service';
+} from '../../../src/infrastructure/services/network/router-control.service';
+import { updateRouter } from '../../../src/infrastructure/services/routers/routers.service';
+import { getCommandScheduler } from '../../../src/infrastructure/services/smart-home/device-commands.service';
 import { SAMPLE_AINS } from '../smart-home-app';
 import { STUDY_PC } from '../test-agent';
 import { createUniqueText } from './inputs';

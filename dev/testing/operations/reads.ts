@@ -33,12 +33,12 @@ import {
 import { loadRecording, voicemailQuery } from '../../../src/infrastructure/queries/voicemail.query';
 import { wifiClientsQuery, wifiQuery } from '../../../src/infrastructure/queries/wifi.query';
 import { wpsQuery } from '../../../src/infrastructure/queries/wps.query';
-import { approveCertificate } from '../../../src/infrastructure/services/certificate.service';
 import { saveFax } from '../../../src/infrastructure/services/fax/fax-archive.service';
+import { approveCertificate } from '../../../src/infrastructure/services/routers/certificate.service';
 import {
   changeLogin,
   refreshStaleDescription,
-} from '../../../src/infrastructure/services/routers.service';
+} from '../../../src/infrastructure/services/routers/routers.service';
 import { SAMPLE_LOGIN } from '../../sample-login';
 import { listAppFaxes } from '../fax-fixtures';
 import { SAMPLE_AINS } from '../smart-home-app';

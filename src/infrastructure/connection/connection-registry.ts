@@ -1,4 +1,4 @@
-import type { RouterClient } from '../../data/router/router-client';
+import type { RouterClient } from '../../data/router/client/router-client';
 import { RouterConnection, type ConnectionDependencies } from './router-connection';
 
 /** Holds one connection for each router, and renews them when the phone's situation changes. */

@@ -1,4 +1,4 @@
-import { RouterClient } from '../../data/router/router-client';
+import { RouterClient } from '../../data/router/client/router-client';
 import { AppError, CertificateMismatchError, isNetworkError } from '../../domain/errors';
 import type { Platform } from '../../domain/platform/platform';
 import type { Credentials, Router } from '../../domain/routers/router';

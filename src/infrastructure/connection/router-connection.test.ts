@@ -1,7 +1,7 @@
 import { launchApp, startTestApp, type TestApp } from '../../../dev/testing/test-app';
 import { waitUntil } from '../../../dev/testing/wait-until';
 import { callsQuery } from '../queries/calls.query';
-import { changeLogin, updateRouter } from '../services/routers.service';
+import { changeLogin, updateRouter } from '../services/routers/routers.service';
 
 function getState({ app, routerId }: TestApp) {
   return app.connections.getConnection(routerId).state.getState();

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { RouterClient } from '../../data/router/router-client';
+import type { RouterClient } from '../../data/router/client/router-client';
 import type { RoutersStore } from '../../data/store/routers.store';
 import { AppError, ignoreFailure } from '../../domain/errors';
 import type { Platform } from '../../domain/platform/platform';
@@ -7,7 +7,7 @@ import type { ConnectionState } from '../../domain/routers/connection-state';
 import type { Credentials, Router } from '../../domain/routers/router';
 import type { Route } from '../../domain/routers/routes';
 import type { SecondFactorPrompt } from '../../domain/routers/second-factor';
-import { readSecret } from '../services/secrets.service';
+import { readSecret } from '../services/app/secrets.service';
 import {
   assertRequestsAllowed,
   getFailureState,

@@ -1,5 +1,5 @@
 import type { PinnedEndpoint } from '../../data/http/tls';
-import type { RouterEndpoints } from '../../data/router/router-client';
+import type { RouterEndpoints } from '../../data/router/client/router-client';
 import type { CertificateMismatchError } from '../../domain/errors';
 import { matchesPin } from '../../domain/routers/certificate';
 import type { CertificateChange } from '../../domain/routers/connection-state';

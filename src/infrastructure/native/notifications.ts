@@ -7,7 +7,7 @@ import notifee, {
   type NotificationAndroid,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { escapeXml } from '../../data/router/xml';
+import { escapeXml } from '../../data/router/client/xml';
 import type { LinkSource } from '../../domain/platform/links';
 import type {
   ForegroundService,

@@ -4,7 +4,7 @@ import type { AgentStatus } from '../../domain/computers/agent';
 import type { Computer } from '../../domain/computers/computer';
 import { hasErrorCode } from '../../domain/errors';
 import type { AppContext } from '../app-context';
-import { createAgentClient, getAgentAddress } from '../services/agent.service';
+import { createAgentClient, getAgentAddress } from '../services/computers/agent.service';
 
 const POLL_INTERVAL_MS = 5000;
 

@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { addBlockRule, fetchBlockList, removeBlockRules } from '../../data/router/block-list.api';
-import { readBack } from '../../data/router/read-back';
-import type { RouterClient } from '../../data/router/router-client';
+import { readBack } from '../../data/router/client/read-back';
+import type { RouterClient } from '../../data/router/client/router-client';
+import {
+  addBlockRule,
+  fetchBlockList,
+  removeBlockRules,
+} from '../../data/router/phonebook/block-list.api';
 import { AppError } from '../../domain/errors';
 import {
   blockRuleSchema,

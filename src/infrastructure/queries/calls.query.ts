@@ -1,7 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { clearCallList, fetchCallList, fetchCallListUrl } from '../../data/router/calls.api';
-import { readBack } from '../../data/router/read-back';
-import type { RouterClient } from '../../data/router/router-client';
+import { readBack } from '../../data/router/client/read-back';
+import type { RouterClient } from '../../data/router/client/router-client';
+import {
+  clearCallList,
+  fetchCallList,
+  fetchCallListUrl,
+} from '../../data/router/telephony/calls.api';
 import { getCallHistoryStore } from '../../data/store/call-history.store';
 import type { CallEntry } from '../../domain/calls/call';
 import {

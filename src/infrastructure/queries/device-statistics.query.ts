@@ -1,7 +1,10 @@
+import {
+  fetchDeviceStatistics,
+  fetchIntradayEnergy,
+} from '../../data/router/smart-home/smart-home.api';
 import { deviceStatisticsSchema } from '../../data/router/smart-home/statistics-parser';
-import { fetchDeviceStatistics, fetchIntradayEnergy } from '../../data/router/smart-home.api';
 import { statSeriesSchema } from '../../domain/smart-home/stat-series';
-import { storeTemperatures } from '../services/temperature-history.service';
+import { storeTemperatures } from '../services/smart-home/temperature-history.service';
 import { defineRouterQuery } from './router-query';
 
 // The router refreshes its measurements about every two minutes.

@@ -3,7 +3,7 @@ import {
   fetchDialHelper,
   selectHomePhone,
   stopDialing,
-} from '../../data/router/dial-helper.api';
+} from '../../data/router/telephony/dial-helper.api';
 import { dialHelperSchema } from '../../domain/dialing/dial-helper';
 import { toDomesticDigits } from '../../domain/phone-number';
 import type { AppContext } from '../app-context';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fetchDiversions, writeDiversionEnabled } from '../../data/router/diversions.api';
+import { fetchDiversions, writeDiversionEnabled } from '../../data/router/telephony/diversions.api';
 import {
   diversionSchema,
   findDiversion,

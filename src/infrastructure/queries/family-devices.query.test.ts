@@ -1,5 +1,5 @@
 import { startTestFamily } from '../../../dev/testing/test-family';
-import { setDeviceBlocked } from '../services/device-access.service';
+import { setDeviceBlocked } from '../services/parental-control/device-access.service';
 import { createTimeUsageQuery } from './family-devices.query';
 import { hostsQuery } from './hosts.query';
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import type { RouterClient } from '../../data/router/client/router-client';
 import {
   fetchDevicesWithProfiles,
   fetchTimeUsage,
   fetchWriteTargets,
 } from '../../data/router/parental-control/device-access.api';
-import type { RouterClient } from '../../data/router/router-client';
 import { getPausedDevicesStore, removePauses } from '../../data/store/paused-devices.store';
 import { ignoreFailure } from '../../domain/errors';
 import type { NetDevice } from '../../domain/network/net-device';

@@ -2,8 +2,8 @@ import {
   fetchGuestAccess,
   writeGuestPassword,
   writeGuestSsid,
-} from '../../data/router/guest-access.api';
-import { findGuestInstance } from '../../data/router/wifi.api';
+} from '../../data/router/network/guest-access.api';
+import { findGuestInstance } from '../../data/router/network/wifi.api';
 import type { GuestCredentials } from '../../domain/network/guest-access';
 import type { AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';

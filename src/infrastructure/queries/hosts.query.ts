@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fetchHosts, wakeHost } from '../../data/router/hosts.api';
+import { fetchHosts, wakeHost } from '../../data/router/network/hosts.api';
 import { netDeviceSchema } from '../../domain/network/net-device';
 import type { AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';

@@ -1,4 +1,4 @@
-import { fetchInternetStatus } from '../../data/router/internet.api';
+import { fetchInternetStatus } from '../../data/router/network/internet.api';
 import { internetStatusSchema } from '../../domain/network/internet-status';
 import { defineRouterQuery } from './router-query';
 

@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { removeContact, writeContact, type ContactChange } from '../../data/router/contacts.api';
-import { assertSamePhonebook, fetchPhonebooks } from '../../data/router/phonebook.api';
-import type { RouterClient } from '../../data/router/router-client';
+import type { RouterClient } from '../../data/router/client/router-client';
+import {
+  removeContact,
+  writeContact,
+  type ContactChange,
+} from '../../data/router/phonebook/contacts.api';
+import { assertSamePhonebook, fetchPhonebooks } from '../../data/router/phonebook/phonebook.api';
 import { AppError } from '../../domain/errors';
 import {
   hasSameFields,

@@ -1,5 +1,5 @@
-import { fetchRegion } from '../../data/router/region.api';
-import type { RouterClient } from '../../data/router/router-client';
+import type { RouterClient } from '../../data/router/client/router-client';
+import { fetchRegion } from '../../data/router/device/region.api';
 import { regionSchema, type Region } from '../../domain/routers/region';
 import type { AppContext } from '../app-context';
 import { defineRouterQuery } from './router-query';

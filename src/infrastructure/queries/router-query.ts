@@ -1,6 +1,6 @@
 import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
 import { z, type ZodType } from 'zod';
-import type { RouterClient } from '../../data/router/router-client';
+import type { RouterClient } from '../../data/router/client/router-client';
 import type { RecordDefinition } from '../../data/storage/record';
 import type { AppContext } from '../app-context';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { RouterClient } from '../../data/router/router-client';
-import { fetchSmartDevices, writeDeviceCommand } from '../../data/router/smart-home.api';
+import type { RouterClient } from '../../data/router/client/router-client';
+import { fetchSmartDevices, writeDeviceCommand } from '../../data/router/smart-home/smart-home.api';
 import { getFavoriteDevicesStore } from '../../data/store/smart-home.store';
 import { AppError } from '../../domain/errors';
 import {

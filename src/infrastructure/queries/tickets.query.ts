@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 import { parseJson } from '../../data/json';
+import type { RouterClient } from '../../data/router/client/router-client';
 import {
   checkTicketUsed,
   fetchTicketPool,
@@ -8,7 +9,6 @@ import {
   reserveTicketCode,
 } from '../../data/router/parental-control/tickets.api';
 import { ignoreMissingPage } from '../../data/router/parental-control/web-pages';
-import type { RouterClient } from '../../data/router/router-client';
 import {
   ticketSchema,
   type Ticket,
@@ -16,7 +16,7 @@ import {
 } from '../../domain/parental-control/ticket';
 import { getRouterPrefix } from '../../domain/routers/router';
 import { defineRouterLock, type AppContext } from '../app-context';
-import { readSecret, writeSecret } from '../services/secrets.service';
+import { readSecret, writeSecret } from '../services/app/secrets.service';
 import { defineRouterQuery } from './router-query';
 
 const MAX_USED_TICKET_COUNT = 10;

@@ -1,5 +1,8 @@
-import { detectTrafficSource, fetchDeviceTraffic } from '../../data/router/device-traffic.api';
-import { fetchTotalTraffic } from '../../data/router/total-traffic.api';
+import {
+  detectTrafficSource,
+  fetchDeviceTraffic,
+} from '../../data/router/network/device-traffic.api';
+import { fetchTotalTraffic } from '../../data/router/network/total-traffic.api';
 import { AppError } from '../../domain/errors';
 import { defineRouterQuery } from './router-query';
 

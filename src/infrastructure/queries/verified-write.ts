@@ -1,5 +1,5 @@
-import { readBack } from '../../data/router/read-back';
-import type { RouterClient } from '../../data/router/router-client';
+import { readBack } from '../../data/router/client/read-back';
+import type { RouterClient } from '../../data/router/client/router-client';
 import { hasErrorCode } from '../../domain/errors';
 import type { AppContext } from '../app-context';
 

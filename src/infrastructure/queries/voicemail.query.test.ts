@@ -1,7 +1,7 @@
 import { launchApp, startTestApp } from '../../../dev/testing/test-app';
 import { getCallHistoryStore } from '../../data/store/call-history.store';
 import { findCallVoicemail } from '../../domain/voicemail/voicemail';
-import { deleteRouter } from '../services/routers.service';
+import { deleteRouter } from '../services/routers/routers.service';
 import { callsQuery } from './calls.query';
 import {
   deleteVoicemail,

@@ -1,4 +1,4 @@
-import type { RouterClient } from '../../data/router/router-client';
+import type { RouterClient } from '../../data/router/client/router-client';
 import {
   deleteMessage,
   fetchMailbox,
@@ -6,7 +6,7 @@ import {
   fetchRecording,
   markMessage,
   writeMachineEnabled,
-} from '../../data/router/voicemail.api';
+} from '../../data/router/telephony/voicemail.api';
 import { writeFile } from '../../data/storage/files';
 import { getRecordingPath, removeRecordings } from '../../data/storage/recording-files';
 import { AppError } from '../../domain/errors';

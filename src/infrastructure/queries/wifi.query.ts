@@ -5,7 +5,7 @@ import {
   fetchWifiClients,
   findGuestInstance,
   writeWifiEnabled,
-} from '../../data/router/wifi.api';
+} from '../../data/router/network/wifi.api';
 import { hasErrorCode } from '../../domain/errors';
 import { wifiBandSchema, type WifiBand } from '../../domain/network/wifi-band';
 import type { AppContext } from '../app-context';

@@ -1,5 +1,5 @@
-import type { RouterClient } from '../../data/router/router-client';
-import { enableWps, fetchWpsStatus, writeWpsActive } from '../../data/router/wps.api';
+import type { RouterClient } from '../../data/router/client/router-client';
+import { enableWps, fetchWpsStatus, writeWpsActive } from '../../data/router/network/wps.api';
 import { getWpsSessionStore } from '../../data/store/wps-session.store';
 import { applyWpsStatus } from '../../domain/network/wps';
 import type { AppContext } from '../app-context';

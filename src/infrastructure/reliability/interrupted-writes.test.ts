@@ -9,11 +9,11 @@ import {
   startSimulatedApp,
   type SimulatedApp,
 } from '../../../dev/testing/simulated-app';
-import { fetchDiversions } from '../../data/router/diversions.api';
+import { fetchDiversions } from '../../data/router/telephony/diversions.api';
 import { getCallHistoryStore } from '../../data/store/call-history.store';
 import { loadRecording } from '../queries/voicemail.query';
-import { saveCallthrough } from '../services/callthrough.service';
-import { changeLogin, deleteRouter } from '../services/routers.service';
+import { saveCallthrough } from '../services/dialing/callthrough.service';
+import { changeLogin, deleteRouter } from '../services/routers/routers.service';
 
 /** A router with a password, a PIN, two records and a recording. */
 async function startUsedApp(): Promise<SimulatedApp> {

@@ -4,8 +4,8 @@ import { ROUTER_READS } from '../../../dev/testing/operations/reads';
 import { runWithFaultAtEachRequest, toResult } from '../../../dev/testing/operations/run-operation';
 import { ROUTER_WRITES } from '../../../dev/testing/operations/writes';
 import { SECOND_ROUTER_SETUP, startSimulatedApp } from '../../../dev/testing/simulated-app';
-import { fetchDiversions } from '../../data/router/diversions.api';
-import { fetchSmartDevices } from '../../data/router/smart-home.api';
+import { fetchSmartDevices } from '../../data/router/smart-home/smart-home.api';
+import { fetchDiversions } from '../../data/router/telephony/diversions.api';
 
 const NO_DAMAGE = { isWithinTimeout: true, isCacheDamaged: false };
 

@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import { FakeFileStore, FakeKeyValueStore } from '../../../dev/fakes/fake-storage';
 import { runFeatureTour } from '../../../dev/testing/feature-tour';
-import { deleteRouter } from '../services/routers.service';
+import { deleteRouter } from '../services/routers/routers.service';
 
 function toText(value: unknown): string {
   return inspect(value, { depth: null, maxArrayLength: null, maxStringLength: null });

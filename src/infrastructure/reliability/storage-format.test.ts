@@ -43,8 +43,8 @@ import { smartDevicesQuery } from '../queries/smart-devices.query';
 import { getOwnTicketsOptions } from '../queries/tickets.query';
 import { loadRecording, voicemailQuery } from '../queries/voicemail.query';
 import { wifiQuery } from '../queries/wifi.query';
+import { readSecret } from '../services/app/secrets.service';
 import { saveFax } from '../services/fax/fax-archive.service';
-import { readSecret } from '../services/secrets.service';
 
 const AIN = '11630 0200001';
 

@@ -5,7 +5,7 @@ import type { CallerDirectory } from '../../domain/phonebook/caller-directory';
 import { blockListQuery } from '../../infrastructure/queries/block-list.query';
 import { phonebookQuery } from '../../infrastructure/queries/phonebook.query';
 import { regionQuery } from '../../infrastructure/queries/region.query';
-import { getCallerDirectory } from '../../infrastructure/services/caller-lookup.service';
+import { getCallerDirectory } from '../../infrastructure/services/phonebook/caller-lookup.service';
 import { useApp, useRouterId } from './useApp';
 import { useCachedRouterData } from './useRouterQuery';
 

@@ -1,7 +1,7 @@
 import {
   placeCallthroughCall,
   placeDirectCall,
-} from '../../infrastructure/services/dialing.service';
+} from '../../infrastructure/services/dialing/dialing.service';
 import { useAppNavigation } from '../navigation/routes';
 import { useAppMutation, useRouterMutation } from './useAppMutation';
 import { useCallthroughConfig } from './useCallthroughConfig';

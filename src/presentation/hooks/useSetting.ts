@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { Settings } from '../../domain/settings';
-import { updateSettings } from '../../infrastructure/services/settings.service';
+import { updateSettings } from '../../infrastructure/services/app/settings.service';
 import { useApp } from './useApp';
 import { useAppMutation } from './useAppMutation';
 

@@ -3,7 +3,7 @@ import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { AppLink } from '../../domain/links/app-link';
-import { getPendingLinkStore } from '../../infrastructure/services/links.service';
+import { getPendingLinkStore } from '../../infrastructure/services/app/links.service';
 import { useApp } from '../hooks/useApp';
 import { ActiveRouterIdContext } from '../providers/contexts';
 import { useToast } from '../providers/ToastProvider';

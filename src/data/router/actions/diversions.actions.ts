@@ -1,4 +1,4 @@
-import { defineAction } from '../soap';
+import { defineAction } from '../client/soap';
 
 export const GET_DEFLECTIONS = defineAction({
   service: 'X_AVM-DE_OnTel',

@@ -1,4 +1,4 @@
-import { defineAction } from '../soap';
+import { defineAction } from '../client/soap';
 
 export const CREATE_URL_SID = defineAction({
   service: 'DeviceConfig',

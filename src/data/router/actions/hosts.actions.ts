@@ -1,4 +1,4 @@
-import { defineAction } from '../soap';
+import { defineAction } from '../client/soap';
 
 export const GET_HOST_LIST_PATH = defineAction({
   service: 'Hosts',

@@ -1,4 +1,4 @@
-import { defineAction } from '../soap';
+import { defineAction } from '../client/soap';
 
 export const GET_DEFAULT_CONNECTION_SERVICE = defineAction({
   service: 'Layer3Forwarding',

@@ -1,4 +1,4 @@
-import { defineAction } from '../soap';
+import { defineAction } from '../client/soap';
 
 export const HOST_FILTER_SERVICE = 'X_AVM-DE_HostFilter';
 

@@ -1,4 +1,4 @@
-import { defineAction } from '../soap';
+import { defineAction } from '../client/soap';
 
 export const SET_SECOND_FACTOR_CONFIG = defineAction({
   service: 'X_AVM-DE_Auth',

@@ -10,8 +10,8 @@ import {
   GET_HOST_FILTER_ENTRY,
   HOST_FILTER_SERVICE,
 } from '../actions/parental-control.actions';
-import { fetchHosts } from '../hosts.api';
-import type { RouterClient } from '../router-client';
+import type { RouterClient } from '../client/router-client';
+import { fetchHosts } from '../network/hosts.api';
 import { assignInDeviceTable, blockInDeviceTable, fetchAccessByMac } from './device-table.api';
 
 /** FRITZ!OS 8.25 reports the guest profile for a home network host in the standard profile. */

@@ -3,8 +3,8 @@ import { AppError, ignoreRefusal } from '../../../domain/errors';
 import { parseMacAddress } from '../../../domain/network/mac-address';
 import { parseJson } from '../../json';
 import { HOST_FILTER_SERVICE } from '../actions/parental-control.actions';
-import { readBack } from '../read-back';
-import type { RouterClient } from '../router-client';
+import { readBack } from '../client/read-back';
+import type { RouterClient } from '../client/router-client';
 import {
   findAttribute,
   findElements,

@@ -6,8 +6,8 @@ import {
   type FilterList,
 } from '../../../domain/parental-control/filter-entry';
 import { parseJson } from '../../json';
-import { readBack } from '../read-back';
-import type { RouterClient } from '../router-client';
+import { readBack } from '../client/read-back';
+import type { RouterClient } from '../client/router-client';
 import { fetchPage, submitPage } from './web-pages';
 
 const listPageSchema = z.object({

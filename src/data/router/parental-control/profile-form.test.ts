@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { repeatForWeek } from '../../../domain/parental-control/time-plan';
-import { escapeXml } from '../xml';
+import { escapeXml } from '../client/xml';
 import { applyChanges, parseProfileForm, readSettings } from './profile-form';
 
 function createFormHtml(controls = ''): string {

@@ -7,8 +7,8 @@ import {
 } from '../../../domain/parental-control/profile';
 import { toTimePlan } from '../../../domain/parental-control/time-plan';
 import { GET_FILTER_PROFILES } from '../actions/parental-control.actions';
-import type { RouterClient } from '../router-client';
-import { findChild, findChildren, getText, parseXml } from '../xml';
+import type { RouterClient } from '../client/router-client';
+import { findChild, findChildren, getText, parseXml } from '../client/xml';
 import { findElements, getRowName, parseClosedElements } from './html';
 import { fetchPage } from './web-pages';
 

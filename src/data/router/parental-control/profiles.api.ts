@@ -9,8 +9,8 @@ import {
   type ProfileSettings,
   type ProfileSummary,
 } from '../../../domain/parental-control/profile';
-import { readBack } from '../read-back';
-import type { RouterClient } from '../router-client';
+import { readBack } from '../client/read-back';
+import type { RouterClient } from '../client/router-client';
 import { fetchDevicesWithProfiles } from './device-access.api';
 import {
   applyChanges,

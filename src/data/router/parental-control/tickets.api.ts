@@ -8,9 +8,9 @@ import {
   HOST_FILTER_SERVICE,
   MARK_TICKET,
 } from '../actions/parental-control.actions';
-import { readBack } from '../read-back';
-import type { RouterClient } from '../router-client';
-import { createFormRequest } from '../web-login';
+import { readBack } from '../client/read-back';
+import type { RouterClient } from '../client/router-client';
+import { createFormRequest } from '../client/web-login';
 import { fetchPage } from './web-pages';
 
 const TICKET_CODE = /^\d{6}$/;

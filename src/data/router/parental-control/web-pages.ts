@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AppError, hasErrorCode } from '../../../domain/errors';
 import type { FormFields } from '../../http/http-request';
 import { parseJson } from '../../json';
-import type { RouterClient } from '../router-client';
+import type { RouterClient } from '../client/router-client';
 
 // The router needs about 10 s to render the device table for 90 devices.
 const DEVICE_PAGE_TIMEOUT_MS = 40_000;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { smartDeviceSchema } from '../../../domain/smart-home/smart-device';
-import { escapeXml } from '../xml';
+import { escapeXml } from '../client/xml';
 import { parseDeviceList } from './device-list-parser';
 import { encodeTarget } from './thermostat-codec';
 

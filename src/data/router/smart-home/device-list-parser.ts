@@ -1,5 +1,5 @@
 import type { SmartDevice } from '../../../domain/smart-home/smart-device';
-import { findChildren, getText, parseXml, type XmlElement } from '../xml';
+import { findChildren, getText, parseXml, type XmlElement } from '../client/xml';
 import { parseDevice } from './device-parser';
 
 /** Matches the names that the router assigns, such as `FRITZ!DECT #11`. */

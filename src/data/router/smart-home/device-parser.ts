@@ -4,7 +4,7 @@ import {
   type SmartDevice,
   type SmartDeviceKind,
 } from '../../../domain/smart-home/smart-device';
-import { findChild, getFields, type XmlElement } from '../xml';
+import { findChild, getFields, type XmlElement } from '../client/xml';
 import { parseHalfDegrees, parseThermostat, parseValveMode } from './thermostat-codec';
 import { parseFlag, parsePercent, parseScaledInteger } from './values';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { statSeriesSchema, type StatSeries } from '../../../domain/smart-home/stat-series';
-import { findChild, findChildren, getText, parseXml, type XmlElement } from '../xml';
+import { findChild, findChildren, getText, parseXml, type XmlElement } from '../client/xml';
 import { parseScaledInteger, parseUnixTime } from './values';
 
 const DAILY_GRID = '86400';

@@ -3,7 +3,7 @@ import {
   type Thermostat,
   type ThermostatTarget,
 } from '../../../domain/smart-home/thermostat';
-import { getFields, getText, type XmlElement } from '../xml';
+import { getFields, getText, type XmlElement } from '../client/xml';
 import { parseFlag, parseScaledInteger, parseUnixTime } from './values';
 
 // Lower codes are half degrees Celsius, and 255 means unknown.

@@ -1,4 +1,4 @@
-import { fetchFaxDocument } from '../../../data/router/fax.api';
+import { fetchFaxDocument } from '../../../data/router/telephony/fax.api';
 import { removeDirectory, writeFile } from '../../../data/storage/files';
 import { getCallHistoryStore } from '../../../data/store/call-history.store';
 import { getFaxArchiveStore } from '../../../data/store/fax-archive.store';

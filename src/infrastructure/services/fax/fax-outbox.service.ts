@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { authorizeRecipient, uploadFax } from '../../../data/router/fax.api';
+import { authorizeRecipient, uploadFax } from '../../../data/router/telephony/fax.api';
 import { getFaxArchiveStore } from '../../../data/store/fax-archive.store';
 import { AppError, hasErrorCode, ignoreFailure } from '../../../domain/errors';
 import { getFaxSffPath, type Fax } from '../../../domain/fax/fax';

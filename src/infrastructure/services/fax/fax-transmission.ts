@@ -1,4 +1,4 @@
-import { fetchFaxLineStatus, fetchSendingNumbers } from '../../../data/router/fax.api';
+import { fetchFaxLineStatus, fetchSendingNumbers } from '../../../data/router/telephony/fax.api';
 import { waitMs } from '../../../domain/delay';
 import { AppError } from '../../../domain/errors';
 import type { AppContext } from '../../app-context';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasSamePublicKey } from '../../../domain/routers/certificate';
 import type { CertificateChange } from '../../../domain/routers/connection-state';
-import { approveCertificate } from '../../../infrastructure/services/certificate.service';
+import { approveCertificate } from '../../../infrastructure/services/routers/certificate.service';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { ActionButton } from '../ActionButton';
 import { BottomSheet } from '../BottomSheet';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Router } from '../../../domain/routers/router';
-import { deleteRouter } from '../../../infrastructure/services/routers.service';
+import { deleteRouter } from '../../../infrastructure/services/routers/routers.service';
 import { useRouterId } from '../../hooks/useApp';
 import { useAppMutation } from '../../hooks/useAppMutation';
 import { useAppNavigation } from '../../navigation/routes';

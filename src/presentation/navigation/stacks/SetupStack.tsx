@@ -4,8 +4,8 @@ import {
 } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import type { AccessSettings } from '../../../domain/routers/router-forms';
-import type { RouterCandidate } from '../../../infrastructure/services/router-probe.service';
-import type { VerifiedLogin } from '../../../infrastructure/services/setup.service';
+import type { RouterCandidate } from '../../../infrastructure/services/routers/router-probe.service';
+import type { VerifiedLogin } from '../../../infrastructure/services/routers/setup.service';
 import { AccessStep } from '../../screens/setup/AccessStep';
 import { CertificateStep } from '../../screens/setup/CertificateStep';
 import { FindRouterStep } from '../../screens/setup/FindRouterStep';

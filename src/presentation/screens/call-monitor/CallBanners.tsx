@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { openAppLink } from '../../../infrastructure/services/app/links.service';
 import {
   dismissCallAlert,
   getCallAlertStore,
   type CallAlert,
-} from '../../../infrastructure/call-monitor/call-alerts';
-import { formatCallerNumber } from '../../../infrastructure/services/caller-number';
-import { openAppLink } from '../../../infrastructure/services/links.service';
+} from '../../../infrastructure/services/call-monitor/call-alerts';
+import { formatCallerNumber } from '../../../infrastructure/services/phonebook/caller-number';
 import { IconButton } from '../../components/IconButton';
 import { SwipeToDismiss } from '../../components/SwipeToDismiss';
 import { Touchable } from '../../components/Touchable';

@@ -8,7 +8,7 @@ import {
 } from '../../../../dev/testing/render-app';
 import { addSecondRouter, startTestApp, type TestApp } from '../../../../dev/testing/test-app';
 import { formatAppLink } from '../../../domain/links/app-link';
-import { updateSettings } from '../../../infrastructure/services/settings.service';
+import { updateSettings } from '../../../infrastructure/services/app/settings.service';
 
 const { anna, grandma } = KNOWN_PARTIES;
 

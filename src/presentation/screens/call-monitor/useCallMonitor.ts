@@ -1,4 +1,4 @@
-import { getCallMonitor } from '../../../infrastructure/call-monitor/call-monitor';
+import { getCallMonitor } from '../../../infrastructure/services/call-monitor/call-monitor';
 import { useApp, useRouterId } from '../../hooks/useApp';
 
 export function useCallMonitor() {

@@ -8,7 +8,7 @@ import {
 } from '../../../domain/computers/agent';
 import type { Computer } from '../../../domain/computers/computer';
 import type { AgentState } from '../../../infrastructure/queries/agent.query';
-import { runSystemAction } from '../../../infrastructure/services/agent.service';
+import { runSystemAction } from '../../../infrastructure/services/computers/agent.service';
 import { ActionTile, ActionTileRow } from '../../components/ActionTile';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { IconName } from '../../components/Icon';

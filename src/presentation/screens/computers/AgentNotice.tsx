@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Computer } from '../../../domain/computers/computer';
 import { hasErrorCode } from '../../../domain/errors';
-import { updateComputer } from '../../../infrastructure/services/computers.service';
+import { updateComputer } from '../../../infrastructure/services/computers/computers.service';
 import { ErrorNotice, NoticeCard } from '../../components/NoticeCard';
 import { RowGroup } from '../../components/RowGroup';
 import { SettingsRow } from '../../components/SettingsRow';

@@ -6,7 +6,7 @@ import {
   addCommand,
   deleteCommand,
   updateCommand,
-} from '../../../infrastructure/services/computers.service';
+} from '../../../infrastructure/services/computers/computers.service';
 import { DestructiveRow } from '../../components/DestructiveRow';
 import { FormField } from '../../components/FormField';
 import { FormScreen } from '../../components/FormScreen';

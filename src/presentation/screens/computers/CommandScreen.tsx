@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { CommandRun } from '../../../infrastructure/services/command-runs.service';
+import type { CommandRun } from '../../../infrastructure/services/computers/command-runs.service';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';

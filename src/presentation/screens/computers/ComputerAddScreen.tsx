@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { addComputer } from '../../../infrastructure/services/computers.service';
+import { addComputer } from '../../../infrastructure/services/computers/computers.service';
 import { FormScreen } from '../../components/FormScreen';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import type { ScreenProps } from '../../navigation/routes';

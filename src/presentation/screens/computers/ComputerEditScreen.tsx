@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { ComputerSettings } from '../../../domain/computers/computer-forms';
-import { deleteComputer, updateComputer } from '../../../infrastructure/services/computers.service';
+import {
+  deleteComputer,
+  updateComputer,
+} from '../../../infrastructure/services/computers/computers.service';
 import { DestructiveRow } from '../../components/DestructiveRow';
 import { FormScreen } from '../../components/FormScreen';
 import { useAppMutation } from '../../hooks/useAppMutation';

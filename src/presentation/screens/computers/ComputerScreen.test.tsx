@@ -10,8 +10,11 @@ import {
   startAppWithPairedComputer,
 } from '../../../../dev/testing/test-agent';
 import { startTestApp, type TestApp } from '../../../../dev/testing/test-app';
-import { addCommand, updateComputer } from '../../../infrastructure/services/computers.service';
-import { getWakeDeadlinesStore } from '../../../infrastructure/services/wake.service';
+import {
+  addCommand,
+  updateComputer,
+} from '../../../infrastructure/services/computers/computers.service';
+import { getWakeDeadlinesStore } from '../../../infrastructure/services/computers/wake.service';
 
 const BACKUP = { name: 'Backup', commandLine: 'backup', needsConfirmation: false };
 

@@ -6,7 +6,7 @@ import type { AgentPairing } from '../../../data/agent/agent-client';
 import { pairingFormSchema } from '../../../domain/computers/computer-forms';
 import { describeError } from '../../../i18n/describe-error';
 import { getAgentFingerprintOptions } from '../../../infrastructure/queries/agent.query';
-import { pairAgent } from '../../../infrastructure/services/agent.service';
+import { pairAgent } from '../../../infrastructure/services/computers/agent.service';
 import { AppText } from '../../components/AppText';
 import { FingerprintBox } from '../../components/FingerprintBox';
 import { FormField } from '../../components/FormField';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../../i18n/describe-error';
-import { captureScreenshot } from '../../../infrastructure/services/agent.service';
+import { captureScreenshot } from '../../../infrastructure/services/computers/agent.service';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { EmptyView } from '../../components/EmptyView';

@@ -5,7 +5,7 @@ import type { Computer, SavedCommand } from '../../../domain/computers/computer'
 import {
   getCommandRunsStore,
   runCommand,
-} from '../../../infrastructure/services/command-runs.service';
+} from '../../../infrastructure/services/computers/command-runs.service';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useApp } from '../../hooks/useApp';
 

@@ -8,7 +8,7 @@ import {
   clearWakeDeadline,
   getWakeDeadlinesStore,
   wakeComputer,
-} from '../../../infrastructure/services/wake.service';
+} from '../../../infrastructure/services/computers/wake.service';
 import { useApp } from '../../hooks/useApp';
 import { useAppMutation } from '../../hooks/useAppMutation';
 import { useIsOffline } from '../../hooks/useConnectionState';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { CommandResult } from '../../../domain/computers/agent';
-import type { CommandRun } from '../../../infrastructure/services/command-runs.service';
+import type { CommandRun } from '../../../infrastructure/services/computers/command-runs.service';
 import type { Tone } from '../../constants/theme';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
 

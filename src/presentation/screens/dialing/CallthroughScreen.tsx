@@ -7,7 +7,7 @@ import { formatPhoneNumber } from '../../../domain/phone-number';
 import {
   removeCallthrough,
   saveCallthrough,
-} from '../../../infrastructure/services/callthrough.service';
+} from '../../../infrastructure/services/dialing/callthrough.service';
 import { AppText } from '../../components/AppText';
 import { CardTitle } from '../../components/CardTitle';
 import { DestructiveRow } from '../../components/DestructiveRow';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { confirmWithholding } from '../../../infrastructure/services/callthrough.service';
-import { placeCallthroughCall } from '../../../infrastructure/services/dialing.service';
+import { confirmWithholding } from '../../../infrastructure/services/dialing/callthrough.service';
+import { placeCallthroughCall } from '../../../infrastructure/services/dialing/dialing.service';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { NoticeCard } from '../../components/NoticeCard';

@@ -6,7 +6,7 @@ import {
   renderApp,
 } from '../../../../dev/testing/render-app';
 import { startTestApp } from '../../../../dev/testing/test-app';
-import { saveCallthrough } from '../../../infrastructure/services/callthrough.service';
+import { saveCallthrough } from '../../../infrastructure/services/dialing/callthrough.service';
 
 async function openMoreTab() {
   const context = await startTestApp();

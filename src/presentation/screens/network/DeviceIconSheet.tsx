@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { deviceClassSchema, type DeviceClass } from '../../../domain/network/device-class';
 import type { NetDevice } from '../../../domain/network/net-device';
-import { setDeviceIcon } from '../../../infrastructure/services/device-icons.service';
+import { setDeviceIcon } from '../../../infrastructure/services/network/device-icons.service';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';

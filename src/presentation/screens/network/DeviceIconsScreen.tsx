@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { getDeviceIconsStore } from '../../../data/store/device-icons.store';
 import { listIconEntries, type IconEntry } from '../../../domain/network/device-icons';
 import { hostsQuery } from '../../../infrastructure/queries/hosts.query';
-import { resetDeviceIcons } from '../../../infrastructure/services/device-icons.service';
+import { resetDeviceIcons } from '../../../infrastructure/services/network/device-icons.service';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { GroupedList } from '../../components/GroupedList';
 import { IconButton } from '../../components/IconButton';

@@ -7,7 +7,7 @@ import { isGuestUnavailable, type WifiBand } from '../../../domain/network/wifi-
 import { guestAccessQuery } from '../../../infrastructure/queries/guest-access.query';
 import { hostsQuery } from '../../../infrastructure/queries/hosts.query';
 import { wifiQuery } from '../../../infrastructure/queries/wifi.query';
-import { shareViewImage } from '../../../infrastructure/services/view-sharing.service';
+import { shareViewImage } from '../../../infrastructure/services/app/view-sharing.service';
 import { ActionButton } from '../../components/ActionButton';
 import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';

@@ -4,7 +4,7 @@ import {
   reconnectInternet,
   restartRouter,
   type ReconnectResult,
-} from '../../../infrastructure/services/router-control.service';
+} from '../../../infrastructure/services/network/router-control.service';
 import { ActionTile, ActionTileRow } from '../../components/ActionTile';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { NoticeCard } from '../../components/NoticeCard';

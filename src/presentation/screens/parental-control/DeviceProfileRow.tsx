@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FamilyDevice } from '../../../domain/parental-control/family-device';
 import type { ProfileSummary } from '../../../domain/parental-control/profile';
-import { assignProfile } from '../../../infrastructure/services/device-access.service';
+import { assignProfile } from '../../../infrastructure/services/parental-control/device-access.service';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useRouterMutation } from '../../hooks/useAppMutation';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { FamilyDevice } from '../../../domain/parental-control/family-device';
-import { setDeviceBlocked } from '../../../infrastructure/services/device-access.service';
+import { setDeviceBlocked } from '../../../infrastructure/services/parental-control/device-access.service';
 import { ToggleSwitch } from '../../components/ToggleSwitch';
 import { useRouterSwitch } from '../../hooks/useRouterSwitch';
 import { useOwnPhoneGuard } from './useOwnPhoneGuard';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { FamilyDevice } from '../../../domain/parental-control/family-device';
 import { STANDARD_PROFILE_ID, type ProfileSummary } from '../../../domain/parental-control/profile';
-import { assignProfile } from '../../../infrastructure/services/device-access.service';
+import { assignProfile } from '../../../infrastructure/services/parental-control/device-access.service';
 import { CheckRow } from '../../components/CheckRow';
 import { StackScreen } from '../../components/StackScreen';
 import { useRouterMutation } from '../../hooks/useAppMutation';

@@ -5,7 +5,7 @@ import type { ProfileSummary } from '../../../domain/parental-control/profile';
 import {
   pauseDevices,
   resumeDevices,
-} from '../../../infrastructure/services/device-access.service';
+} from '../../../infrastructure/services/parental-control/device-access.service';
 import { ActionButton, type LabeledAction } from '../../components/ActionButton';
 import type { IconName } from '../../components/Icon';
 import { InitialsAvatar } from '../../components/InitialsAvatar';

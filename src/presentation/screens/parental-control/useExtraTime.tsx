@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../domain/errors';
 import type { FamilyDevice } from '../../../domain/parental-control/family-device';
 import { TICKET_MINUTES } from '../../../domain/parental-control/ticket';
-import { grantExtraTime } from '../../../infrastructure/services/device-access.service';
+import { grantExtraTime } from '../../../infrastructure/services/parental-control/device-access.service';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useResultsToast } from './useResultsToast';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FamilyDevice } from '../../../domain/parental-control/family-device';
-import { checkIncludesOwnPhone } from '../../../infrastructure/services/device-access.service';
+import { checkIncludesOwnPhone } from '../../../infrastructure/services/parental-control/device-access.service';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useAppMutation } from '../../hooks/useAppMutation';
 

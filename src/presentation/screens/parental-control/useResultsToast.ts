@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TICKET_MINUTES } from '../../../domain/parental-control/ticket';
 import { describeError } from '../../../i18n/describe-error';
-import type { DeviceResults } from '../../../infrastructure/services/device-access.service';
+import type { DeviceResults } from '../../../infrastructure/services/parental-control/device-access.service';
 import { useToast } from '../../providers/ToastProvider';
 import { joinNames } from './useFamilyFormat';
 

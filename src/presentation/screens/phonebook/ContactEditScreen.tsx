@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ContactChange } from '../../../data/router/contacts.api';
+import type { ContactChange } from '../../../data/router/phonebook/contacts.api';
 import {
   createContactFormSchema,
   toContactFormValues,

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { Router } from '../../../domain/routers/router';
 import { routerFormSchema, type RouterSettings } from '../../../domain/routers/router-forms';
 import { readCurrentSsid } from '../../../infrastructure/connection/phone-location';
-import { updateRouter } from '../../../infrastructure/services/routers.service';
+import { updateRouter } from '../../../infrastructure/services/routers/routers.service';
 import { FormField } from '../../components/FormField';
 import { FormScreen } from '../../components/FormScreen';
 import { IconButton } from '../../components/IconButton';

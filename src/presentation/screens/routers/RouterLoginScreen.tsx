@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { changeLogin } from '../../../infrastructure/services/routers.service';
+import { changeLogin } from '../../../infrastructure/services/routers/routers.service';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { ScrollContent } from '../../components/ScrollContent';

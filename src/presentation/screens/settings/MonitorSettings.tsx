@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { getServiceStateStore } from '../../../infrastructure/call-monitor/background-monitor';
+import { getServiceStateStore } from '../../../infrastructure/services/call-monitor/background-monitor';
 import { NoticeCard } from '../../components/NoticeCard';
 import { RowGroup } from '../../components/RowGroup';
 import { useApp } from '../../hooks/useApp';

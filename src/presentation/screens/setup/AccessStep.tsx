@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_HTTPS_PORT } from '../../../domain/routers/router';
 import { accessFormSchema, type AccessSettings } from '../../../domain/routers/router-forms';
-import type { VerifiedLogin } from '../../../infrastructure/services/setup.service';
+import type { VerifiedLogin } from '../../../infrastructure/services/routers/setup.service';
 import { FormField } from '../../components/FormField';
 import { VERBATIM_INPUT } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isSupportedRouter } from '../../../domain/routers/router-support';
-import type { RouterCandidate } from '../../../infrastructure/services/router-probe.service';
-import { isRouterAdded } from '../../../infrastructure/services/setup.service';
+import type { RouterCandidate } from '../../../infrastructure/services/routers/router-probe.service';
+import { isRouterAdded } from '../../../infrastructure/services/routers/setup.service';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { RouterCandidate } from '../../../infrastructure/services/router-probe.service';
+import type { RouterCandidate } from '../../../infrastructure/services/routers/router-probe.service';
 import { FingerprintBox } from '../../components/FingerprintBox';
 import { NoticeCard } from '../../components/NoticeCard';
 import { CandidateRow } from './CandidateRow';

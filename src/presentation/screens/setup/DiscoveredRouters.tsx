@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { discoverRouters } from '../../../infrastructure/services/discovery.service';
-import type { RouterCandidate } from '../../../infrastructure/services/router-probe.service';
+import { discoverRouters } from '../../../infrastructure/services/routers/discovery.service';
+import type { RouterCandidate } from '../../../infrastructure/services/routers/router-probe.service';
 import { ActionButton } from '../../components/ActionButton';
 import { ErrorNotice, NoticeCard } from '../../components/NoticeCard';
 import { ProgressLabel } from '../../components/ProgressLabel';

@@ -7,8 +7,8 @@ import { addressFormSchema } from '../../../domain/routers/router-forms';
 import {
   probeRouter,
   type RouterCandidate,
-} from '../../../infrastructure/services/router-probe.service';
-import { assertCanAddRouter } from '../../../infrastructure/services/setup.service';
+} from '../../../infrastructure/services/routers/router-probe.service';
+import { assertCanAddRouter } from '../../../infrastructure/services/routers/setup.service';
 import { FormField } from '../../components/FormField';
 import { SectionTitle } from '../../components/SectionTitle';
 import { VERBATIM_INPUT } from '../../components/TextField';

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { RouterCandidate } from '../../../infrastructure/services/router-probe.service';
+import type { RouterCandidate } from '../../../infrastructure/services/routers/router-probe.service';
 import {
   listUsernames,
   verifyLogin,
   type VerifiedLogin,
-} from '../../../infrastructure/services/setup.service';
+} from '../../../infrastructure/services/routers/setup.service';
 import { useApp } from '../../hooks/useApp';
 import { LoginFields } from '../routers/LoginFields';
 import { useLoginForm } from '../routers/useLoginForm';

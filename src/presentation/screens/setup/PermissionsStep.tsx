@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { AccessSettings } from '../../../domain/routers/router-forms';
-import { addRouter, type VerifiedLogin } from '../../../infrastructure/services/setup.service';
+import {
+  addRouter,
+  type VerifiedLogin,
+} from '../../../infrastructure/services/routers/setup.service';
 import { PermissionCards } from '../../components/PermissionCards';
 import { useAppMutation } from '../../hooks/useAppMutation';
 import { WizardStep } from './WizardStep';

@@ -9,7 +9,7 @@ import { applyCommand, type DeviceCommand } from '../../../domain/smart-home/dev
 import { acceptsCommands, type SmartDevice } from '../../../domain/smart-home/smart-device';
 import { describeError } from '../../../i18n/describe-error';
 import { smartDevicesQuery } from '../../../infrastructure/queries/smart-devices.query';
-import { getCommandScheduler } from '../../../infrastructure/services/device-commands.service';
+import { getCommandScheduler } from '../../../infrastructure/services/smart-home/device-commands.service';
 import { useApp, useRouterId } from '../../hooks/useApp';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { useRouterQuery } from '../../hooks/useRouterQuery';

@@ -9,7 +9,7 @@ import {
 import { startTestApp, type TestApp } from '../../../../dev/testing/test-app';
 import { waitUntil } from '../../../../dev/testing/wait-until';
 import { voicemailQuery } from '../../../infrastructure/queries/voicemail.query';
-import { getPendingLinkStore } from '../../../infrastructure/services/links.service';
+import { getPendingLinkStore } from '../../../infrastructure/services/app/links.service';
 
 /** One unheard message, and an empty call list, which keeps the rendered tree small. */
 async function startWithMessage() {

@@ -9,7 +9,10 @@ import {
   type TestApp,
 } from '../../../../dev/testing/test-app';
 import type { WidgetKind } from '../../../domain/widgets/widget';
-import { findWidgetConfig, saveWidgetConfig } from '../../../infrastructure/widgets/widget-configs';
+import {
+  findWidgetConfig,
+  saveWidgetConfig,
+} from '../../../infrastructure/services/widgets/widget-configs';
 import { WidgetConfigScreen } from './WidgetConfigScreen';
 
 async function renderScreen(

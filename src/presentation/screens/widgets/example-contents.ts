@@ -2,9 +2,9 @@ import type { i18n as I18n } from 'i18next';
 import type { SmartDevice } from '../../../domain/smart-home/smart-device';
 import type { WidgetKind } from '../../../domain/widgets/widget';
 import type { WidgetContent, WidgetTile } from '../../../domain/widgets/widget-content';
-import { createCallCounters } from '../../../infrastructure/widgets/call-counters';
-import { createDeviceTile } from '../../../infrastructure/widgets/device-tile';
-import { createSwitchTile } from '../../../infrastructure/widgets/router-switches';
+import { createCallCounters } from '../../../infrastructure/services/widgets/call-counters';
+import { createDeviceTile } from '../../../infrastructure/services/widgets/device-tile';
+import { createSwitchTile } from '../../../infrastructure/services/widgets/router-switches';
 
 const BASE_DEVICE: Omit<SmartDevice, 'name' | 'kind'> = {
   ain: '',

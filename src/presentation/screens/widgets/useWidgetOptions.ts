@@ -4,17 +4,17 @@ import { getItemKey, type WidgetItem, type WidgetKind } from '../../../domain/wi
 import type { WidgetTile } from '../../../domain/widgets/widget-content';
 import { describeDiversion } from '../../../i18n/describe-diversion';
 import { voicemailQuery } from '../../../infrastructure/queries/voicemail.query';
-import { createDeviceTile } from '../../../infrastructure/widgets/device-tile';
-import { listRankedDevices } from '../../../infrastructure/widgets/ranked-devices';
+import { createDeviceTile } from '../../../infrastructure/services/widgets/device-tile';
+import { listRankedDevices } from '../../../infrastructure/services/widgets/ranked-devices';
 import {
   createSwitchTile,
   listRouterSwitches,
-} from '../../../infrastructure/widgets/router-switches';
+} from '../../../infrastructure/services/widgets/router-switches';
 import {
   fetchResources,
   findFetchError,
   RESOURCES_BY_KIND,
-} from '../../../infrastructure/widgets/widget-resources';
+} from '../../../infrastructure/services/widgets/widget-resources';
 import { useApp, useRouterId } from '../../hooks/useApp';
 import { useCallerName } from '../../hooks/useCallerName';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
