@@ -32,6 +32,7 @@ type CoreErrorCode =
   | 'secondFactorBlocked'
   | 'secondFactorBusy'
   | 'secondFactorCancelled'
+  | 'secondFactorNotStarted'
   | 'secondFactorRequired'
   | 'storageFailed'
   | 'timeout'
@@ -61,7 +62,7 @@ export class AppError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    /** Values that the translated text interpolates. */
+    /** Values that the translated text interpolates. `context` selects a variant of the text. */
     readonly details: Record<string, string | number> = {},
   ) {
     super(message);
@@ -92,6 +93,14 @@ const ERROR_CODE_BY_FAULT: Record<number, ErrorCode> = {
   868: 'secondFactorBusy',
 };
 
+// A fault's description is an English identifier, so users get a text for its cause instead.
+const CAUSE_BY_FAULT: Record<number, string> = {
+  402: 'invalidValue',
+  600: 'invalidValue',
+  713: 'missingEntry',
+  714: 'missingEntry',
+};
+
 export class SoapFaultError extends AppError {
   constructor(
     readonly faultCode: number,
@@ -100,7 +109,7 @@ export class SoapFaultError extends AppError {
     super(
       ERROR_CODE_BY_FAULT[faultCode] ?? 'routerRefused',
       `SOAP fault ${faultCode}: ${description}`,
-      { reason: `${description}, ${faultCode}` },
+      { context: CAUSE_BY_FAULT[faultCode] ?? 'unknownCause', reason: faultCode },
     );
   }
 }

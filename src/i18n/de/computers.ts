@@ -182,7 +182,7 @@ export const computers = {
 };
 
 export const computersErrors = {
-  agentActionFailed: 'Der Computer konnte das nicht ausführen: {{reason}}',
+  agentActionFailed: 'Der Computer konnte das nicht ausführen. Er meldet: „{{reason}}“',
   agentActionUnsupported: 'Dieser Computer unterstützt diese Aktion nicht.',
   agentCertificateChanged:
     'Der Fingerabdruck des Agenten hat sich geändert, daher wurde nichts gesendet. Prüfe ihn auf der Seite des Computers.',

@@ -44,13 +44,21 @@ export const errors = {
   permissionDenied:
     'Deinem Router-Benutzer fehlt dafür die Berechtigung. Erteile sie in der Router-Oberfläche unter System > FRITZ!Box-Benutzer.',
   replyTooLarge: 'Die Antwort ist zu groß für dieses Handy.',
-  routerRefused: 'Der Router hat das abgelehnt ({{reason}}).',
+  routerRefused: 'Der Router hat das abgelehnt. Er meldet: „{{reason}}“',
+  routerRefused_invalidValue:
+    'Der Router hat das abgelehnt, weil er einen der Werte nicht annimmt (Code {{reason}}).',
+  routerRefused_missingEntry:
+    'Der Router hat das abgelehnt, weil der Eintrag fehlt oder sich nicht ändern lässt (Code {{reason}}). Aktualisiere die Liste.',
+  routerRefused_unknownCause:
+    'Der Router hat das abgelehnt (Code {{reason}}). Versuche es erneut oder in der Router-Oberfläche.',
   routerRestarting: 'Der Router startet neu. Boxline verbindet sich von selbst wieder.',
   secondFactorBlocked:
     'Nach zu vielen Versuchen nimmt der Router keine Bestätigung an. Versuche es in einer Stunde erneut.',
   secondFactorBusy:
     'Der Router wartet auf eine andere Bestätigung. Versuche es in zwei Minuten erneut.',
   secondFactorCancelled: 'Ohne Bestätigung am Router wurde nichts geändert.',
+  secondFactorNotStarted:
+    'Die Bestätigung am Router ließ sich nicht starten, daher wurde nichts geändert. Versuche es erneut.',
   secondFactorRequired:
     'Das muss am Router bestätigt werden. Öffne Boxline und versuche es erneut.',
   storageFailed:

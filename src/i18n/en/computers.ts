@@ -176,7 +176,7 @@ export const computers = {
 };
 
 export const computersErrors = {
-  agentActionFailed: 'The computer could not do this: {{reason}}',
+  agentActionFailed: 'The computer could not do this. It reports: “{{reason}}”',
   agentActionUnsupported: 'This computer does not support this action.',
   agentCertificateChanged:
     'The agent’s fingerprint changed, so nothing was sent. Go to the computer’s page to check it.',

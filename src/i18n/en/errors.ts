@@ -43,12 +43,20 @@ export const errors = {
   permissionDenied:
     'Your router user lacks the right for this. Grant it under System > FRITZ!Box Users on the router’s own page.',
   replyTooLarge: 'The answer is too large to open on this phone.',
-  routerRefused: 'The router refused this ({{reason}}).',
+  routerRefused: 'The router refused this. It reports: “{{reason}}”',
+  routerRefused_invalidValue:
+    'The router refused this, because it does not accept one of the values (code {{reason}}).',
+  routerRefused_missingEntry:
+    'The router refused this, because the entry is gone or cannot be changed (code {{reason}}). Refresh the list.',
+  routerRefused_unknownCause:
+    'The router refused this (code {{reason}}). Try again, or use the router’s own page.',
   routerRestarting: 'The router is restarting. Boxline reconnects by itself.',
   secondFactorBlocked:
     'The router accepts no confirmations after too many attempts. Try again in an hour.',
   secondFactorBusy: 'The router is waiting for another confirmation. Try again in two minutes.',
   secondFactorCancelled: 'It was not confirmed on the router, so nothing changed.',
+  secondFactorNotStarted:
+    'The confirmation on the router could not be started, so nothing changed. Try again.',
   secondFactorRequired: 'This needs a confirmation on the router. Open Boxline and try again.',
   storageFailed: 'This could not be saved on the phone. Free some storage and try again.',
   timeout: 'The router took too long to answer.',

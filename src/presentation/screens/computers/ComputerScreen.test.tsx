@@ -88,7 +88,7 @@ test('shows the reason of a failed action', async () => {
 
   await pressButton('Lock');
 
-  expect(await screen.findByText(/could not do this: Access is denied/)).toBeOnTheScreen();
+  expect(await screen.findByText(/It reports: “Access is denied/)).toBeOnTheScreen();
 });
 
 test('says how to enable commands', async () => {

@@ -88,7 +88,7 @@ describe('the tab', () => {
 
     await pressControl('switch', 'Washing machine');
 
-    expect(await screen.findByText('The router refused this (500).')).toBeOnTheScreen();
+    expect(await screen.findByText(/The router refused this \(code 500\)/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Washing machine' })).toBeChecked();
   });
 
