@@ -24,7 +24,6 @@ import {
 } from '../../src/infrastructure/services/dialing/dialing.service';
 import { setDeviceIcon } from '../../src/infrastructure/services/network/device-icons.service';
 import { identifyCaller } from '../../src/infrastructure/services/phonebook/caller-lookup.service';
-import { configureWidget } from '../../src/infrastructure/services/widgets/widgets.service';
 import { FakeAgent } from '../fake-agent/fake-agent';
 import { KNOWN_PARTIES, UNKNOWN_NUMBERS } from '../fake-router/sample-household';
 import { SAMPLE_LOGIN } from '../sample-login';
@@ -94,16 +93,9 @@ async function placeAndMissCalls({ app, platform, router, routerId }: SimulatedA
 async function changePreferences({ app, routerId }: SimulatedApp): Promise<void> {
   await updateSettings(app, { theme: 'dark' });
   await getAudioOutputStore(app.storage).update(() => 'earpiece');
-  await setDeviceIcon(app, { ...STUDY_PC, iconClass: 'computer' });
+  await setDeviceIcon(app, routerId, { ...STUDY_PC, iconClass: 'computer' });
   await toggleFavoriteDevice(app, routerId, SAMPLE_AINS.socket);
   await getTariffStore(app.storage, routerId).update(() => 0.32);
-}
-
-async function addGuestWifiWidget({ app, platform, routerId }: SimulatedApp): Promise<void> {
-  await configureWidget(app, {
-    widget: platform.widgetHost.addWidget('switch'),
-    config: { routerId, items: [{ type: 'guestWifi', title: 'Guest WiFi' }] },
-  });
 }
 
 function listSessionIds({ router }: SimulatedApp): string[] {
@@ -130,7 +122,6 @@ export async function runFeatureTour() {
   const initialSecrets = listRouterSecrets();
 
   await changePreferences(home);
-  await addGuestWifiWidget(home);
   await controlComputer(home, agent);
   const errors = [
     ...(await runRouterOperations(home, undefined)),

@@ -11,6 +11,7 @@ import { createI18n } from '../i18n/create-i18n';
 import type { AppContext } from './app-context';
 import { ConnectionRegistry } from './connection/connection-registry';
 import { createQueryClient, refetchStaleQueries } from './queries/query-client';
+import { migrateDeviceIcons } from './services/network/device-icons.migration';
 import { removeOrphanedData } from './services/routers/router-data.service';
 import { refreshStaleDescription } from './services/routers/routers.service';
 
@@ -60,6 +61,8 @@ export async function initializeApp(platform: Platform): Promise<AppContext> {
       void app.i18n.changeLanguage(getLanguage());
     }
   });
+  // After a failure, the next launch runs it again.
+  await ignoreFailure(migrateDeviceIcons(app));
   // A process can end during a deletion, and on iOS the keychain outlives an uninstall.
   void removeOrphanedData(app);
   return app;

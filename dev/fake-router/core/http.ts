@@ -23,6 +23,8 @@ export interface FakeReply {
   body: string | Uint8Array;
   /** True when the request was not executed, because it had no valid nonce or session id. */
   needsLogin?: boolean;
+  /** True when the request was not executed, because it was not confirmed. */
+  needsSecondFactor?: boolean;
 }
 
 export type RequestHandler = (request: FakeRequest) => FakeReply;

@@ -7,6 +7,8 @@ export interface LoggedRequest extends FakeRequest {
   status: number | undefined;
   /** True when the router demanded a login instead of executing the request. */
   needsLogin?: boolean;
+  /** True when the router demanded the second factor instead of executing the request. */
+  needsSecondFactor?: boolean;
   /** HTTP bytes in both directions, with headers. */
   byteCount: number;
 }

@@ -173,6 +173,7 @@ export class RouterCore {
       const reply = isTr064 ? this.tr064.handleRequest(request) : this.web.handleRequest(request);
       entry.status = reply.status;
       entry.needsLogin = reply.needsLogin;
+      entry.needsSecondFactor = reply.needsSecondFactor;
       return reply;
     });
     entry.byteCount += socket.bytesWritten - bytesWrittenBefore;

@@ -84,7 +84,7 @@ export class FakeTr064 {
       return this.handleAction(getServiceType(serviceId), request);
     } catch (error) {
       if (error instanceof SoapFault) {
-        return createFaultReply(error.code);
+        return { ...createFaultReply(error.code), needsSecondFactor: error.code === 866 };
       }
       throw error;
     }

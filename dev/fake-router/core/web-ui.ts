@@ -99,8 +99,7 @@ export class FakeWebUi {
       return undefined;
     }
     this.secondFactor.start();
-    return createJsonReply({
-      data: { [button]: 'twofactor', twofactor: 'button,dtmf;4711,googleauth' },
-    });
+    const data = { [button]: 'twofactor', twofactor: 'button,dtmf;4711,googleauth' };
+    return { ...createJsonReply({ data }), needsSecondFactor: true };
   }
 }

@@ -6,6 +6,15 @@ import type { TestApp } from '../test-app';
 
 export type Result = ErrorCode | 'success';
 
+/** Each fault of a reply, with the error code that it causes in a read. */
+export const REPLY_FAULTS = [
+  ['silence', 'timeout'],
+  ['reset', 'connectionLost'],
+  ['truncatedBody', 'unexpectedReply'],
+  ['oversizedBody', 'replyTooLarge'],
+  ['unexpectedDocument', 'unexpectedReply'],
+] as const;
+
 /** Each field states how an operation differs from the rule that the fault tests apply. */
 interface OperationOptions {
   /** For an operation that takes another way on old firmware. The default is the 7590. */
@@ -20,6 +29,9 @@ interface OperationOptions {
 
 /** Also for an operation that treats a refusal as "not available". */
 export const NEEDS_NO_RIGHT: OperationOptions = { resultWithoutRights: 'success' };
+
+/** Without a reply, the write asks the router whether it took effect, which can time out too. */
+export const CHECKS_OUTCOME: OperationOptions = { timeoutSec: 30 };
 
 export const READS_PROFILE_FORM: OperationOptions = {
   specialResults: { truncatedBody: 'unexpectedProfileForm' },

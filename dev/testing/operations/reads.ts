@@ -52,8 +52,9 @@ import {
   reloadQuery,
   type RouterOperation,
 } from './operation';
+import { WIDGET_REFRESH } from './widget-taps';
 
-/** Every read that a screen sends to a saved router. */
+/** Every read that the app sends to a saved router. */
 export const ROUTER_READS: RouterOperation[] = [
   defineOperation('login check', changeLogin, () => SAMPLE_LOGIN, NEEDS_NO_RIGHT),
   defineOperation(
@@ -112,6 +113,7 @@ export const ROUTER_READS: RouterOperation[] = [
   defineRefresh('smart devices', smartDevicesQuery),
   defineRefresh('device statistics', defineStatisticsQuery(SAMPLE_AINS.socket)),
   defineRefresh('intraday energy', defineIntradayEnergyQuery(SAMPLE_AINS.socket), NEEDS_NO_RIGHT),
+  WIDGET_REFRESH,
 
   defineRefresh('profiles', profilesQuery),
   defineRefresh('profiles on 7.12', profilesQuery, { profile: '7490' }),

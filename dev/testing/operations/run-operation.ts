@@ -11,7 +11,7 @@ import type { Result, RouterOperation } from './operation';
 
 interface Outcome {
   result: Result;
-  /** How often the router received one and the same write. */
+  /** How often the router received one and the same write, apart from demands to authorise it. */
   writeCount: number;
   isWithinTimeout: boolean;
   /** True when the operation failed, and left other data in the caches than it found there. */
@@ -19,7 +19,7 @@ interface Outcome {
 }
 
 const WRITE_NAME =
-  /^(X_AVM-DE_)?(set|Set|Add|Delete|Dis|Mark|Dial(?!Get)|Wake|Reboot|Force)|firmwarecfg/;
+  /^(X_AVM-DE_)?(set|Set(?!Config$)|Add|Delete|Dis|Mark|Dial(?!Get)|Wake|Reboot|Force)|firmwarecfg/;
 const WRITE_FIELDS = ['apply', 'clear', 'delete', 'refresh', 'toBeBlocked'];
 
 /** Judges by the request itself, so that a write that the client declares as a read still counts. */
@@ -29,7 +29,7 @@ function isWrite({ name, fields }: LoggedRequest): boolean {
 
 function countWrites(router: FakeRouter): number {
   const names = router.requests.entries
-    .filter(request => isWrite(request) && !request.needsLogin)
+    .filter(request => isWrite(request) && !request.needsLogin && !request.needsSecondFactor)
     .map(({ name }) => name);
   return Math.max(0, ...names.map(name => names.filter(other => other === name).length));
 }

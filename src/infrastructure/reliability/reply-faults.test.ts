@@ -1,5 +1,6 @@
 import { addSampleRouter } from '../../../dev/sample-router';
 import { advanceUntilSettled } from '../../../dev/testing/fake-clock';
+import { REPLY_FAULTS } from '../../../dev/testing/operations/operation';
 import { ROUTER_READS } from '../../../dev/testing/operations/reads';
 import { runWithFaultAtEachRequest, toResult } from '../../../dev/testing/operations/run-operation';
 import { ROUTER_WRITES } from '../../../dev/testing/operations/writes';
@@ -9,13 +10,7 @@ import { fetchDiversions } from '../../data/router/telephony/diversions.api';
 
 const NO_DAMAGE = { isWithinTimeout: true, isCacheDamaged: false };
 
-describe.each([
-  ['silence', 'timeout'],
-  ['reset', 'connectionLost'],
-  ['truncatedBody', 'unexpectedReply'],
-  ['oversizedBody', 'replyTooLarge'],
-  ['unexpectedDocument', 'unexpectedReply'],
-] as const)('with the fault %s at any request', (fault, code) => {
+describe.each(REPLY_FAULTS)('with the fault %s at any request', (fault, code) => {
   test.each(ROUTER_READS)(`the read "$name" fails with ${code}`, async read => {
     const allowedOutcomes = [
       { ...NO_DAMAGE, writeCount: 0, result: code },

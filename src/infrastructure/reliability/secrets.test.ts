@@ -57,7 +57,6 @@ test('deleting both routers after the tour leaves only the app-wide preferences'
 
   expect([...platform.keyValueStore.values.keys()].sort()).toEqual([
     'audio-output',
-    'device-icons',
     'routers',
     'settings',
   ]);

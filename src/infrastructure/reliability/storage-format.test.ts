@@ -52,7 +52,6 @@ type StoreGetter = (storage: RecordStorage, routerId: string) => { getState(): u
 
 const STORES = Object.entries<StoreGetter>({
   'audio-output': getAudioOutputStore,
-  'device-icons': getDeviceIconsStore,
   routers: createRoutersStore,
   settings: getPreferencesStore,
   'routers/home/cache/caller-info-en': (storage, id) => getCallerInfoStore(storage, id, 'en'),
@@ -61,6 +60,7 @@ const STORES = Object.entries<StoreGetter>({
   'routers/home/callthrough': getCallthroughStore,
   'routers/home/computers': getComputersStore,
   'routers/home/delivery-log': getDeliveryLogStore,
+  'routers/home/device-icons': getDeviceIconsStore,
   'routers/home/energy-tariff': getTariffStore,
   'routers/home/faxes': getFaxArchiveStore,
   'routers/home/paused-devices': getPausedDevicesStore,
@@ -112,6 +112,14 @@ test.each(QUERIES)('opens the cache %s', async (key, query) => {
   const data = query.getData(app, SNAPSHOT_ROUTER_ID);
 
   expect(SNAPSHOT_RECORDS[key]).toHaveProperty('data.data', data);
+});
+
+test('opens the app-wide device icons as those of the router', async () => {
+  const { app } = await launchWithSnapshot();
+
+  expect(getDeviceIconsStore(app.storage, SNAPSHOT_ROUTER_ID).getState()).toMatchObject({
+    '02:1A:2B:3C:00:1E': { iconClass: 'computer', name: 'Study PC' },
+  });
 });
 
 test('finds the secrets that the records refer to', async () => {

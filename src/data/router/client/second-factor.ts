@@ -1,5 +1,5 @@
 import { waitMs } from '../../../domain/delay';
-import { AppError } from '../../../domain/errors';
+import { AppError, hasErrorCode, ignoreFailure } from '../../../domain/errors';
 import type {
   SecondFactorMethods,
   SecondFactorPrompt,
@@ -28,6 +28,13 @@ export function parseMethods(methodList: string, dialPrefix = ''): SecondFactorM
   return { canPressButton: methodList.includes('button'), dialCode: code && dialPrefix + code };
 }
 
+/** Starting a confirmation changes no setting, so its lost reply leaves nothing for users to check. */
+export function rethrowAsNotStarted(error: unknown): never {
+  throw hasErrorCode(error, 'outcomeUnknown', 'unexpectedReply')
+    ? new AppError('secondFactorNotStarted', 'Start of the confirmation has no usable reply')
+    : error;
+}
+
 /** Shows the prompt until the router reports the confirmation. Rejects on cancellation or timeout. */
 export async function waitForConfirmation(
   prompt: SecondFactorPrompt,
@@ -52,6 +59,6 @@ export async function waitForConfirmation(
   } finally {
     prompt.hide();
   }
-  await abort();
+  await ignoreFailure(abort());
   throw new AppError('secondFactorCancelled', 'Second factor was cancelled or timed out');
 }

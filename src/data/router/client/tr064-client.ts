@@ -16,7 +16,7 @@ import {
   GET_SECOND_FACTOR_STATE,
   SET_SECOND_FACTOR_CONFIG,
 } from '../actions/second-factor.actions';
-import { parseMethods, waitForConfirmation } from './second-factor';
+import { parseMethods, rethrowAsNotStarted, waitForConfirmation } from './second-factor';
 import {
   createEnvelope,
   parseEnvelope,
@@ -151,7 +151,9 @@ export class Tr064Client {
   }
 
   private async obtainSecondFactorToken(): Promise<string> {
-    const started = await this.post(SET_SECOND_FACTOR_CONFIG, { NewAction: 'start' });
+    const started = await this.post(SET_SECOND_FACTOR_CONFIG, { NewAction: 'start' }).catch(
+      rethrowAsNotStarted,
+    );
     const token = started.NewToken;
     if (!isConfirmedState(started.NewState)) {
       await waitForConfirmation(this.options.secondFactorPrompt, {

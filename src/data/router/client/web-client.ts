@@ -5,7 +5,7 @@ import type { FormFields } from '../../http/http-request';
 import type { Reply, RequestConfig } from '../../http/pinned-http-client';
 import { readJson, readText } from '../../http/reply';
 import { parseJson } from '../../json';
-import { parseMethods, waitForConfirmation } from './second-factor';
+import { parseMethods, rethrowAsNotStarted, waitForConfirmation } from './second-factor';
 import { createFormRequest } from './web-login';
 import type { RequestFactory, WebSession } from './web-session';
 
@@ -112,10 +112,11 @@ export class WebClient {
 
   /** Obtains the second factor in advance, for a write that cannot start the confirmation itself. */
   async obtainSecondFactor(): Promise<void> {
-    const reply = await this.send(sid =>
+    const { state } = await this.send(sid =>
       createFormRequest('write', '/twofactor.lua', { xhr: 1, sid, tfa_start: '' }),
-    );
-    const { state } = readJson(reply, secondFactorStartSchema);
+    )
+      .then(reply => readJson(reply, secondFactorStartSchema))
+      .catch(rethrowAsNotStarted);
     if (state.startsWith('starterror')) {
       const code = state === 'starterror;92' ? 'secondFactorBlocked' : 'secondFactorBusy';
       throw new AppError(code, `Confirmation did not start: ${state}`);

@@ -11,13 +11,15 @@ interface IconChoice {
 
 export function setDeviceIcon(
   app: AppContext,
+  routerId: string,
   { mac, name, iconClass }: IconChoice,
 ): Promise<void> {
-  return getDeviceIconsStore(app.storage).update(({ [mac]: _previousChoice, ...otherIcons }) =>
-    iconClass ? { ...otherIcons, [mac]: { iconClass, name } } : otherIcons,
+  return getDeviceIconsStore(app.storage, routerId).update(
+    ({ [mac]: _previousChoice, ...otherIcons }) =>
+      iconClass ? { ...otherIcons, [mac]: { iconClass, name } } : otherIcons,
   );
 }
 
-export function resetDeviceIcons(app: AppContext): Promise<void> {
-  return getDeviceIconsStore(app.storage).update(() => ({}));
+export function resetDeviceIcons(app: AppContext, routerId: string): Promise<void> {
+  return getDeviceIconsStore(app.storage, routerId).update(() => ({}));
 }

@@ -5,7 +5,7 @@ import type { NetDevice } from '../../../domain/network/net-device';
 import type { IconName } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import type { Tone } from '../../constants/theme';
-import { useApp } from '../../hooks/useApp';
+import { useApp, useRouterId } from '../../hooks/useApp';
 
 export const ICON_BY_DEVICE_CLASS: Record<DeviceClass, IconName> = {
   phone: 'smartphone',
@@ -30,7 +30,7 @@ type IconSubject = Pick<NetDevice, 'mac' | 'iconClass'>;
 
 /** Returns the class that the user chose for `device.mac`, or else `device.iconClass`. */
 export function useDeviceClass({ mac, iconClass }: IconSubject): DeviceClass {
-  const store = getDeviceIconsStore(useApp().storage);
+  const store = getDeviceIconsStore(useApp().storage, useRouterId());
   return useStore(store, icons => icons[mac]?.iconClass ?? iconClass);
 }
 

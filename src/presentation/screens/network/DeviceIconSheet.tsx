@@ -9,7 +9,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { IconBadge } from '../../components/IconBadge';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useAppMutation } from '../../hooks/useAppMutation';
+import { useRouterMutation } from '../../hooks/useAppMutation';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { ICON_BY_DEVICE_CLASS, useDeviceClass } from './DeviceIcon';
 
@@ -22,7 +22,7 @@ export function DeviceIconSheet({ device, onClose }: DeviceIconSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const currentClass = useDeviceClass(device);
-  const save = useAppMutation(setDeviceIcon);
+  const save = useRouterMutation(setDeviceIcon);
 
   function selectClass(iconClass: DeviceClass | undefined) {
     onClose();

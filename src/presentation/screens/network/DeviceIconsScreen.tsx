@@ -11,8 +11,8 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { RefreshErrorNotice } from '../../components/QueryContent';
 import { StackScreen } from '../../components/StackScreen';
-import { useApp } from '../../hooks/useApp';
-import { useAppMutation } from '../../hooks/useAppMutation';
+import { useApp, useRouterId } from '../../hooks/useApp';
+import { useRouterMutation } from '../../hooks/useAppMutation';
 import { joinDetails } from '../../hooks/useFormat';
 import { useRouterQuery } from '../../hooks/useRouterQuery';
 import { DeviceIcon } from './DeviceIcon';
@@ -24,11 +24,11 @@ const getMac = (entry: IconEntry) => entry.mac;
 export function DeviceIconsScreen() {
   const { t } = useTranslation();
   const hosts = useRouterQuery(hostsQuery);
-  const icons = useStore(getDeviceIconsStore(useApp().storage));
+  const icons = useStore(getDeviceIconsStore(useApp().storage, useRouterId()));
   const entries = useMemo(() => listIconEntries(hosts.data ?? [], icons), [hosts.data, icons]);
   const [editedEntry, setEditedEntry] = useState<IconEntry>();
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
-  const reset = useAppMutation(resetDeviceIcons);
+  const reset = useRouterMutation(resetDeviceIcons);
 
   const getSection = useCallback(
     ({ isCustom }: IconEntry) => t(isCustom ? 'network.icons.custom' : 'network.icons.automatic'),
