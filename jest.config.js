@@ -12,6 +12,8 @@ const ES_MODULE_PACKAGES = [
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/agent'],
+  // A global is slow to look up in Jest's sandbox, which dominates loops over pixels and samples.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };
