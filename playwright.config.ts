@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/node/find-chromium';
 
@@ -7,7 +8,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   retries: process.env.CI ? 1 : 0,
-  workers: '100%',
+  // A percentage would also count the cores that this process may not use.
+  workers: availableParallelism(),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -36,7 +36,9 @@ function defineTap(
           tap.type === 'refresh'
             ? findFetchError(app, routerId, resources)
             : getWriteFailures(app).get(widget.id)?.error;
-        return error && Promise.reject(error);
+        if (error instanceof Error) {
+          throw error;
+        }
       };
     },
   };
