@@ -4,7 +4,7 @@ test('call list', async ({ phone, page, router, captureScreen }) => {
   await phone.launchWithRouter();
   await phone.getText('040 66969123').waitFor();
   await captureScreen('calls');
-  await phone.revealDeleteButton(page.getByLabel(/^Dental practice, Outgoing/).first());
+  await phone.swipeLeft(page.getByLabel(/^Dental practice, Outgoing/).first());
   await captureScreen('calls-swipe');
   await phone.pressButton('Search');
   await phone.getField('Name or number').fill('nobody');

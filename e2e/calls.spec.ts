@@ -4,7 +4,7 @@ test('a call deleted by swipe is still gone after a refresh', async ({ phone, pa
   router.calls.loadSamples(3);
   await phone.launchWithRouter();
 
-  await phone.revealDeleteButton(page.getByLabel(/^Dental practice, Outgoing/));
+  await phone.swipeLeft(page.getByLabel(/^Dental practice, Outgoing/));
   await phone.pressButton('Delete');
   await expect(phone.getText('Call removed from this phone')).toBeVisible();
   router.calls.add({ name: 'Garage', number: '03023125131' });

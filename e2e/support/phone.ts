@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type {} from '../../dev/preview/preview-handle';
 import type { SampleRouterOptions } from '../../dev/sample-router';
 
@@ -68,13 +68,5 @@ export class Phone {
     await this.page.mouse.down();
     await this.page.mouse.move(x + width / 2 - 130, y + height / 2, { steps: 10 });
     await this.page.mouse.up();
-  }
-
-  /** A new row shows a moment before its gesture is attached, so the first swipe can come too early. */
-  async revealDeleteButton(row: Locator): Promise<void> {
-    await expect(async () => {
-      await this.swipeLeft(row);
-      await expect(this.getButton('Delete')).toBeVisible({ timeout: 3000 });
-    }).toPass();
   }
 }

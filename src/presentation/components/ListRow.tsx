@@ -1,13 +1,12 @@
 import { useContext, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 import { DISABLED_OPACITY, SPACING, type ForegroundColor } from '../constants/theme';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { StatusBadge } from './StatusBadge';
-import { SwipeAccessibilityContext } from './SwipeToDelete';
+import { SwipeContext } from './SwipeToDelete';
 
 export interface ListRowProps {
   title: string;
@@ -45,13 +44,10 @@ export function ListRow(props: ListRowProps) {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const maxLineCount = hasLargeText ? undefined : props.maxLineCount;
-  const swipeAccessibility = useContext(SwipeAccessibilityContext);
-  // Only gesture-handler's Pressable gives way to a swipe gesture.
-  const RowPressable = swipeAccessibility ? GesturePressable : Pressable;
-  // That Pressable ignores `aria-label` on a phone.
+  const swipe = useContext(SwipeContext);
   const accessibilityProps = {
-    accessibilityLabel: props.accessibilityLabel,
-    ...swipeAccessibility,
+    'aria-label': props.accessibilityLabel,
+    ...swipe.accessibilityProps,
   };
   const bodyStyle = [styles.body, control ? styles.bodyBeforeControl : null];
   // The subtitle is not dimmed, because it says why the row is disabled.
@@ -89,16 +85,16 @@ export function ListRow(props: ListRowProps) {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <RowPressable
+        <Pressable
           {...accessibilityProps}
           role={props.role ?? 'button'}
           aria-checked={props.isChecked}
           disabled={isDisabled}
-          onPress={() => onPress()}
+          onPress={swipe.isSwiped ? undefined : () => onPress()}
           style={({ pressed }) => [bodyStyle, pressed && styles.pressed]}
         >
           {body}
-        </RowPressable>
+        </Pressable>
       ) : (
         <View
           {...accessibilityProps}

@@ -1,83 +1,127 @@
-import { createContext, useState, type PropsWithChildren } from 'react';
+import { createContext, useLayoutEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityProps } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
-/** Screen readers cannot swipe, so the row inside offers the deletion as an accessibility action. */
-export const SwipeAccessibilityContext = createContext<
-  Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> | undefined
->(undefined);
+const BUTTON_WIDTH = 88;
+/** A released row counts as if it kept its velocity for this long. */
+const MOMENTUM_SEC = 0.05;
+const SNAP_TIMING = { duration: 150 };
+
+interface SwipeState {
+  /** A swiped row ignores presses, also the one that became the swipe. */
+  isSwiped: boolean;
+  /** Screen readers cannot swipe, so the row offers the deletion as an accessibility action. */
+  accessibilityProps?: Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>;
+}
+
+export const SwipeContext = createContext<SwipeState>({ isSwiped: false });
 
 interface SwipeToDeleteProps {
   /** Resets the swipe when a virtualised list reuses the row for another item. */
   itemId: string;
+  isDisabled: boolean;
   onDelete: () => void;
 }
 
-/** Reveals a delete button behind the `ListRow` that it wraps. */
+/**
+ * Reveals a delete button behind the `ListRow` that it wraps. gesture-handler's `Swipeable` is not
+ * used, because it mounts more components than the rest of a row.
+ */
 export function SwipeToDelete({
   itemId,
+  isDisabled,
   onDelete,
   children,
 }: PropsWithChildren<SwipeToDeleteProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [swipedItemId, setSwipedItemId] = useState<string>();
-  const [resetCount, setResetCount] = useState(0);
-  const label = t('common.delete');
+  const [isSwiped, setIsSwiped] = useState(false);
+  const offset = useSharedValue(0);
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  // Mounting a Swipeable is slow, so a reused row gets a new one only when it was swiped.
-  if (swipedItemId !== undefined && swipedItemId !== itemId) {
-    setSwipedItemId(undefined);
-    setResetCount(resetCount + 1);
+  function closeRow() {
+    'worklet';
+    offset.set(
+      withTiming(0, SNAP_TIMING, isFinished => isFinished && scheduleOnRN(setIsSwiped, false)),
+    );
   }
 
-  // The button is mounted only in a swiped row, which keeps a long list light.
-  const renderActions = () => (
-    <View style={styles.actions}>
-      {swipedItemId === itemId && (
-        <Pressable
-          role="button"
-          accessibilityLabel={label}
-          onPress={() => onDelete()}
-          style={styles.button}
-        >
-          <Icon name="delete" color="onTone" />
-          <AppText variant="caption" color="onTone">
-            {label}
-          </AppText>
-        </Pressable>
-      )}
-    </View>
-  );
+  const pan = usePanGesture({
+    enabled: !isDisabled,
+    // A swipe to the right on a closed row is left to the navigator's back gesture.
+    activeOffsetX: isSwiped ? [-10, 10] : -10,
+    onActivate: () => {
+      scheduleOnRN(setIsSwiped, true);
+    },
+    onUpdate: event => {
+      offset.set(clamp(offset.get() + event.changeX, -BUTTON_WIDTH, 0));
+    },
+    onDeactivate: event => {
+      if (offset.get() + event.velocityX * MOMENTUM_SEC < -BUTTON_WIDTH / 2) {
+        offset.set(withTiming(-BUTTON_WIDTH, SNAP_TIMING));
+      } else {
+        closeRow();
+      }
+    },
+  });
+
+  useLayoutEffect(() => {
+    offset.set(0);
+    setIsSwiped(false);
+  }, [itemId, isDisabled, offset]);
+
+  const label = t('common.delete');
+  const accessibilityProps = {
+    accessibilityActions: [{ name: 'delete', label }],
+    onAccessibilityAction: () => onDelete(),
+  };
 
   return (
-    <Swipeable
-      key={resetCount}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      childrenContainerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => setSwipedItemId(itemId)}
-      onSwipeableClose={() => setSwipedItemId(undefined)}
-    >
-      <SwipeAccessibilityContext
-        value={{
-          accessibilityActions: [{ name: 'delete', label }],
-          onAccessibilityAction: () => onDelete(),
-        }}
-      >
-        {children}
-      </SwipeAccessibilityContext>
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false}>
+        {isSwiped && (
+          <Touchable aria-label={label} onPress={onDelete} style={styles.button}>
+            <Icon name="delete" color="onTone" />
+            <AppText variant="caption" color="onTone">
+              {label}
+            </AppText>
+          </Touchable>
+        )}
+        <Animated.View style={[styles.row, position]}>
+          <SwipeContext value={{ isSwiped, ...(!isDisabled && { accessibilityProps }) }}>
+            {children}
+          </SwipeContext>
+          {isSwiped && (
+            <Pressable accessible={false} onPress={closeRow} style={StyleSheet.absoluteFill} />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = createThemedStyles(theme => ({
   row: { backgroundColor: theme.surface },
-  actions: { width: 88 },
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: theme.error },
+  button: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: BUTTON_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.error,
+  },
 }));

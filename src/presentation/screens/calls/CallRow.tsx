@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { CallEntry } from '../../../domain/calls/call';
 import type { CallerDirectory } from '../../../domain/phonebook/caller-directory';
 import { AppText } from '../../components/AppText';
@@ -7,7 +8,9 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { SPACING } from '../../constants/theme';
 import { joinDetails, useFormat } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppNavigation } from '../../navigation/routes';
 import { CallVoicemailButton } from '../voicemail/CallVoicemailButton';
 import { CallTypeIcon } from './CallTypeIcon';
@@ -15,14 +18,15 @@ import { CallTypeIcon } from './CallTypeIcon';
 interface CallRowProps {
   call: CallEntry;
   directory: CallerDirectory;
-  /** Without it the call cannot be deleted. */
-  onDelete?: (call: CallEntry) => void;
+  isReadOnly: boolean;
+  onDelete: (call: CallEntry) => void;
 }
 
-function CallRowView({ call, directory, onDelete }: CallRowProps) {
+function CallRowView({ call, directory, isReadOnly, onDelete }: CallRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatPhoneNumber, formatDuration, formatTime } = useFormat();
+  const hasLargeText = useHasLargeText();
   const { number, faxId } = call;
   const name = directory.findCallName(call);
   const { numberType, city } = directory.identifyCaller(number);
@@ -41,7 +45,7 @@ function CallRowView({ call, directory, onDelete }: CallRowProps) {
     : joinDetails(numberDetails, deviceDetails);
   const openCaller = () => navigation.navigate('Caller', { number });
 
-  function renderControl() {
+  function renderButton() {
     // The row of a fax opens the document, so its sender needs a button.
     if (faxId) {
       const label = t('calls.showCaller', { caller: title });
@@ -50,37 +54,58 @@ function CallRowView({ call, directory, onDelete }: CallRowProps) {
     return call.voicemailId ? <CallVoicemailButton call={call} /> : undefined;
   }
 
-  const row = (
-    <ListRow
-      accessibilityLabel={[title, t(`calls.types.${call.type}`), time, subtitle]
-        .filter(Boolean)
-        .join(', ')}
-      leading={<CallTypeIcon type={call.type} />}
-      title={title}
-      titleColor={isUnreturned ? 'error' : undefined}
-      subtitle={subtitle}
-      maxLineCount={1}
-      trailing={
-        <>
-          {call.type === 'blocked' && <StatusBadge label={t('calls.types.blocked')} tone="error" />}
-          {call.type === 'active' && <StatusBadge label={t('calls.types.active')} tone="success" />}
-          <AppText variant="detail" color="secondaryText">
-            {time}
-          </AppText>
-        </>
-      }
-      control={renderControl()}
-      onPress={faxId ? () => navigation.navigate('FaxViewer', { faxId }) : openCaller}
-    />
+  const button = renderButton();
+  // The time follows the button, so that the times of all rows form one column.
+  const isTimeAfterButton = button !== undefined && !hasLargeText;
+  const timeLabel = (
+    <AppText
+      aria-hidden
+      variant="detail"
+      color="secondaryText"
+      style={isTimeAfterButton && styles.timeAfterButton}
+    >
+      {time}
+    </AppText>
   );
 
-  return onDelete ? (
-    <SwipeToDelete itemId={call.id} onDelete={() => onDelete(call)}>
-      {row}
+  return (
+    <SwipeToDelete itemId={call.id} isDisabled={isReadOnly} onDelete={() => onDelete(call)}>
+      <ListRow
+        accessibilityLabel={[title, t(`calls.types.${call.type}`), time, subtitle]
+          .filter(Boolean)
+          .join(', ')}
+        leading={<CallTypeIcon type={call.type} />}
+        title={title}
+        titleColor={isUnreturned ? 'error' : undefined}
+        subtitle={subtitle}
+        maxLineCount={1}
+        trailing={
+          <>
+            {call.type === 'blocked' && (
+              <StatusBadge label={t('calls.types.blocked')} tone="error" />
+            )}
+            {call.type === 'active' && (
+              <StatusBadge label={t('calls.types.active')} tone="success" />
+            )}
+            {!isTimeAfterButton && timeLabel}
+          </>
+        }
+        control={
+          button && (
+            <>
+              {button}
+              {isTimeAfterButton && timeLabel}
+            </>
+          )
+        }
+        onPress={faxId ? () => navigation.navigate('FaxViewer', { faxId }) : openCaller}
+      />
     </SwipeToDelete>
-  ) : (
-    row
   );
 }
 
 export const CallRow = memo(CallRowView);
+
+const styles = StyleSheet.create({
+  timeAfterButton: { minWidth: 46, paddingRight: SPACING.xs, textAlign: 'right' },
+});

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CallEntry } from '../../../domain/calls/call';
 import {
@@ -71,15 +71,12 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   }, [requestedType, navigation]);
 
   const isOffline = useIsOffline();
-  // The swipe gesture costs more than the rest of a row, so the first rows show without it.
-  const isFirstRender = useDeferredValue(false, true);
-  const canDelete = !isOffline && !isFirstRender;
   const deleteCall = useCallDeletion();
   const renderRow = useCallback(
     (call: CallEntry) => (
-      <CallRow call={call} directory={directory} onDelete={canDelete ? deleteCall : undefined} />
+      <CallRow call={call} directory={directory} isReadOnly={isOffline} onDelete={deleteCall} />
     ),
-    [directory, canDelete, deleteCall],
+    [directory, isOffline, deleteCall],
   );
 
   function renderPlaceholder() {

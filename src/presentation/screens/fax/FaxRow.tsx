@@ -17,34 +17,30 @@ export function FaxRow({ fax, onRemove }: { fax: Fax; onRemove: (faxId: string) 
   const time = useFormat().formatTime(fax.date);
   const unreadLabel = !fax.isRead && t('fax.unread');
 
-  const row = (
-    <ListRow
-      accessibilityLabel={[party, unreadLabel, summary, time].filter(Boolean).join(', ')}
-      leading={<FaxStatusIcon status={fax.status} />}
-      title={party}
-      subtitle={summary}
-      maxLineCount={1}
-      trailing={
-        <>
-          {unreadLabel && <StatusBadge label={unreadLabel} tone="primary" />}
-          <AppText variant="detail" color="secondaryText">
-            {time}
-          </AppText>
-        </>
-      }
-      onPress={() => navigation.navigate('FaxViewer', { faxId: fax.id })}
-    />
-  );
-
   return (
     <>
-      {fax.status === 'sending' ? (
-        row
-      ) : (
-        <SwipeToDelete itemId={fax.id} onDelete={() => onRemove(fax.id)}>
-          {row}
-        </SwipeToDelete>
-      )}
+      <SwipeToDelete
+        itemId={fax.id}
+        isDisabled={fax.status === 'sending'}
+        onDelete={() => onRemove(fax.id)}
+      >
+        <ListRow
+          accessibilityLabel={[party, unreadLabel, summary, time].filter(Boolean).join(', ')}
+          leading={<FaxStatusIcon status={fax.status} />}
+          title={party}
+          subtitle={summary}
+          maxLineCount={1}
+          trailing={
+            <>
+              {unreadLabel && <StatusBadge label={unreadLabel} tone="primary" />}
+              <AppText variant="detail" color="secondaryText">
+                {time}
+              </AppText>
+            </>
+          }
+          onPress={() => navigation.navigate('FaxViewer', { faxId: fax.id })}
+        />
+      </SwipeToDelete>
       <FaxJobDetails fax={fax} />
     </>
   );

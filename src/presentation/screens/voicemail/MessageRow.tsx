@@ -40,46 +40,38 @@ export function MessageRow({
   );
   const confirmDeletion = () => onOpenSheet('delete');
 
-  const row = (
-    <ListRow
-      accessibilityLabel={[title, !message.heard && t('voicemail.new'), subtitle]
-        .filter(Boolean)
-        .join(', ')}
-      leading={
-        message.number ? (
-          <InitialsAvatar name={message.name} />
-        ) : (
-          <IconBadge name="person-off" tone="neutral" />
-        )
-      }
-      title={title}
-      subtitle={subtitle}
-      isDisabled={isDeleting}
-      trailing={!message.heard && <StatusBadge label={t('voicemail.new')} tone="primary" />}
-      trailingIcon={message.heard && !isOpen && <Icon name="play-arrow" />}
-      control={
-        isOpen && (
-          <IconButton
-            icon="more-vert"
-            label={t('common.moreActions')}
-            color="secondaryText"
-            onPress={() => onOpenSheet('menu')}
-          />
-        )
-      }
-      onPress={onToggle}
-    />
-  );
-
   return (
     <>
-      {canDelete ? (
-        <SwipeToDelete itemId={message.id} onDelete={confirmDeletion}>
-          {row}
-        </SwipeToDelete>
-      ) : (
-        row
-      )}
+      <SwipeToDelete itemId={message.id} isDisabled={!canDelete} onDelete={confirmDeletion}>
+        <ListRow
+          accessibilityLabel={[title, !message.heard && t('voicemail.new'), subtitle]
+            .filter(Boolean)
+            .join(', ')}
+          leading={
+            message.number ? (
+              <InitialsAvatar name={message.name} />
+            ) : (
+              <IconBadge name="person-off" tone="neutral" />
+            )
+          }
+          title={title}
+          subtitle={subtitle}
+          isDisabled={isDeleting}
+          trailing={!message.heard && <StatusBadge label={t('voicemail.new')} tone="primary" />}
+          trailingIcon={message.heard && !isOpen && <Icon name="play-arrow" />}
+          control={
+            isOpen && (
+              <IconButton
+                icon="more-vert"
+                label={t('common.moreActions')}
+                color="secondaryText"
+                onPress={() => onOpenSheet('menu')}
+              />
+            )
+          }
+          onPress={onToggle}
+        />
+      </SwipeToDelete>
       {isOpen && (
         <MessagePlayer
           message={message}
