@@ -114,7 +114,7 @@ test('a touch on a chart shows its value, or that there is a gap', async ({ phon
   await openSmartHome(phone);
   await phone.pressButton(/^Washing machine,/);
 
-  await phone.pressButton(/· 770\sWh$/);
+  await page.getByRole('img', { name: /· 770\sWh$/ }).click();
   await tapAtFraction(page.getByRole('img', { name: 'Temperature, Last 24 hours' }), 0.37);
 
   await expect(phone.getText('· 770 Wh')).toBeVisible();

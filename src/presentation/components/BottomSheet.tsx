@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect, type PropsWithChildren } from 'react';
+import { useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type Tone } from '../constants/theme';
 import { useRequiredContext } from '../providers/contexts';
@@ -14,6 +14,8 @@ export interface BottomSheetProps {
   /** With an icon, the heading is centred under it. */
   icon?: IconName;
   tone?: Tone;
+  /** Stays in view under content that can be taller than the screen. */
+  footer?: ReactNode;
   /** Called when the user dismisses the sheet. The caller must then unmount it. */
   onClose: () => void;
 }
@@ -27,6 +29,7 @@ export function BottomSheet({
   message,
   icon,
   tone,
+  footer,
   onClose,
   children,
 }: PropsWithChildren<BottomSheetProps>) {
@@ -52,7 +55,7 @@ export function BottomSheet({
     </>
   );
 
-  useLayoutEffect(() => showSheet({ id, label: title, content, onClose }));
+  useLayoutEffect(() => showSheet({ id, label: title, content, footer, onClose }));
   useLayoutEffect(() => () => closeSheet(id), [closeSheet, id]);
   // An earlier toast would cover the buttons.
   useLayoutEffect(() => showToast(undefined), [showToast]);

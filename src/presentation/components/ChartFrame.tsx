@@ -96,7 +96,7 @@ export function ChartFrame({
 
 const useStyles = createThemedStyles(theme => ({
   column: { gap: SPACING.xs },
-  body: { marginTop: SPACING.xs, flexDirection: 'row', gap: SPACING.sm },
+  body: { marginTop: SPACING.sm, flexDirection: 'row', gap: SPACING.sm },
   fill: { flex: 1 },
   labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
   selectionText: { flexShrink: 1, paddingLeft: SPACING.sm, textAlign: 'right' },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { ChartFrame } from './ChartFrame';
@@ -20,7 +20,7 @@ interface ColumnChartProps {
   height?: number;
 }
 
-/** The highest column is selected until the user touches another one. */
+/** The highest column is selected until the user touches the plot or drags across it. */
 export function ColumnChart({
   columns,
   axisLabels,
@@ -44,13 +44,7 @@ export function ColumnChart({
       }
     >
       {columns.map((column, index) => (
-        <Pressable
-          key={index}
-          role="button"
-          aria-label={column.description}
-          onPress={() => setTouchedIndex(index)}
-          style={styles.slot}
-        >
+        <View key={index} accessible role="img" aria-label={column.description} style={styles.slot}>
           {column.value !== undefined && (
             <View
               style={[
@@ -60,7 +54,7 @@ export function ColumnChart({
               ]}
             />
           )}
-        </Pressable>
+        </View>
       ))}
     </ChartFrame>
   );

@@ -44,5 +44,11 @@ const useStyles = createThemedStyles(theme => ({
   screen: { flex: 1, backgroundColor: theme.background },
   header: { backgroundColor: theme.surface, borderBottomWidth: 1, borderBottomColor: theme.border },
   fill: { flex: 1 },
-  footer: { padding: SPACING.md, paddingTop: SPACING.sm, gap: SPACING.sm },
+  footer: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.gap,
+    gap: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: theme.border,
+  },
 }));

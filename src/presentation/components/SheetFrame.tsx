@@ -8,6 +8,7 @@ export interface Sheet {
   id: string;
   label: string;
   content: ReactNode;
+  footer?: ReactNode;
   onClose: () => void;
   isClosing?: boolean;
 }
@@ -20,7 +21,7 @@ interface SheetFrameProps {
 
 /** The animated container of one sheet. Screens use `BottomSheet`. */
 export function SheetFrame({
-  sheet: { label, content, onClose, isClosing },
+  sheet: { label, content, footer, onClose, isClosing },
   isTopmost,
   onHidden,
 }: SheetFrameProps) {
@@ -74,6 +75,7 @@ export function SheetFrame({
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {content}
         </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </ActionSheet>
     </View>
   );
@@ -88,4 +90,5 @@ const useStyles = createThemedStyles(theme => ({
   },
   handle: { width: 40, height: 4, marginTop: 10, backgroundColor: theme.border },
   content: { padding: SPACING.md, paddingTop: SPACING.gap, gap: SPACING.gap },
+  footer: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 }));

@@ -12,7 +12,7 @@ import { DARK_THEME, LIGHT_THEME, RADIUS, SPACING, type Theme } from '../constan
 import { createLinkProps } from './click-props';
 import { FILL_COLUMN, FULL_ROW, GROW } from './widget-styles';
 import { StatusLine, WidgetIcon, WidgetText } from './WidgetParts';
-import { ShortTile, TallTile, TileRow } from './WidgetTiles';
+import { hasRoomForBadges, ShortTile, TallTile, TileRow } from './WidgetTiles';
 
 const MIN_TALL_TILE_HEIGHT = 190;
 const MIN_SHORT_TILE_HEIGHT = 140;
@@ -92,7 +92,11 @@ export function WidgetLayout({ content, size, theme }: WidgetLayoutProps) {
       const Tile = selectTileLayout(size);
       return (
         <Card color={theme.surface}>
-          <Tile tile={content.tile} size={size} theme={theme} />
+          <Tile
+            tile={content.tile}
+            hasBadge={hasRoomForBadges([content.tile], size)}
+            theme={theme}
+          />
           <StatusLine status={content.status} colors={theme} />
         </Card>
       );
@@ -103,7 +107,12 @@ export function WidgetLayout({ content, size, theme }: WidgetLayoutProps) {
           <FlexWidget style={{ ...FILL_COLUMN, paddingTop: SPACING.xs }}>
             <ListWidget>
               {content.tiles.map((tile, index) => (
-                <TileRow key={index} tile={tile} size={size} theme={theme} />
+                <TileRow
+                  key={index}
+                  tile={tile}
+                  hasBadge={hasRoomForBadges(content.tiles, size)}
+                  theme={theme}
+                />
               ))}
             </ListWidget>
           </FlexWidget>

@@ -86,16 +86,20 @@ export function TallTile({ tile, theme }: TileProps) {
   );
 }
 
-export function TileRow({ tile, size, theme }: TileProps & { size: WidgetSize }) {
-  const hasButtons = tile.control !== undefined && tile.control.type !== 'switch';
-  const hasRoomForBadge = !hasButtons || size.width >= MIN_WIDE_ROW_WIDTH;
+/** The rows of one widget all have a badge or all have none, so that their titles align. */
+export function hasRoomForBadges(tiles: WidgetTile[], { width }: WidgetSize): boolean {
+  const hasButtons = tiles.some(({ control }) => control && control.type !== 'switch');
+  return !hasButtons || width >= MIN_WIDE_ROW_WIDTH;
+}
+
+export function TileRow({ tile, hasBadge, theme }: TileProps & { hasBadge: boolean }) {
   return (
     <FlexWidget
       {...createTileLinkProps(tile)}
       style={{ ...ROW_STYLE, borderBottomColor: theme.border as HexColor }}
     >
-      {hasRoomForBadge && <WidgetBadge tile={tile} theme={theme} />}
-      <FlexWidget style={{ ...GROW, marginLeft: SPACING.sm }}>
+      {hasBadge && <WidgetBadge tile={tile} theme={theme} />}
+      <FlexWidget style={{ ...GROW, ...(hasBadge && { marginLeft: SPACING.sm }) }}>
         <TileTexts tile={tile} theme={theme} />
       </FlexWidget>
       {tile.control && <ControlView control={tile.control} theme={theme} />}

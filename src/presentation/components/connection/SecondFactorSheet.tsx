@@ -54,6 +54,7 @@ export function SecondFactorSheet() {
       icon="touch-app"
       title={t('connection.secondFactor.title')}
       message={t('connection.secondFactor.message')}
+      footer={<ActionButton label={t('common.cancel')} variant="tinted" onPress={request.cancel} />}
       onClose={request.cancel}
     >
       {request.canPressButton && (
@@ -68,7 +69,6 @@ export function SecondFactorSheet() {
       ) : null}
       {request.submitTotpCode && <TotpForm submitCode={request.submitTotpCode} />}
       <ProgressLabel label={t('connection.secondFactor.waiting')} />
-      <ActionButton label={t('common.cancel')} variant="tinted" onPress={request.cancel} />
     </BottomSheet>
   );
 }

@@ -45,6 +45,7 @@ export function AllowedHoursSheet({ plan, isReadOnly, onChange, onClose }: Allow
       <BottomSheet
         title={t('family.hours.title')}
         message={isEditablePlan(plan) ? undefined : t('family.hours.notEditable')}
+        footer={<ActionButton label={t('common.done')} onPress={onClose} />}
         onClose={onClose}
       >
         <View style={styles.rows}>
@@ -72,7 +73,6 @@ export function AllowedHoursSheet({ plan, isReadOnly, onChange, onClose }: Allow
             onChange={windows => onChange(repeatForWeek(windows))}
           />
         )}
-        <ActionButton label={t('common.done')} onPress={onClose} />
         {!isEditablePlan(plan) && <ActionButton {...routerPageAction} variant="tinted" />}
       </BottomSheet>
       {editedDayIndex !== undefined && (
