@@ -11,7 +11,10 @@ export function assertSuccess({ status }: Reply): void {
     throw new AppError('permissionDenied', `HTTP status ${status}`);
   }
   if (status !== 200) {
-    throw new AppError('routerRefused', `HTTP status ${status}`, { context: 'unknownCause', reason: status });
+    throw new AppError('routerRefused', `HTTP status ${status}`, {
+      context: 'unknownCause',
+      reason: status,
+    });
   }
 }
 

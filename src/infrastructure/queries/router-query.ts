@@ -15,6 +15,11 @@ interface RouterQueryDefinition<T> {
 
 type CacheEntry<T> = { data: T; updatedAt: number } | null;
 
+/** Drops undefined fields as storing does, so that unchanged data equals its stored copy. */
+function toStoredForm<T>(data: T): T {
+  return JSON.parse(JSON.stringify(data)) as T;
+}
+
 /** Declares one resource of a router. Screens read it with `useRouterQuery`. */
 export function defineRouterQuery<T>({
   name,
@@ -44,7 +49,8 @@ export function defineRouterQuery<T>({
     return queryOptions<T>({
       queryKey: getQueryKey(routerId),
       async queryFn({ signal }) {
-        const data = await app.connections.run(routerId, client => fetchData(client, app));
+        const fetchedData = await app.connections.run(routerId, client => fetchData(client, app));
+        const data = cacheRecord ? toStoredForm(fetchedData) : fetchedData;
         if (!signal.aborted) {
           storeData(app, routerId, data);
         }

@@ -13,7 +13,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
 import { useApp } from '../../hooks/useApp';
 import { useAppMutation } from '../../hooks/useAppMutation';
-import { useRouterQuery } from '../../hooks/useRouterQuery';
+import { useFreshRouterQuery } from '../../hooks/useRouterQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { FaxPages } from './FaxPages';
 import { FaxSummaryCard } from './FaxSummaryCard';
@@ -38,11 +38,12 @@ function DocumentPlaceholder({ error, onRetry }: { error: unknown; onRetry: () =
 /** A notification can name a fax that the stored call list does not have yet. */
 function FaxLookup() {
   const { t } = useTranslation();
-  const sync = useRouterQuery(callsQuery);
+  const sync = useFreshRouterQuery(callsQuery);
   const error = sync.error ?? new AppError('faxMissing', 'No call or stored fax has this faxId');
+  const isSearching = sync.isFetching || !sync.isFetchedAfterMount;
   return (
     <StackScreen title={t('fax.title')}>
-      <DocumentPlaceholder error={!sync.isFetching && error} onRetry={sync.refetch} />
+      <DocumentPlaceholder error={!isSearching && error} onRetry={sync.refetch} />
     </StackScreen>
   );
 }

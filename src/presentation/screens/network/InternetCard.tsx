@@ -1,12 +1,13 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { InternetStatus } from '../../../domain/network/internet-status';
+import { internetQuery } from '../../../infrastructure/queries/internet.query';
 import { AppText } from '../../components/AppText';
 import { DARK_THEME, RADIUS, SPACING, type Tone } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
+import { useRouterQuery } from '../../hooks/useRouterQuery';
 import { TrafficCard } from './TrafficCard';
 import { UnavailableNotice } from './UnavailableNotice';
 import { useTotalTraffic } from './useTraffic';
@@ -68,10 +69,13 @@ function InternetHeading({ status }: { status: InternetStatus }) {
   );
 }
 
-export function InternetCard({ internet }: { internet: UseQueryResult<InternetStatus> }) {
+export function InternetCard() {
   const { t } = useTranslation();
+  const internet = useRouterQuery(internetQuery);
   const traffic = useTotalTraffic();
   const hasNothingToShow = internet.isError && !internet.data && !traffic.data;
+  // The last rates can be from before the line went down.
+  const history = internet.data?.isOnline === false ? undefined : traffic.data;
   const heading = internet.data ? (
     <InternetHeading status={internet.data} />
   ) : (
@@ -79,7 +83,7 @@ export function InternetCard({ internet }: { internet: UseQueryResult<InternetSt
   );
   return (
     <>
-      {!hasNothingToShow && <TrafficCard heading={heading} history={traffic.data} />}
+      {!hasNothingToShow && <TrafficCard heading={heading} history={history} />}
       {internet.error ? (
         <UnavailableNotice title={t('network.internet.failed')} query={internet} />
       ) : (

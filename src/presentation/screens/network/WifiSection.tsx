@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { countBandDevices, type MonitoredDevice } from '../../../domain/network/device-list';
 import { isGuestUnavailable, type WifiBand } from '../../../domain/network/wifi-band';
+import { wifiClientsQuery, wifiQuery } from '../../../infrastructure/queries/wifi.query';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { NoticeCard } from '../../components/NoticeCard';
+import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
+import { SectionTitle } from '../../components/SectionTitle';
 import { joinDetails } from '../../hooks/useFormat';
+import { useRouterQuery } from '../../hooks/useRouterQuery';
 import { useAppNavigation } from '../../navigation/routes';
+import { STATUS_POLLING, useMonitoredDevices } from './useMonitoredDevices';
 import { useNetworkFormat } from './useNetworkFormat';
 import { WifiSwitch } from './WifiSwitch';
 
-export function WifiRows({ bands, devices }: { bands: WifiBand[]; devices: MonitoredDevice[] }) {
+function WifiRows({ bands, devices }: { bands: WifiBand[]; devices: MonitoredDevice[] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatBandName } = useNetworkFormat();
@@ -49,5 +54,21 @@ export function WifiRows({ bands, devices }: { bands: WifiBand[]; devices: Monit
         );
       })}
     </RowGroup>
+  );
+}
+
+export function WifiSection() {
+  const { t } = useTranslation();
+  const wifi = useRouterQuery(wifiQuery);
+  const devices = useMonitoredDevices();
+  useRouterQuery(wifiClientsQuery, STATUS_POLLING);
+
+  return (
+    <>
+      <SectionTitle title={t('network.wifi.title')} />
+      <QueryContent query={wifi} rowCount={3}>
+        {bands => <WifiRows bands={bands} devices={devices.data ?? []} />}
+      </QueryContent>
+    </>
   );
 }

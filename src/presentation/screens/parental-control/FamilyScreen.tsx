@@ -58,9 +58,11 @@ export function FamilyScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { profiles, devices, refreshScreen } = useFamily();
+  const error = profiles.error ?? devices.error;
+  // Reading `isFetching` subscribes the screen to each poll, so it is read only for a retry.
   const status = {
-    error: profiles.error ?? devices.error,
-    isFetching: profiles.isFetching,
+    error,
+    isFetching: error !== null && profiles.isFetching,
     refetch: refreshScreen,
   };
   const personalProfiles = profiles.data?.filter(({ kind }) => kind === 'personal');

@@ -13,8 +13,8 @@ import { QueryPlaceholder, RefreshErrorNotice } from '../../components/QueryCont
 import { StackScreen } from '../../components/StackScreen';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { useFormat } from '../../hooks/useFormat';
+import { useFreshRouterQuery } from '../../hooks/useRouterQuery';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useFreshRouterQuery } from './useFreshRouterQuery';
 import { useUnblocking } from './useUnblocking';
 
 const getRuleId = (rule: BlockRule) => rule.id;

@@ -15,11 +15,11 @@ import { StackScreen } from '../../components/StackScreen';
 import { SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useConnectionState';
 import { joinDetails } from '../../hooks/useFormat';
+import { useFreshRouterQuery } from '../../hooks/useRouterQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { ContactRow } from './ContactRow';
 import { PhonebookFilter } from './PhonebookFilter';
 import { useContactSearch } from './useContactSearch';
-import { useFreshRouterQuery } from './useFreshRouterQuery';
 
 const getContactId = (contact: PhonebookEntry) => contact.id;
 

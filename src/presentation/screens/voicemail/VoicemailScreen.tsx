@@ -11,7 +11,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { useRouterMutation } from '../../hooks/useAppMutation';
 import { useCallerName } from '../../hooks/useCallerName';
 import { useRouterPageAction } from '../../hooks/useRouterPageAction';
-import { useRouterQuery } from '../../hooks/useRouterQuery';
+import { useFreshRouterQuery } from '../../hooks/useRouterQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { MailboxHeader } from './MailboxHeader';
 import { MessageRow } from './MessageRow';
@@ -24,7 +24,7 @@ export function VoicemailScreen({ navigation, route }: ScreenProps<'Voicemail'>)
   const { voicemailId: openId, shouldPlay = false } = route.params ?? {};
   const { t } = useTranslation();
   const routerPageAction = useRouterPageAction();
-  const query = useRouterQuery(voicemailQuery);
+  const query = useFreshRouterQuery(voicemailQuery);
   const mailbox = query.data;
   const getCallerName = useCallerName();
   const messages = useMemo(
@@ -37,7 +37,11 @@ export function VoicemailScreen({ navigation, route }: ScreenProps<'Voicemail'>)
   );
   const openMessage = messages.find(message => message.id === openId);
   const isOpenMessageDeleted =
-    openId !== undefined && !openMessage && query.isSuccess && !query.isFetching;
+    openId !== undefined &&
+    !openMessage &&
+    query.isFetchedAfterMount &&
+    query.isSuccess &&
+    !query.isFetching;
 
   const [sheet, setSheet] = useState<{ kind: MessageSheetKind; message: Voicemail }>();
   const deletion = useRouterMutation(deleteVoicemail, {
