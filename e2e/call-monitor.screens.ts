@@ -5,14 +5,14 @@ import { test } from './support/screenshots';
 test('live calls', async ({ phone, router, captureScreen }) => {
   const { callMonitor } = router;
   await launchWithMonitor(phone, router);
-  callMonitor.ring(KNOWN_PARTIES.bakery);
-  callMonitor.ring({ number: UNKNOWN_NUMBERS.hamburg });
+  callMonitor.startIncomingCall(KNOWN_PARTIES.bakery);
+  callMonitor.startIncomingCall({ number: UNKNOWN_NUMBERS.hamburg });
   await phone.getButton(/^Ringing at home 040/).waitFor();
   await captureScreen('call-monitor-banners');
   callMonitor.hangUp();
   callMonitor.hangUp();
   await phone.pressButton('Live calls');
-  callMonitor.answer(callMonitor.ring(KNOWN_PARTIES.anna));
+  callMonitor.answerCall(callMonitor.startIncomingCall(KNOWN_PARTIES.anna));
   await phone.getText('Talking · Kitchen').waitFor();
   await captureScreen('call-monitor');
 });

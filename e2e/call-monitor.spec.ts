@@ -8,7 +8,7 @@ test('acceptance 12: a RING event speaks and shows the name', async ({ phone, pa
   await page.getByRole('switch', { name: 'Announce callers' }).click();
   await page.getByRole('switch', { name: 'Announce callers', checked: true }).waitFor();
 
-  router.callMonitor.ring({ number: KNOWN_PARTIES.anna.number });
+  router.callMonitor.startIncomingCall({ number: KNOWN_PARTIES.anna.number });
 
   await expect(phone.getButton('Ringing at home Anna Weber')).toBeVisible();
   await expect.poll(() => phone.listActivities('speech')).toEqual(['en: Call from Anna Weber']);
@@ -17,10 +17,10 @@ test('acceptance 12: a RING event speaks and shows the name', async ({ phone, pa
 test('the banner leads from another tab to the running call', async ({ phone, router }) => {
   await launchWithMonitor(phone, router);
   await phone.openTab('More');
-  router.callMonitor.ring(KNOWN_PARTIES.anna);
+  router.callMonitor.startIncomingCall(KNOWN_PARTIES.anna);
 
   await phone.pressButton('Ringing at home Anna Weber');
-  router.callMonitor.answer();
+  router.callMonitor.answerCall();
 
   await expect(phone.getText('Talking · Kitchen')).toBeVisible();
 });
@@ -32,7 +32,7 @@ test('the instructions give way to the feed once the port is open', async ({ pho
   await phone.getText('Dial #96*5*').waitFor();
 
   router.callMonitor.server.setEnabled(true);
-  await phone.trigger('Leave and reopen the app');
+  await phone.runTrigger('Leave and reopen the app');
 
   await expect(phone.getText('Waiting for calls')).toBeVisible();
 });

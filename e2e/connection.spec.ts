@@ -42,7 +42,7 @@ test('a changed certificate blocks every request until it is approved', async ({
   await phone.launch();
   await expect(phone.getText('The router’s certificate changed')).toBeVisible();
   await phone.pressButton('Stay disconnected');
-  await phone.trigger('Leave and reopen the app');
+  await phone.runTrigger('Leave and reopen the app');
   await phone.pressButton('Check');
   expect(router.requests.entries).toEqual([]);
   await phone.pressButton('Trust the new certificate');
@@ -66,7 +66,7 @@ test('signing in again ends the rejected password state', async ({ phone, router
 test('returning to the app shows new calls', async ({ phone, router }) => {
   router.calls.add({ name: 'New caller', number: '03023125177' });
 
-  await phone.trigger('Leave and reopen the app');
+  await phone.runTrigger('Leave and reopen the app');
 
   await expect(phone.getText('New caller')).toBeVisible();
 });

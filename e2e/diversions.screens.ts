@@ -7,7 +7,7 @@ test('diversions', async ({ phone, router, captureScreen }) => {
   await phone.getText('Refused calls').waitFor();
   await captureScreen('diversions');
   router.diversions.rules = [];
-  await phone.trigger('Leave and reopen the app');
+  await phone.runTrigger('Leave and reopen the app');
   await phone.getText('No diversions yet').waitFor();
   await captureScreen('diversions-empty');
 });

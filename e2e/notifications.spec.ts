@@ -12,7 +12,7 @@ function getLastNotificationUrl(page: Page): Promise<string> {
 
 test.beforeEach(async ({ phone, router }) => {
   await launchWithMonitor(phone, router);
-  await phone.trigger('Leave the app');
+  await phone.runTrigger('Leave the app');
 });
 
 test('acceptance 3: a missed call notifies within one poll and is listed as missed', async ({
@@ -22,7 +22,7 @@ test('acceptance 3: a missed call notifies within one poll and is listed as miss
 }) => {
   router.calls.add({ type: 'missed', ...NEW_CALLER });
 
-  await phone.trigger('Run a background poll');
+  await phone.runTrigger('Run a background poll');
 
   expect(await phone.listActivities('notification')).toEqual([
     expect.stringMatching(/^Missed call: Chimney sweep · \d\d:\d\d$/),
@@ -33,9 +33,9 @@ test('acceptance 3: a missed call notifies within one poll and is listed as miss
 test('a tap opens the caller on the router that was called', async ({ phone, page, router }) => {
   await phone.addRouter({ name: 'Parents', host: '192.168.178.2' });
   router.calls.add({ type: 'missed', ...NEW_CALLER });
-  await phone.trigger('Run a background poll');
+  await phone.runTrigger('Run a background poll');
 
-  await phone.trigger('Tap the last notification');
+  await phone.runTrigger('Tap the last notification');
 
   await expect(phone.getText('030 23125177')).toBeVisible();
   await phone.pressButton('Back');
@@ -44,7 +44,7 @@ test('a tap opens the caller on the router that was called', async ({ phone, pag
 
 test('a tap opens the voicemail from a cold start', async ({ phone, page, router }) => {
   router.voicemail.addMessage(NEW_CALLER);
-  await phone.trigger('Run a background poll');
+  await phone.runTrigger('Run a background poll');
 
   await phone.launch(`notification=${encodeURIComponent(await getLastNotificationUrl(page))}`);
 

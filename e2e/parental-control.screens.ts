@@ -49,7 +49,7 @@ test('profiles', async ({ phone, captureScreen }) => {
 });
 
 test('tickets and filter lists', async ({ phone, router, captureScreen }) => {
-  router.parentalControl.tickets.redeem('482913');
+  router.parentalControl.tickets.redeemTicket('482913');
   await phone.launchWithRouter();
   await phone.openTab('Family');
   await phone.pressButton(/^Tickets/);

@@ -20,7 +20,7 @@ test('device widget', async ({ phone, router, captureScreen }) => {
   await phone.pressButton('Save');
   await captureScreen('widget-device');
   router.smartHome.keepDevices('Reading lamp');
-  await phone.trigger('Run a background poll');
+  await phone.runTrigger('Run a background poll');
   await captureScreen('widget-device-removed');
 });
 
@@ -34,7 +34,7 @@ test('list widget', async ({ phone, home, router, captureScreen }) => {
   await captureScreen('widget-config-list');
   await phone.pressButton('Save');
   home.network.moveTo('away');
-  await phone.trigger('Run a background poll');
+  await phone.runTrigger('Run a background poll');
   await captureScreen('widget-list-offline');
 });
 

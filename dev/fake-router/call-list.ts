@@ -46,7 +46,7 @@ export class FakeCallList {
     const { tr064, web, triggers } = core;
     tr064.addAction('X_AVM-DE_OnTel:1', 'GetCallList', {
       right: 'Phone',
-      handle: (_args, { request }) => ({
+      handleAction: (_args, { request }) => ({
         NewCallListURL: this.isEnabled
           ? `${request.baseUrl}/calllist.lua?sid=${tr064.createUrlSid()}`
           : '',
@@ -61,7 +61,7 @@ export class FakeCallList {
     });
     web.addPage('/fon_num/foncalls_list.lua', {
       right: 'Phone',
-      handle: ({ fields }) => {
+      handleRequest: ({ fields }) => {
         if (fields.has('clear') && fields.get('callstab') === 'all') {
           this.clear();
         }

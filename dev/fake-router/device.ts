@@ -36,24 +36,27 @@ function installIdentification(core: RouterCore): void {
   );
   tr064.addAction('DeviceInfo:1', 'GetSecurityPort', {
     right: 'none',
-    handle: () => ({ NewSecurityPort: 49443 }),
+    handleAction: () => ({ NewSecurityPort: 49443 }),
   });
   tr064.addAction('DeviceInfo:1', 'GetInfo', {
     right: 'BoxAdmin',
-    handle: () => ({ NewModelName: core.profile.model, NewSoftwareVersion: core.profile.firmware }),
+    handleAction: () => ({
+      NewModelName: core.profile.model,
+      NewSoftwareVersion: core.profile.firmware,
+    }),
   });
   tr064.addAction('DeviceConfig:1', 'X_AVM-DE_CreateUrlSID', {
     right: 'any',
-    handle: () => ({ 'NewX_AVM-DE_UrlSID': `sid=${tr064.createUrlSid()}` }),
+    handleAction: () => ({ 'NewX_AVM-DE_UrlSID': `sid=${tr064.createUrlSid()}` }),
   });
   tr064.addAction('LANConfigSecurity:1', 'X_AVM-DE_GetCurrentUser', {
     right: 'any',
-    handle: (_args, { user }) => ({ 'NewX_AVM-DE_CurrentUsername': user?.username }),
+    handleAction: (_args, { user }) => ({ 'NewX_AVM-DE_CurrentUsername': user?.username }),
   });
   if (core.profile.osVersion >= 7.24) {
     tr064.addAction('LANConfigSecurity:1', 'X_AVM-DE_GetUserList', {
       right: 'none',
-      handle() {
+      handleAction() {
         const users = accounts.users.map(
           user =>
             `<Username last_user="${Number(user === accounts.owner)}">${user.username}</Username>`,
@@ -67,23 +70,27 @@ function installIdentification(core: RouterCore): void {
 function installSettings({ tr064, options }: RouterCore): void {
   tr064.addAction('X_AVM-DE_RemoteAccess:1', 'GetInfo', {
     right: 'BoxAdmin',
-    handle: () => ({ NewEnabled: true, NewPort: REMOTE_PORT }),
+    handleAction: () => ({ NewEnabled: true, NewPort: REMOTE_PORT }),
   });
   tr064.addAction('X_AVM-DE_MyFritz:1', 'GetInfo', {
     right: 'BoxAdmin',
-    handle: () => ({ NewEnabled: true, NewDynDNSName: options.remoteHost, NewPort: REMOTE_PORT }),
+    handleAction: () => ({
+      NewEnabled: true,
+      NewDynDNSName: options.remoteHost,
+      NewPort: REMOTE_PORT,
+    }),
   });
   tr064.addAction('Time:1', 'GetInfo', {
     right: 'any',
-    handle: () => ({ NewCurrentLocalTime: format(Date.now(), "yyyy-MM-dd'T'HH:mm:ssxxx") }),
+    handleAction: () => ({ NewCurrentLocalTime: format(Date.now(), "yyyy-MM-dd'T'HH:mm:ssxxx") }),
   });
   tr064.addAction('X_VoIP:1', 'X_AVM-DE_GetVoIPCommonCountryCode', {
     right: 'Phone',
-    handle: () => ({ 'NewX_AVM-DE_LKZ': '49', 'NewX_AVM-DE_LKZPrefix': '00' }),
+    handleAction: () => ({ 'NewX_AVM-DE_LKZ': '49', 'NewX_AVM-DE_LKZPrefix': '00' }),
   });
   tr064.addAction('X_VoIP:1', 'X_AVM-DE_GetVoIPCommonAreaCode', {
     right: 'Phone',
-    handle: () => ({ 'NewX_AVM-DE_OKZ': '30', 'NewX_AVM-DE_OKZPrefix': '0' }),
+    handleAction: () => ({ 'NewX_AVM-DE_OKZ': '30', 'NewX_AVM-DE_OKZPrefix': '0' }),
   });
 }
 
@@ -91,7 +98,7 @@ function installSecondFactor({ tr064, web, secondFactor }: RouterCore): void {
   tr064.addAction('X_AVM-DE_Auth:1', 'SetConfig', {
     right: 'any',
     inputs: ['NewAction'],
-    handle({ NewAction }) {
+    handleAction({ NewAction }) {
       if (NewAction === 'start') {
         secondFactor.start();
       } else {
@@ -106,11 +113,11 @@ function installSecondFactor({ tr064, web, secondFactor }: RouterCore): void {
   });
   tr064.addAction('X_AVM-DE_Auth:1', 'GetState', {
     right: 'any',
-    handle: () => ({ NewState: secondFactor.state }),
+    handleAction: () => ({ NewState: secondFactor.state }),
   });
   web.addRoute('/twofactor.lua', {
     right: 'any',
-    handle({ fields }) {
+    handleRequest({ fields }) {
       if (fields.has('tfa_start')) {
         secondFactor.start();
         return createJsonReply({ state: 'button,dtmf;4711' });

@@ -10,7 +10,7 @@ interface Activity {
 export class ActivityLog {
   readonly entries = createStore<Activity[]>(() => []);
 
-  record(kind: string, text: string): void {
+  recordActivity(kind: string, text: string): void {
     this.entries.setState(entries => [...entries, { kind, text }], true);
   }
 

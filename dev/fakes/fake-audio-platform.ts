@@ -11,7 +11,7 @@ export function createFakeAudioPlatform({ activity }: FakeContext) {
   function AudioPlayer(props: AudioPlayerProps) {
     const reportLoad = useEffectEvent(() => props.onLoad(FILE_DURATION_SEC));
     useImperativeHandle(props.ref, () => ({
-      seek: positionSec => activity.record('seek', String(positionSec)),
+      seekTo: positionSec => activity.recordActivity('seek', String(positionSec)),
     }));
     useEffect(() => reportLoad(), []);
     useEffect(() => {

@@ -6,15 +6,16 @@ import { FakeScheduler } from './fake-scheduler';
 
 export function createFakeBackgroundPlatform({ activity, openMap }: FakeContext) {
   return {
-    crashReporter: { recordError: error => activity.record('crash report', error.message) },
+    crashReporter: { recordError: error => activity.recordActivity('crash report', error.message) },
     foregroundService: new FakeForegroundService(activity),
     links: new FakeLinkSource(),
     notificationTaps: new FakeLinkSource(),
     notifier: new FakeNotifier(openMap('notifications'), activity),
     scheduler: new FakeScheduler(activity),
     speech: {
-      speak: (text, language) => Promise.resolve(activity.record('speech', `${language}: ${text}`)),
-      stop: () => Promise.resolve(activity.record('speech control', 'stop')),
+      speakText: (text, language) =>
+        Promise.resolve(activity.recordActivity('speech', `${language}: ${text}`)),
+      stop: () => Promise.resolve(activity.recordActivity('speech control', 'stop')),
     },
   } satisfies BackgroundPlatform;
 }

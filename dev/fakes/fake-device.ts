@@ -39,7 +39,7 @@ export class FakePermissions implements PermissionManager {
   }
 
   openSettings(): Promise<void> {
-    this.activity.record('system settings', 'Boxline');
+    this.activity.recordActivity('system settings', 'Boxline');
     return Promise.resolve();
   }
 }

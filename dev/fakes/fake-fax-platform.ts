@@ -76,7 +76,7 @@ function createFakeImageDecoder(files: FileStore): ImageDecoder {
 
 export function createFakeFaxPlatform({ files, activity }: FakeContext) {
   function FakePdfView({ uri }: PdfViewProps) {
-    useEffect(() => activity.record('pdf', uri), [uri]);
+    useEffect(() => activity.recordActivity('pdf', uri), [uri]);
     return null;
   }
 

@@ -18,7 +18,7 @@ export class FakeNotifier implements Notifier {
     if (this.failure) {
       return Promise.reject(this.failure);
     }
-    this.activity.record('notification', `${notification.title}: ${notification.body}`);
+    this.activity.recordActivity('notification', `${notification.title}: ${notification.body}`);
     return this.replace(notification.id, [notification]);
   }
 
@@ -54,7 +54,7 @@ export class FakeForegroundService implements ForegroundService {
       return Promise.reject(this.failure);
     }
     if (!this.notification) {
-      this.activity.record('foreground service', 'started');
+      this.activity.recordActivity('foreground service', 'started');
     }
     this.notification = notification;
     return Promise.resolve();
@@ -62,6 +62,6 @@ export class FakeForegroundService implements ForegroundService {
 
   stop(): Promise<void> {
     this.notification = undefined;
-    return Promise.resolve(this.activity.record('foreground service', 'stopped'));
+    return Promise.resolve(this.activity.recordActivity('foreground service', 'stopped'));
   }
 }

@@ -29,7 +29,7 @@ export function createFakePlatform<Files extends FileStore>(phone: FakePhone<Fil
     files,
     credentials: new FakeCredentialStore(openMap('keychain')),
     discovery: new FakeDiscovery(),
-    haptics: { triggerSelection: () => activity.record('haptics', 'selection') },
+    haptics: { triggerSelection: () => activity.recordActivity('haptics', 'selection') },
     keyValueStore: new FakeKeyValueStore(openMap('storage')),
     lifecycle: new FakeLifecycle(),
     network: createFakeNetworkMonitor(location),

@@ -17,7 +17,7 @@ export class FakeScheduler implements BackgroundScheduler {
   }
 
   openRestrictionSettings(): Promise<void> {
-    return Promise.resolve(this.activity.record('system settings', 'Background activity'));
+    return Promise.resolve(this.activity.recordActivity('system settings', 'Background activity'));
   }
 
   /** Does what the system does every 15 minutes. */

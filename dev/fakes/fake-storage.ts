@@ -1,7 +1,7 @@
 import type { CredentialStore, FileStore, KeyValueStore } from '../../src/domain/platform/storage';
 
 /** Settles like a native call: rejects with `failure`, or resolves with the result of `operation`. */
-function settle<T>(failure: Error | undefined, operation: () => T): Promise<T> {
+function runNativeCall<T>(failure: Error | undefined, operation: () => T): Promise<T> {
   return failure ? Promise.reject(failure) : Promise.resolve(operation());
 }
 
@@ -15,11 +15,11 @@ export class FakeKeyValueStore implements KeyValueStore {
   }
 
   write(key: string, value: string): Promise<void> {
-    return settle(this.writeFailure, () => void this.values.set(key, value));
+    return runNativeCall(this.writeFailure, () => void this.values.set(key, value));
   }
 
   remove(keys: string[]): Promise<void> {
-    return settle(this.writeFailure, () => keys.forEach(key => this.values.delete(key)));
+    return runNativeCall(this.writeFailure, () => keys.forEach(key => this.values.delete(key)));
   }
 }
 
@@ -29,19 +29,19 @@ export class FakeCredentialStore implements CredentialStore {
   constructor(readonly values: Map<string, string>) {}
 
   read(key: string): Promise<string | undefined> {
-    return settle(this.failure, () => this.values.get(key));
+    return runNativeCall(this.failure, () => this.values.get(key));
   }
 
   write(key: string, secret: string): Promise<void> {
-    return settle(this.failure, () => void this.values.set(key, secret));
+    return runNativeCall(this.failure, () => void this.values.set(key, secret));
   }
 
   remove(key: string): Promise<void> {
-    return settle(this.failure, () => void this.values.delete(key));
+    return runNativeCall(this.failure, () => void this.values.delete(key));
   }
 
   listKeys(): Promise<string[]> {
-    return settle(this.failure, () => [...this.values.keys()]);
+    return runNativeCall(this.failure, () => [...this.values.keys()]);
   }
 }
 
@@ -59,7 +59,7 @@ export class FakeFileStore implements FileStore {
   }
 
   write(path: string, content: Uint8Array): Promise<void> {
-    return settle(this.writeFailure, () => void this.contents.set(path, content));
+    return runNativeCall(this.writeFailure, () => void this.contents.set(path, content));
   }
 
   exists(path: string): Promise<boolean> {
@@ -79,7 +79,7 @@ export class FakeFileStore implements FileStore {
     const paths = [...this.contents.keys()].filter(
       key => key === path || key.startsWith(directory),
     );
-    return settle(this.writeFailure, () => paths.forEach(key => this.contents.delete(key)));
+    return runNativeCall(this.writeFailure, () => paths.forEach(key => this.contents.delete(key)));
   }
 
   getUri(path: string): string {

@@ -8,7 +8,7 @@ export function createFakeViewCapturePlatform({ activity }: FakeContext): ViewCa
         current
           ? Promise.resolve('file:///cache/capture.png')
           : Promise.reject(new Error('viewRef has no mounted view')),
-      releaseImage: uri => activity.record('released image', uri),
+      releaseImage: uri => activity.recordActivity('released image', uri),
     },
   };
 }

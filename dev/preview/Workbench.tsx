@@ -59,7 +59,7 @@ export function Workbench({ query }: { query: URLSearchParams }) {
     try {
       await phone?.triggers[label]?.();
     } catch (error) {
-      phone?.platform.activity.record('trigger failed', (error as Error).message);
+      phone?.platform.activity.recordActivity('trigger failed', (error as Error).message);
     }
   }
 

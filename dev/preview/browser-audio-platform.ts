@@ -8,7 +8,7 @@ export function createBrowserAudioPlatform({ activity }: FakePlatform): AudioPla
     const [audio] = useState(() => new Audio());
     const [isLoaded, setIsLoaded] = useState(false);
 
-    useImperativeHandle(ref, () => ({ seek: positionSec => (audio.currentTime = positionSec) }));
+    useImperativeHandle(ref, () => ({ seekTo: positionSec => (audio.currentTime = positionSec) }));
 
     useEffect(() => {
       audio.volume = output === 'earpiece' ? 0.2 : 1;
@@ -16,7 +16,8 @@ export function createBrowserAudioPlatform({ activity }: FakePlatform): AudioPla
         setIsLoaded(true);
         events.onLoad(audio.duration);
       };
-      audio.onplay = () => activity.record('audio', `${uri.split('/').at(-1)} on the ${output}`);
+      audio.onplay = () =>
+        activity.recordActivity('audio', `${uri.split('/').at(-1)} on the ${output}`);
       audio.ontimeupdate = () => events.onProgress(audio.currentTime);
       audio.onended = events.onEnd;
       audio.onerror = events.onError;

@@ -44,7 +44,7 @@ export function createBrowserFaxPlatform({ activity }: FakePlatform): FaxPlatfor
   return {
     filePicker: {
       takePhoto() {
-        activity.record('camera', 'A chosen picture stands in for the photo');
+        activity.recordActivity('camera', 'A chosen picture stands in for the photo');
         return chooseFiles({ accept: 'image/*', capture: 'environment' });
       },
       pickPictures: () => chooseFiles({ accept: 'image/*', multiple: true }),

@@ -51,7 +51,7 @@ export class CallSimulation {
   }
 
   /** Runs `steps`, and one last poll without a fault. */
-  static async run(steps: Step[]): Promise<CallSimulation> {
+  static async runSteps(steps: Step[]): Promise<CallSimulation> {
     const homes = await startSimulatedAppWithTwoRouters();
     homes.forEach(({ router }) => router.calls.clear());
     await updateSettings(homes[0].app, { notifyAnsweredCalls: true });

@@ -32,7 +32,7 @@ export async function startFaultyAgent() {
   const requestPaths: string[] = [];
   const server = createServer(({ url = '' }, response) => {
     requestPaths.push(url);
-    faults.respond(url, response, REPLY_FACTORIES[url]!);
+    faults.sendReply(url, response, REPLY_FACTORIES[url]!);
   });
   const sockets: SocketFactory = {
     ...new FakeNetwork().sockets,

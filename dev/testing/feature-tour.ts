@@ -46,12 +46,12 @@ async function runRouterOperations(
 ): Promise<unknown[]> {
   const errors: unknown[] = [];
   const operations = [...ROUTER_READS, ...ROUTER_WRITES].filter(other => other.profile === profile);
-  for (const { prepare } of operations) {
-    const trigger = await advanceUntilSettled(prepare(context));
+  for (const { prepareTrigger } of operations) {
+    const trigger = await advanceUntilSettled(prepareTrigger(context));
     context.router.faults.injectAfter(1, 'truncatedBody');
     await advanceUntilSettled(trigger().catch(error => errors.push(error)));
     context.router.faults.clear();
-    const secondTrigger = await advanceUntilSettled(prepare(context));
+    const secondTrigger = await advanceUntilSettled(prepareTrigger(context));
     await advanceUntilSettled(secondTrigger());
   }
   return errors;

@@ -45,8 +45,8 @@ function interruptWrite(
 }
 
 interface Scenario<State> {
-  arrange: () => Promise<SimulatedApp>;
-  act: (context: SimulatedApp) => Promise<unknown>;
+  prepareState: () => Promise<SimulatedApp>;
+  runChange: (context: SimulatedApp) => Promise<unknown>;
   /** Receives the app after a relaunch. */
   readState: (context: SimulatedApp) => Promise<State>;
 }
@@ -57,14 +57,14 @@ interface Scenario<State> {
  */
 export async function interruptEachWrite<State>(
   interruption: Interruption,
-  { arrange, act, readState }: Scenario<State>,
+  { prepareState, runChange, readState }: Scenario<State>,
 ): Promise<State[]> {
   const statesByJson = new Map<string, State>();
   for (let writeIndex = 0, wasInterrupted = true; wasInterrupted; writeIndex++) {
-    const context = await arrange();
+    const context = await prepareState();
     await runMicrotasks();
     const endInterruption = interruptWrite(context, writeIndex, interruption);
-    void ignoreFailure(act(context));
+    void ignoreFailure(runChange(context));
     await runMicrotasks();
     wasInterrupted = endInterruption();
 

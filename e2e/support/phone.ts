@@ -25,7 +25,7 @@ export class Phone {
   }
 
   /** Runs one of the control panel's phone triggers. */
-  async trigger(label: string): Promise<void> {
+  async runTrigger(label: string): Promise<void> {
     await this.page.evaluate(
       async key => void (await (await window.preview).triggers[key]!()),
       label,

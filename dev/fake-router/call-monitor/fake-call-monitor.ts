@@ -21,13 +21,13 @@ export class FakeCallMonitor {
     private readonly calls: FakeCallList,
   ) {}
 
-  ring(party: Partial<FakeCall>): ActiveCall {
+  startIncomingCall(party: Partial<FakeCall>): ActiveCall {
     const call = this.addCall({ ...party, type: 'activeIncoming' });
     this.sendLine('RING', call, [call.entry.number, call.entry.ownNumber, 'SIP0']);
     return call;
   }
 
-  dial(party: Partial<FakeCall>): ActiveCall {
+  startOutgoingCall(party: Partial<FakeCall>): ActiveCall {
     const call = this.addCall({ ...KITCHEN_PHONE, ...party, type: 'activeOutgoing' });
     const { port, ownNumber, number } = call.entry;
     this.sendLine('CALL', call, [port, ownNumber, `${number}#`, 'SIP0']);
@@ -35,7 +35,10 @@ export class FakeCallMonitor {
   }
 
   /** Answers `call`, or else the oldest unanswered one. */
-  answer(call = this.activeCalls.find(({ connectedAt }) => !connectedAt), phone = KITCHEN_PHONE) {
+  answerCall(
+    call = this.activeCalls.find(({ connectedAt }) => !connectedAt),
+    phone = KITCHEN_PHONE,
+  ) {
     if (call) {
       call.connectedAt = Date.now();
       Object.assign(call.entry, phone);

@@ -42,7 +42,7 @@ export class FaultInjector {
   }
 
   /** Sends the reply of `execute`, or what an injected fault makes of it. */
-  respond(requestName: string, response: ServerResponse, execute: () => FakeReply): void {
+  sendReply(requestName: string, response: ServerResponse, execute: () => FakeReply): void {
     const rule = this.rules.find(
       candidate =>
         candidate.remainingCount > 0 && ['*', requestName].includes(candidate.requestName),

@@ -168,7 +168,7 @@ export class RouterCore {
       await waitMs(this.faults.latencyMs);
     }
     const bytesWrittenBefore = socket.bytesWritten;
-    this.faults.respond(entry.name, response, () => {
+    this.faults.sendReply(entry.name, response, () => {
       const isTr064 = request.listener === 'tr064' || request.baseUrl.endsWith('/tr064');
       const reply = isTr064 ? this.tr064.handleRequest(request) : this.web.handleRequest(request);
       entry.status = reply.status;

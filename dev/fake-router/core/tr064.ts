@@ -20,7 +20,7 @@ interface FakeAction<Input extends string = string> {
   /** A write needs the second factor while the router demands it. */
   isWrite?: boolean;
   needsSecondFactor?: boolean;
-  handle: (args: Record<Input, string>, context: ActionContext) => XmlFields | void;
+  handleAction: (args: Record<Input, string>, context: ActionContext) => XmlFields | void;
 }
 
 /** The TR-064 interface: SOAP actions, and the documents that they point to. */
@@ -115,7 +115,7 @@ export class FakeTr064 {
     if (action.needsSecondFactor || (action.isWrite && this.secondFactor.isRequired)) {
       this.assertConfirmed(token);
     }
-    const outputs = renderFields(action.handle(args, { request, user }) ?? {});
+    const outputs = renderFields(action.handleAction(args, { request, user }) ?? {});
     return createEnvelopeReply(
       `<u:${name}Response xmlns:u="${serviceType}">${outputs}</u:${name}Response>`,
     );

@@ -35,7 +35,7 @@ export class FakeWebLogin {
   ) {}
 
   /** As on a real router, a request with an invalid session id ends all of the client's sessions. */
-  authenticate(sid: string): FakeUser | undefined {
+  authenticateSession(sid: string): FakeUser | undefined {
     const user = this.userBySid.get(sid);
     if (!user) {
       this.expireSessions();

@@ -14,7 +14,7 @@ const SUBMIT_BUTTONS = ['apply', 'clear', 'delete', 'btn_send'];
 
 interface WebRoute {
   right: Right | 'any';
-  handle: RequestHandler;
+  handleRequest: RequestHandler;
 }
 
 function readSid({ fields, headers, body }: FakeRequest): string {
@@ -63,14 +63,14 @@ export class FakeWebUi {
     if (!route) {
       return createStatusReply(404);
     }
-    const user = this.login.authenticate(readSid(request));
+    const user = this.login.authenticateSession(readSid(request));
     if (!user) {
       return { ...createExpiredReply(request), needsLogin: true };
     }
     if (route.right !== 'any' && !user.rights.includes(route.right)) {
       return createStatusReply(403);
     }
-    return this.demandSecondFactor(request) ?? route.handle(request);
+    return this.demandSecondFactor(request) ?? route.handleRequest(request);
   }
 
   private findRoute({ path }: FakeRequest): WebRoute | undefined {
@@ -83,7 +83,9 @@ export class FakeWebUi {
   /** An unknown page yields the overview page, with status 200. */
   private findPage({ fields }: FakeRequest): WebRoute {
     const page = this.pages.get(fields.get('page') ?? fields.get('oldpage') ?? '');
-    return page ?? { right: 'any', handle: () => createJsonReply({ pid: 'overview', data: {} }) };
+    return (
+      page ?? { right: 'any', handleRequest: () => createJsonReply({ pid: 'overview', data: {} }) }
+    );
   }
 
   private demandSecondFactor({ path, fields }: FakeRequest): FakeReply | undefined {

@@ -25,7 +25,7 @@ export function installDialing({ tr064, profile }: RouterCore) {
   tr064.addAction(SERVICE, 'X_AVM-DE_GetPhonePort', {
     right: 'Phone',
     inputs: ['NewIndex'],
-    handle({ NewIndex }) {
+    handleAction({ NewIndex }) {
       const portName = dialing.portNames[Number(NewIndex) - 1];
       if (!portName) {
         throw new SoapFault(402);
@@ -35,13 +35,13 @@ export function installDialing({ tr064, profile }: RouterCore) {
   });
   tr064.addAction(SERVICE, 'X_AVM-DE_DialGetConfig', {
     right: 'Phone',
-    handle: () => ({ 'NewX_AVM-DE_PhoneName': dialing.selectedPortName }),
+    handleAction: () => ({ 'NewX_AVM-DE_PhoneName': dialing.selectedPortName }),
   });
   tr064.addAction(SERVICE, 'X_AVM-DE_DialSetConfig', {
     right: 'Phone',
     inputs: ['NewX_AVM-DE_PhoneName'],
     needsSecondFactor: true,
-    handle({ 'NewX_AVM-DE_PhoneName': portName }) {
+    handleAction({ 'NewX_AVM-DE_PhoneName': portName }) {
       if (!dialing.portNames.includes(portName)) {
         throw new SoapFault(600);
       }
@@ -52,7 +52,7 @@ export function installDialing({ tr064, profile }: RouterCore) {
     right: 'Phone',
     inputs: ['NewX_AVM-DE_PhoneNumber'],
     isWrite: true,
-    handle({ 'NewX_AVM-DE_PhoneNumber': number }) {
+    handleAction({ 'NewX_AVM-DE_PhoneNumber': number }) {
       if (dialing.selectedPortName === UNCONFIGURED) {
         throw new SoapFault(501);
       }
@@ -65,7 +65,7 @@ export function installDialing({ tr064, profile }: RouterCore) {
   tr064.addAction(SERVICE, 'X_AVM-DE_DialHangup', {
     right: 'Phone',
     isWrite: true,
-    handle() {
+    handleAction() {
       dialing.pendingCall = undefined;
     },
   });

@@ -54,7 +54,7 @@ export function installDiversions({ tr064, profile }: RouterCore) {
 
   tr064.addAction('X_AVM-DE_OnTel:1', 'GetDeflections', {
     right: 'Phone',
-    handle: () => ({
+    handleAction: () => ({
       NewDeflectionList: `<List>${diversions.rules.map(renderRule).join('')}</List>`,
     }),
   });
@@ -62,7 +62,7 @@ export function installDiversions({ tr064, profile }: RouterCore) {
     right: 'Phone',
     inputs: ['NewDeflectionId', 'NewEnable'],
     isWrite: true,
-    handle({ NewDeflectionId, NewEnable }) {
+    handleAction({ NewDeflectionId, NewEnable }) {
       getItemAt(diversions.rules, NewDeflectionId).isEnabled = parseBoolean(NewEnable);
     },
   });

@@ -58,7 +58,7 @@ export function installOutbox({ web, profile, secondFactor, triggers }: RouterCo
 
   web.addRoute('/fon_devices/fax_send.lua', {
     right: 'Phone',
-    handle({ fields }) {
+    handleRequest({ fields }) {
       if (fields.get('query') === 'refresh') {
         return createJsonReply(line.readStatus());
       }
@@ -70,7 +70,7 @@ export function installOutbox({ web, profile, secondFactor, triggers }: RouterCo
 
   web.addRoute('/cgi-bin/firmwarecfg', {
     right: 'Phone',
-    handle(request) {
+    handleRequest(request) {
       const upload = parseUpload(request);
       if (!upload || line.isBusy || !settings.sendingNumbers.includes(upload.source)) {
         return createRefusal('Interner Fehler');

@@ -18,7 +18,7 @@ export class FakeHosts {
     const { tr064 } = core;
     tr064.addAction('Hosts:1', 'X_AVM-DE_GetHostListPath', {
       right: 'any',
-      handle: () => ({
+      handleAction: () => ({
         'NewX_AVM-DE_HostListPath': `/devicehostlist.lua?sid=${tr064.createUrlSid()}`,
       }),
     });
@@ -30,12 +30,12 @@ export class FakeHosts {
     });
     tr064.addAction('Hosts:1', 'GetHostNumberOfEntries', {
       right: 'none',
-      handle: () => ({ NewHostNumberOfEntries: this.entries.length }),
+      handleAction: () => ({ NewHostNumberOfEntries: this.entries.length }),
     });
     tr064.addAction('Hosts:1', 'GetGenericHostEntry', {
       right: 'any',
       inputs: ['NewIndex'],
-      handle: ({ NewIndex }) => {
+      handleAction: ({ NewIndex }) => {
         const host = this.entries[Number(NewIndex)];
         if (!host) {
           throw new SoapFault(713);
@@ -52,7 +52,7 @@ export class FakeHosts {
     tr064.addAction('Hosts:1', 'X_AVM-DE_WakeOnLANByMACAddress', {
       right: 'none',
       inputs: ['NewMACAddress'],
-      handle: ({ NewMACAddress }) => this.wakeHost(NewMACAddress),
+      handleAction: ({ NewMACAddress }) => this.wakeHost(NewMACAddress),
     });
   }
 

@@ -46,11 +46,11 @@ class FakeInternet {
     this.traffic = new FakeTraffic(core, hosts, () => this.isOnline);
     tr064.addAction('Layer3Forwarding:1', 'GetDefaultConnectionService', {
       right: 'BoxAdmin',
-      handle: () => ({ NewDefaultConnectionService: `1.${this.line.service}.1` }),
+      handleAction: () => ({ NewDefaultConnectionService: `1.${this.line.service}.1` }),
     });
     tr064.addAction('WANCommonInterfaceConfig:1', 'GetCommonLinkProperties', {
       right: 'any',
-      handle: () => ({
+      handleAction: () => ({
         NewWANAccessType: this.line.accessType,
         NewLayer1UpstreamMaxBitRate: this.line.upBitRate,
         NewLayer1DownstreamMaxBitRate: this.line.downBitRate,
@@ -61,7 +61,7 @@ class FakeInternet {
       right: 'BoxAdmin',
       isWrite: true,
       // Deferred, so that the reply is sent first.
-      handle: () => void setImmediate(() => core.restart()),
+      handleAction: () => void setImmediate(() => core.restart()),
     });
     this.installConnectionService('WANPPPConnection');
     this.installConnectionService('WANIPConnection');
@@ -80,7 +80,7 @@ class FakeInternet {
     const isConnected = () => service === this.line.service && this.isOnline;
     tr064.addAction(`${service}:1`, 'GetStatusInfo', {
       right: 'BoxAdmin',
-      handle: () => ({
+      handleAction: () => ({
         NewConnectionStatus: isConnected() ? 'Connected' : 'Connecting',
         NewLastConnectionError: 'ERROR_NONE',
         NewUptime: isConnected() ? Math.floor((Date.now() - this.connectedAt) / 1000) : 0,
@@ -88,12 +88,14 @@ class FakeInternet {
     });
     tr064.addAction(`${service}:1`, 'GetExternalIPAddress', {
       right: 'BoxAdmin',
-      handle: () => ({ NewExternalIPAddress: isConnected() ? this.externalAddress : '0.0.0.0' }),
+      handleAction: () => ({
+        NewExternalIPAddress: isConnected() ? this.externalAddress : '0.0.0.0',
+      }),
     });
     tr064.addAction(`${service}:1`, 'ForceTermination', {
       right: 'BoxAdmin',
       isWrite: true,
-      handle: (_args, { request }) => {
+      handleAction: (_args, { request }) => {
         if (!isConnected()) {
           throw new SoapFault(711);
         }

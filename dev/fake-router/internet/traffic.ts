@@ -56,7 +56,7 @@ export class FakeTraffic {
   private addMonitorRoute(route: string, createBody: () => unknown, status = 200): void {
     this.core.web.addRoute(`/api/v0/monitor/${route}`, {
       right: 'BoxAdmin',
-      handle: () => createJsonReply(createBody(), status),
+      handleRequest: () => createJsonReply(createBody(), status),
     });
   }
 
@@ -66,7 +66,7 @@ export class FakeTraffic {
     this.core.tr064.addAction('WANCommonInterfaceConfig:1', 'X_AVM-DE_GetOnlineMonitor', {
       right: 'BoxAdmin',
       inputs: ['NewSyncGroupIndex'],
-      handle: ({ NewSyncGroupIndex }) => {
+      handleAction: ({ NewSyncGroupIndex }) => {
         const groupIndex = Number(NewSyncGroupIndex);
         if (groupIndex >= groupCount) {
           throw new SoapFault(713);
@@ -85,7 +85,7 @@ export class FakeTraffic {
   private installWebTotals(): void {
     this.core.web.addRoute('/internet/inetstat_monitor.lua', {
       right: 'BoxAdmin',
-      handle: ({ fields }) =>
+      handleRequest: ({ fields }) =>
         fields.get('action') === 'get_graphic'
           ? createJsonReply([
               {

@@ -53,17 +53,18 @@ export function installDeviceTable({ web, profile }: RouterCore, family: FakeFam
   const usesPagePath = profile.osVersion < 7.2;
   web.addPage('kidLis', {
     right: 'BoxAdmin',
-    handle: ({ fields }) => handleTableRequest(fields, !usesPagePath && fields.has('editProfiles')),
+    handleRequest: ({ fields }) =>
+      handleTableRequest(fields, !usesPagePath && fields.has('editProfiles')),
   });
   if (usesPagePath) {
     web.addPage('/internet/kids_userlist.lua', {
       right: 'BoxAdmin',
-      handle: ({ fields }) => handleTableRequest(fields, true),
+      handleRequest: ({ fields }) => handleTableRequest(fields, true),
     });
   }
   web.addPage('netDev', {
     right: 'BoxAdmin',
-    handle() {
+    handleRequest() {
       const listDevices = (isActive: boolean) =>
         listHosts()
           .filter(host => host.isActive === isActive)
@@ -81,7 +82,7 @@ export function installDeviceTable({ web, profile }: RouterCore, family: FakeFam
   });
   web.addPage('edit_device', {
     right: 'BoxAdmin',
-    handle({ fields }) {
+    handleRequest({ fields }) {
       const host = listHosts().find(candidate => getLanUid(candidate) === fields.get('dev'));
       const kisi = host && {
         isDeviceBlocked: host.isBlocked,

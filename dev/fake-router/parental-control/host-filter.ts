@@ -42,7 +42,7 @@ export function installHostFilter({ tr064 }: RouterCore, family: FakeFamily, tic
     right: 'App',
     inputs: ['NewIPv4Address', 'NewDisallow'],
     isWrite: true,
-    handle: ({ NewIPv4Address, NewDisallow }) =>
+    handleAction: ({ NewIPv4Address, NewDisallow }) =>
       /^[01]$/.test(NewDisallow)
         ? family.setBlocked(getHost(family, NewIPv4Address), NewDisallow === '1')
         : throwFault(600),
@@ -50,12 +50,12 @@ export function installHostFilter({ tr064 }: RouterCore, family: FakeFamily, tic
   tr064.addAction(SERVICE, 'MarkTicket', {
     right: 'App',
     isWrite: true,
-    handle: () => ({ NewTicketID: tickets.markNext() ?? throwFault(714) }),
+    handleAction: () => ({ NewTicketID: tickets.markNext() ?? throwFault(714) }),
   });
   tr064.addAction(SERVICE, 'GetTicketIDStatus', {
     right: 'App',
     inputs: ['NewTicketID'],
-    handle: ({ NewTicketID }) => ({
+    handleAction: ({ NewTicketID }) => ({
       NewTicketIDStatus:
         tickets.entries.find(({ code }) => code === NewTicketID)?.status ?? throwFault(402),
     }),
@@ -63,7 +63,7 @@ export function installHostFilter({ tr064 }: RouterCore, family: FakeFamily, tic
   tr064.addAction(SERVICE, 'DiscardAllTickets', {
     right: 'App',
     isWrite: true,
-    handle: () => tickets.replaceAll(),
+    handleAction: () => tickets.replaceAll(),
   });
 }
 
@@ -81,14 +81,14 @@ export function installProfileActions({ tr064 }: RouterCore, family: FakeFamily)
 
   tr064.addAction(SERVICE, 'GetFilterProfiles', {
     right: 'App',
-    handle: () => ({
+    handleAction: () => ({
       NewFilterProfileList: `<FilterProfileList>${family.profiles.map(renderProfile).join('')}</FilterProfileList>`,
     }),
   });
   tr064.addAction(SERVICE, 'GetHostEntryByIP', {
     right: 'App',
     inputs: ['NewIPv4Address'],
-    handle({ NewIPv4Address }) {
+    handleAction({ NewIPv4Address }) {
       const host = getHost(family, NewIPv4Address);
       const { isShared, isDenied } = family.getUsage(host);
       return {
@@ -104,7 +104,7 @@ export function installProfileActions({ tr064 }: RouterCore, family: FakeFamily)
     right: 'App',
     inputs: ['NewIPv4Address', 'NewFilterProfileID'],
     isWrite: true,
-    handle({ NewIPv4Address, NewFilterProfileID }) {
+    handleAction({ NewIPv4Address, NewFilterProfileID }) {
       if (!family.assignProfile(getHost(family, NewIPv4Address), NewFilterProfileID)) {
         throwFault(820);
       }
@@ -114,7 +114,7 @@ export function installProfileActions({ tr064 }: RouterCore, family: FakeFamily)
     right: 'App',
     inputs: ['NewIPv4Address'],
     isWrite: true,
-    handle({ NewIPv4Address }) {
+    handleAction({ NewIPv4Address }) {
       const host = getHost(family, NewIPv4Address);
       if (!family.getListedAccess(host).isTicketAvailable) {
         throwFault(820);

@@ -35,7 +35,7 @@ export function installParentalControl(core: RouterCore, hosts: FakeHosts) {
     family.usedMinutes.set(tablet.mac, family.getUsage(tablet).maxMinutes);
   });
   core.triggers.set('Redeem the issued tickets', () =>
-    tickets.redeem(
+    tickets.redeemTicket(
       ...tickets.entries.filter(({ status }) => status === 'marked').map(({ code }) => code),
     ),
   );

@@ -118,7 +118,7 @@ export function installProfileForm({ web }: RouterCore, family: FakeFamily): voi
 
   web.addPage('kids_profileedit', {
     right: 'BoxAdmin',
-    handle({ fields }) {
+    handleRequest({ fields }) {
       // An unknown id yields the form of a new profile.
       const profile = family.findProfile(fields.get('edit')) ?? createProfile('');
       if (!fields.has('apply')) {

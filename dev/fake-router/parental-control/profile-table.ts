@@ -34,7 +34,7 @@ export function installProfileTable({ web }: RouterCore, family: FakeFamily, tic
 
   web.addPage('kidPro', {
     right: 'BoxAdmin',
-    handle({ fields }) {
+    handleRequest({ fields }) {
       const deletedId = fields.get('delete');
       if (deletedId && !BUILT_IN_TYPES[deletedId]) {
         family.listMembers(deletedId).forEach(host => family.assignProfile(host, 'filtprof1'));
@@ -45,7 +45,7 @@ export function installProfileTable({ web }: RouterCore, family: FakeFamily, tic
   });
   web.addRoute('/internet/kids_profilelist.lua', {
     right: 'BoxAdmin',
-    handle({ method, fields }) {
+    handleRequest({ method, fields }) {
       if (method === 'POST' && fields.has('refresh')) {
         tickets.replaceAll();
       }

@@ -11,7 +11,7 @@ export function installSiteLists(
     const pid = `kids_${listtype}list`;
     web.addPage(pid, {
       right: 'BoxAdmin',
-      handle({ fields }) {
+      handleRequest({ fields }) {
         if (!fields.has('apply')) {
           const list = siteLists[listtype].map((url, index) => ({ _node: `url${index}`, url }));
           return createJsonReply({ pid, data: { listtype, list } });

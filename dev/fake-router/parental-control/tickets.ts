@@ -30,13 +30,13 @@ export class FakeTickets {
     return ticket?.code;
   }
 
-  redeem(...codes: string[]): void {
+  redeemTicket(...codes: string[]): void {
     for (const ticket of this.entries.filter(({ code }) => codes.includes(code))) {
       ticket.status = 'invalid';
     }
   }
 
   redeemAll(): void {
-    this.redeem(...this.entries.map(({ code }) => code));
+    this.redeemTicket(...this.entries.map(({ code }) => code));
   }
 }

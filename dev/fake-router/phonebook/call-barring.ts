@@ -13,12 +13,12 @@ export function installCallBarring(
 ): void {
   tr064.addAction(SERVICE, 'GetCallBarringList', {
     right: 'Phone',
-    handle: (_args, { request }) => ({ NewPhonebookURL: createListUrl(request) }),
+    handleAction: (_args, { request }) => ({ NewPhonebookURL: createListUrl(request) }),
   });
   tr064.addAction(SERVICE, 'GetCallBarringEntryByNum', {
     right: 'Phone',
     inputs: ['NewNumber'],
-    handle({ NewNumber }) {
+    handleAction({ NewNumber }) {
       const entry = blockList.contacts.find(({ numbers }) =>
         numbers.some(({ number }) => number === NewNumber),
       );
@@ -29,7 +29,7 @@ export function installCallBarring(
     right: 'Phone',
     inputs: ['NewPhonebookEntryData'],
     isWrite: true,
-    handle: args => ({
+    handleAction: args => ({
       NewPhonebookEntryUniqueID: blockList.writeEntry(args.NewPhonebookEntryData),
     }),
   });
@@ -37,7 +37,7 @@ export function installCallBarring(
     right: 'Phone',
     inputs: ['NewPhonebookEntryUniqueID'],
     isWrite: true,
-    handle: args =>
+    handleAction: args =>
       blockList.deleteContact(blockList.getByUniqueId(args.NewPhonebookEntryUniqueID)),
   });
 }

@@ -11,7 +11,7 @@ export function installEntryActions(
   tr064.addAction(SERVICE, 'GetPhonebookEntryUID', {
     right: 'Phone',
     inputs: ['NewPhonebookID', 'NewPhonebookEntryUniqueID'],
-    handle: args => ({
+    handleAction: args => ({
       NewPhonebookEntryData: renderEntry(
         getBook(args.NewPhonebookID).getByUniqueId(args.NewPhonebookEntryUniqueID),
       ),
@@ -21,7 +21,7 @@ export function installEntryActions(
     right: 'Phone',
     inputs: ['NewPhonebookID', 'NewPhonebookEntryData'],
     isWrite: true,
-    handle: args => ({
+    handleAction: args => ({
       NewPhonebookEntryUniqueID: getBook(args.NewPhonebookID).writeEntry(
         args.NewPhonebookEntryData,
       ),
@@ -31,7 +31,7 @@ export function installEntryActions(
     right: 'Phone',
     inputs: ['NewPhonebookID', 'NewPhonebookEntryUniqueID'],
     isWrite: true,
-    handle(args) {
+    handleAction(args) {
       const book = getBook(args.NewPhonebookID);
       book.deleteContact(book.getByUniqueId(args.NewPhonebookEntryUniqueID));
     },
@@ -39,7 +39,7 @@ export function installEntryActions(
   tr064.addAction(SERVICE, 'GetPhonebookEntry', {
     right: 'Phone',
     inputs: ['NewPhonebookID', 'NewPhonebookEntryID'],
-    handle: args => ({
+    handleAction: args => ({
       NewPhonebookEntryData: renderEntry(
         getBook(args.NewPhonebookID).getByIndex(args.NewPhonebookEntryID),
       ),
@@ -49,7 +49,7 @@ export function installEntryActions(
     right: 'Phone',
     inputs: ['NewPhonebookID', 'NewPhonebookEntryID', 'NewPhonebookEntryData'],
     isWrite: true,
-    handle({ NewPhonebookID, NewPhonebookEntryID: index, NewPhonebookEntryData }) {
+    handleAction({ NewPhonebookID, NewPhonebookEntryID: index, NewPhonebookEntryData }) {
       const book = getBook(NewPhonebookID);
       book.writeEntry(NewPhonebookEntryData, index ? book.getByIndex(index).uniqueId : undefined);
     },
@@ -58,7 +58,7 @@ export function installEntryActions(
     right: 'Phone',
     inputs: ['NewPhonebookID', 'NewPhonebookEntryID'],
     isWrite: true,
-    handle(args) {
+    handleAction(args) {
       const book = getBook(args.NewPhonebookID);
       book.deleteContact(book.getByIndex(args.NewPhonebookEntryID));
     },

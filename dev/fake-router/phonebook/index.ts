@@ -32,12 +32,12 @@ export function installPhonebook(core: RouterCore) {
 
   tr064.addAction(SERVICE, 'GetPhonebookList', {
     right: 'Phone',
-    handle: () => ({ NewPhonebookList: [...books.keys()].join(',') }),
+    handleAction: () => ({ NewPhonebookList: [...books.keys()].join(',') }),
   });
   tr064.addAction(SERVICE, 'GetPhonebook', {
     right: 'Phone',
     inputs: ['NewPhonebookID'],
-    handle: ({ NewPhonebookID }, { request }) => ({
+    handleAction: ({ NewPhonebookID }, { request }) => ({
       NewPhonebookName: getBook(NewPhonebookID).name,
       NewPhonebookExtraID: '',
       NewPhonebookURL: createBookUrl(request, NewPhonebookID),
@@ -45,12 +45,12 @@ export function installPhonebook(core: RouterCore) {
   });
   tr064.addAction(SERVICE, 'GetNumberOfEntries', {
     right: 'Phone',
-    handle: () => ({ NewOnTelNumberOfEntries: listOnlineBooks().length }),
+    handleAction: () => ({ NewOnTelNumberOfEntries: listOnlineBooks().length }),
   });
   tr064.addAction(SERVICE, 'GetInfoByIndex', {
     right: 'Phone',
     inputs: ['NewIndex'],
-    handle: ({ NewIndex }) => ({
+    handleAction: ({ NewIndex }) => ({
       NewEnable: true,
       NewStatus: 0,
       NewName: assertFound(listOnlineBooks()[Number(NewIndex) - 1]).name,

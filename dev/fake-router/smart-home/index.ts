@@ -28,12 +28,12 @@ class FakeSmartHome {
     this.devices = this.createSupportedSamples();
     core.web.addRoute('/webservices/homeautoswitch.lua', {
       right: 'HomeAuto',
-      handle: request => this.handleCommand(request),
+      handleRequest: request => this.handleCommand(request),
     });
     if (this.osVersion >= 8.2) {
       core.web.addRoute(REST_UNITS_PATH, {
         right: 'HomeAuto',
-        handle: request => this.handleRestUnit(request),
+        handleRequest: request => this.handleRestUnit(request),
       });
     }
     core.triggers.set('Toggle holiday mode', () => {

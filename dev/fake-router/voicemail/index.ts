@@ -31,7 +31,7 @@ function installMachineActions({ tr064 }: RouterCore, voicemail: FakeVoicemail):
 
   tr064.addAction(SERVICE, 'GetList', {
     right: 'Phone',
-    handle() {
+    handleAction() {
       const summary = renderFields({
         TAMRunning: 1,
         Stick: 0,
@@ -48,7 +48,7 @@ function installMachineActions({ tr064 }: RouterCore, voicemail: FakeVoicemail):
   tr064.addAction(SERVICE, 'GetInfo', {
     right: 'Phone',
     inputs: ['NewIndex'],
-    handle({ NewIndex }) {
+    handleAction({ NewIndex }) {
       const { name, isEnabled } = getItemAt(voicemail.machines, NewIndex);
       return {
         NewEnable: isEnabled,
@@ -62,7 +62,7 @@ function installMachineActions({ tr064 }: RouterCore, voicemail: FakeVoicemail):
     right: 'Phone',
     inputs: ['NewIndex', 'NewEnable'],
     isWrite: true,
-    handle({ NewIndex, NewEnable }) {
+    handleAction({ NewIndex, NewEnable }) {
       const machine = getItemAt(voicemail.machines, NewIndex);
       machine.isEnabled = parseBoolean(NewEnable);
       machine.isConfigured ||= machine.isEnabled;
@@ -85,7 +85,7 @@ function installMessageActions({ tr064 }: RouterCore, voicemail: FakeVoicemail):
   tr064.addAction(SERVICE, 'GetMessageList', {
     right: 'Phone',
     inputs: ['NewIndex'],
-    handle({ NewIndex }, { request }) {
+    handleAction({ NewIndex }, { request }) {
       const machineIndex = getItemAt([...voicemail.machines.keys()], NewIndex);
       return {
         NewURL: `${request.baseUrl}/tamcalllist.lua?sid=${tr064.createUrlSid()}&tamindex=${machineIndex}`,
@@ -102,7 +102,7 @@ function installMessageActions({ tr064 }: RouterCore, voicemail: FakeVoicemail):
     right: 'Phone',
     inputs: ['NewIndex', 'NewMessageIndex', 'NewMarkedAsRead'],
     isWrite: true,
-    handle(args) {
+    handleAction(args) {
       getMessage(args).isNew = !parseBoolean(args.NewMarkedAsRead);
     },
   });
@@ -110,7 +110,7 @@ function installMessageActions({ tr064 }: RouterCore, voicemail: FakeVoicemail):
     right: 'Phone',
     inputs: ['NewIndex', 'NewMessageIndex'],
     isWrite: true,
-    handle: args => voicemail.deleteMessage(getMessage(args)),
+    handleAction: args => voicemail.deleteMessage(getMessage(args)),
   });
 }
 

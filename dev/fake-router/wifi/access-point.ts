@@ -38,7 +38,7 @@ export function installAccessPoint(
   const service = `WLANConfiguration:${instance}` as const;
   tr064.addAction(service, 'GetInfo', {
     right: 'any',
-    handle: () => ({
+    handleAction: () => ({
       NewEnable: accessPoint.isEnabled,
       NewStatus: accessPoint.isEnabled ? 'Up' : 'Disabled',
       NewChannel: accessPoint.channel,
@@ -51,7 +51,7 @@ export function installAccessPoint(
   });
   tr064.addAction(service, 'X_AVM-DE_GetWLANExtInfo', {
     right: 'any',
-    handle: () => ({
+    handleAction: () => ({
       'NewX_AVM-DE_APEnabled': accessPoint.isEnabled,
       'NewX_AVM-DE_APType': accessPoint.type,
     }),
@@ -60,7 +60,7 @@ export function installAccessPoint(
     right: 'BoxAdmin',
     inputs: ['NewEnable'],
     isWrite: true,
-    handle({ NewEnable }, { request }) {
+    handleAction({ NewEnable }, { request }) {
       const isEnabled = parseBoolean(NewEnable);
       if (!isEnabled && request.listener !== 'remote' && isUsedByPhone()) {
         // The phone's link ends before the reply is sent.
@@ -73,14 +73,14 @@ export function installAccessPoint(
     right: 'BoxAdmin',
     inputs: ['NewSSID'],
     isWrite: true,
-    handle({ NewSSID }) {
+    handleAction({ NewSSID }) {
       assertMatch(NewSSID, /^[\x20-\x7e]{1,32}$/);
       accessPoint.ssid = NewSSID;
     },
   });
   tr064.addAction(service, 'GetSecurityKeys', {
     right: 'BoxAdmin',
-    handle: () => ({
+    handleAction: () => ({
       NewWEPKey0: '',
       NewWEPKey1: '',
       NewWEPKey2: '',
@@ -100,13 +100,13 @@ export function installAccessPoint(
       'NewKeyPassphrase',
     ],
     isWrite: true,
-    handle({ NewKeyPassphrase }) {
+    handleAction({ NewKeyPassphrase }) {
       assertMatch(NewKeyPassphrase, /^[\x20-\x7e]{8,63}$/);
       accessPoint.passphrase = NewKeyPassphrase;
     },
   });
   tr064.addAction(service, 'GetBeaconAdvertisement', {
     right: 'BoxAdmin',
-    handle: () => ({ NewBeaconAdvertisementEnabled: !accessPoint.isHidden }),
+    handleAction: () => ({ NewBeaconAdvertisementEnabled: !accessPoint.isHidden }),
   });
 }

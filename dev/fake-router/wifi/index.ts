@@ -45,7 +45,7 @@ class FakeWifi {
     this.installRadios(FREQUENCIES.slice(0, profile.radioCount));
     tr064.addAction('WLANConfiguration:1', 'X_AVM-DE_GetWLANDeviceListPath', {
       right: 'any',
-      handle: () => ({
+      handleAction: () => ({
         'NewX_AVM-DE_WLANDeviceListPath': `/wlandevicelist.lua?sid=${tr064.createUrlSid()}`,
       }),
     });

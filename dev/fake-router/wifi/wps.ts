@@ -17,7 +17,7 @@ export class FakeWps {
     const hasPinMethod = profile.osVersion < 7.29;
     tr064.addAction(SERVICE, 'X_AVM-DE_GetWPSInfo', {
       right: 'BoxAdmin',
-      handle: () => ({
+      handleAction: () => ({
         'NewX_AVM-DE_WPSMode': this.status === 'active' ? 'pbc' : 'stop',
         'NewX_AVM-DE_WPSStatus': this.status,
       }),
@@ -28,7 +28,7 @@ export class FakeWps {
         ? ['NewX_AVM-DE_WPSMode', 'NewX_AVM-DE_WPSClientPIN']
         : ['NewX_AVM-DE_WPSMode'],
       isWrite: true,
-      handle: args => {
+      handleAction: args => {
         this.setMode(args['NewX_AVM-DE_WPSMode']);
         return { 'NewX_AVM-DE_WPSStatus': this.status };
       },
@@ -38,7 +38,7 @@ export class FakeWps {
         right: 'BoxAdmin',
         inputs: ['NewX_AVM-DE_WPSEnable'],
         isWrite: true,
-        handle: args => {
+        handleAction: args => {
           this.isEnabled = parseBoolean(args['NewX_AVM-DE_WPSEnable']);
         },
       });

@@ -40,7 +40,7 @@ export const READS_PROFILE_FORM: OperationOptions = {
 export interface RouterOperation extends OperationOptions {
   name: string;
   /** Loads what the screen shows, and returns what the user then triggers. It can be repeated. */
-  prepare: (context: TestApp) => Promise<() => Promise<unknown>>;
+  prepareTrigger: (context: TestApp) => Promise<() => Promise<unknown>>;
 }
 
 /** Fetches `query`, also within its `staleTimeMs`. */
@@ -52,19 +52,19 @@ export async function reloadQuery<T>(
   return query.fetch(app, routerId);
 }
 
-/** `run` has the signature that `useRouterMutation` takes. */
+/** `runOperation` has the signature that `useRouterMutation` takes. */
 export function defineOperation<Input>(
   name: string,
-  run: (app: AppContext, routerId: string, input: Input) => Promise<unknown>,
+  runOperation: (app: AppContext, routerId: string, input: Input) => Promise<unknown>,
   getInput: (context: TestApp) => NoInfer<Input> | Promise<NoInfer<Input>>,
   options?: OperationOptions,
 ): RouterOperation {
   return {
     ...options,
     name,
-    async prepare(context) {
+    async prepareTrigger(context) {
       const input = await getInput(context);
-      return () => run(context.app, context.routerId, input);
+      return () => runOperation(context.app, context.routerId, input);
     },
   };
 }
@@ -78,7 +78,7 @@ export function defineRefresh<T>(
   return {
     ...options,
     name,
-    async prepare(context) {
+    async prepareTrigger(context) {
       await reloadQuery(context, query);
       return () => reloadQuery(context, query);
     },

@@ -63,10 +63,10 @@ function isLogin({ path, needsLogin }: LoggedRequest): boolean {
 /** Runs `operation` once, and returns how many requests it takes when the app is logged in. */
 async function countRequests(
   context: TestApp,
-  { name, prepare }: RouterOperation,
+  { name, prepareTrigger }: RouterOperation,
 ): Promise<number> {
   const { requests } = context.router;
-  const trigger = await advanceUntilSettled(prepare(context));
+  const trigger = await advanceUntilSettled(prepareTrigger(context));
   requests.clear();
   // Counted at once, because an operation can start further requests that it does not wait for.
   const requestCount = await advanceUntilSettled(
@@ -80,10 +80,10 @@ async function countRequests(
 
 async function runOperation(
   context: TestApp,
-  { prepare, timeoutSec = 15 }: RouterOperation,
+  { prepareTrigger, timeoutSec = 15 }: RouterOperation,
   causeFault?: (router: FakeRouter) => unknown,
 ): Promise<Outcome> {
-  const trigger = await advanceUntilSettled(prepare(context));
+  const trigger = await advanceUntilSettled(prepareTrigger(context));
   await causeFault?.(context.router);
   await runMicrotasks();
   context.router.requests.clear();

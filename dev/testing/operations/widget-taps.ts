@@ -22,7 +22,7 @@ function defineTap(
 ): RouterOperation {
   return {
     name: `widget tap: ${name}`,
-    async prepare(context) {
+    async prepareTrigger(context) {
       const { app, platform, routerId } = context;
       const item = await getItem(context);
       const widget = platform.widgetHost.addWidget(item.type === 'device' ? 'device' : 'switch');

@@ -5,7 +5,7 @@ export const AUDIO_OUTPUTS = ['speaker', 'earpiece'] as const;
 export type AudioOutput = (typeof AUDIO_OUTPUTS)[number];
 
 export interface AudioPlayerHandle {
-  seek(positionSec: number): void;
+  seekTo(positionSec: number): void;
 }
 
 export interface AudioPlayerProps {

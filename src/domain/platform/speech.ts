@@ -1,6 +1,6 @@
 import type { Language } from '../settings';
 
 export interface TextToSpeech {
-  speak(text: string, language: Language): Promise<void>;
+  speakText(text: string, language: Language): Promise<void>;
   stop(): Promise<void>;
 }

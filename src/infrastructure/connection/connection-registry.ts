@@ -21,8 +21,11 @@ export class ConnectionRegistry {
   }
 
   /** The one way to reach a saved router. */
-  async run<T>(routerId: string, operation: (client: RouterClient) => Promise<T>): Promise<T> {
-    return this.getConnection(routerId).run(operation);
+  async runOperation<T>(
+    routerId: string,
+    operation: (client: RouterClient) => Promise<T>,
+  ): Promise<T> {
+    return this.getConnection(routerId).runOperation(operation);
   }
 
   removeConnection(routerId: string): void {

@@ -37,7 +37,7 @@ describe('route selection', () => {
     const { app, routerId, network, router } = await startTestApp({ hasRemoteAccess: true });
     network.moveTo('away');
 
-    await app.connections.run(routerId, client => client.fetchDescription());
+    await app.connections.runOperation(routerId, client => client.fetchDescription());
 
     expect(router.requests.entries).toMatchObject([
       { target: '/tr064/tr64desc.xml', status: 401 },

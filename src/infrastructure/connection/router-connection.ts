@@ -41,7 +41,7 @@ export class RouterConnection {
     this.scheduleRetry();
   }
 
-  async run<T>(operation: (client: RouterClient) => Promise<T>): Promise<T> {
+  async runOperation<T>(operation: (client: RouterClient) => Promise<T>): Promise<T> {
     assertRequestsAllowed(this.state.getState());
     const { selector } = this;
     try {
@@ -56,7 +56,7 @@ export class RouterConnection {
 
   /** Checks now whether the router answers. The result is in `state`. */
   async checkReachable(): Promise<void> {
-    await ignoreFailure(this.run(client => client.checkReachable()));
+    await ignoreFailure(this.runOperation(client => client.checkReachable()));
   }
 
   /** Aborts running requests, and starts over from the stored router. */

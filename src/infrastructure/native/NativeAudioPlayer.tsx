@@ -17,7 +17,7 @@ export function NativeAudioPlayer({
   const source = useMemo(() => ({ uri }), [uri]);
   useImperativeHandle(
     ref,
-    () => ({ seek: positionSec => videoRef.current?.seek(positionSec) }),
+    () => ({ seekTo: positionSec => videoRef.current?.seek(positionSec) }),
     [],
   );
 

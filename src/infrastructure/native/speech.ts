@@ -4,7 +4,7 @@ import type { TextToSpeech } from '../../domain/platform/speech';
 const VOICE_LOCALES = { en: 'en-GB', de: 'de-DE' };
 
 export const nativeSpeech: TextToSpeech = {
-  async speak(text, language) {
+  async speakText(text, language) {
     await Speech.speak(text, { language: VOICE_LOCALES[language], ducking: true });
   },
 

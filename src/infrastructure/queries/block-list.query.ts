@@ -37,7 +37,7 @@ async function changeBlockList(
   const region = await regionQuery.fetch(app, routerId);
   try {
     await runExclusively(app, routerId, () =>
-      app.connections.run(routerId, client => write(client, region)),
+      app.connections.runOperation(routerId, client => write(client, region)),
     );
   } catch (error) {
     // The write can have taken effect although its reply was lost.

@@ -137,7 +137,7 @@ test('clearing keeps the history when the router ignores the request', async () 
   const context = await startWithCalls(20);
   context.router.web.addPage('/fon_num/foncalls_list.lua', {
     right: 'Phone',
-    handle: () => createJsonReply({ data: {} }),
+    handleRequest: () => createJsonReply({ data: {} }),
   });
 
   await expect(clearCalls(context.app, context.routerId)).rejects.toMatchObject({

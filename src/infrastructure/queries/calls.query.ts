@@ -64,7 +64,7 @@ export function setCallHidden(
 /** Clears the router's list, and the phone's history once the router's list is confirmed as cleared. */
 export function clearCalls(app: AppContext, routerId: string): Promise<void> {
   const store = getCallHistoryStore(app.storage, routerId);
-  return app.connections.run(routerId, client =>
+  return app.connections.runOperation(routerId, client =>
     runExclusively(app, routerId, async () => {
       // Only the call list leads to a received fax, also to one that arrived since the last refresh.
       await storeChangedCalls(client, app);

@@ -24,7 +24,7 @@ export function placeHomePhoneCall(
   routerId: string,
   { phoneId, number }: { phoneId: string; number: string },
 ): Promise<void> {
-  return app.connections.run(routerId, async client => {
+  return app.connections.runOperation(routerId, async client => {
     await selectHomePhone(client, phoneId);
     await dialHelperQuery.setData(app, routerId, helper => ({
       ...helper,
@@ -35,5 +35,5 @@ export function placeHomePhoneCall(
 }
 
 export function cancelHomePhoneCall(app: AppContext, routerId: string): Promise<void> {
-  return app.connections.run(routerId, stopDialing);
+  return app.connections.runOperation(routerId, stopDialing);
 }

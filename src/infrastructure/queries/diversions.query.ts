@@ -26,7 +26,7 @@ export function setDiversionEnabled(
   { diversion, enabled }: { diversion: DiversionReference; enabled: boolean },
 ): Promise<void> {
   return runExclusively(app, routerId, () =>
-    app.connections.run(routerId, async client => {
+    app.connections.runOperation(routerId, async client => {
       const diversions = await fetchDiversions(client);
       await diversionsQuery.setData(app, routerId, () => diversions);
       const current = findDiversion(diversions, diversion);

@@ -78,7 +78,7 @@ export async function resolveDevices(
   routerId: string,
   devices: FamilyDevice[],
 ): Promise<FamilyDevice[]> {
-  const currentDevices = await app.connections.run(routerId, client =>
+  const currentDevices = await app.connections.runOperation(routerId, client =>
     fetchDevices(app, client, fetchWriteTargets),
   );
   const devicesByMac = new Map(currentDevices.map(device => [device.mac, device]));

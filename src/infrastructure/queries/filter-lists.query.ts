@@ -37,7 +37,7 @@ function writeFilterList(
   getNextDomains: (current: string[]) => string[],
 ): Promise<void> {
   return runExclusively(app, routerId, async () => {
-    const entries = await app.connections.run(routerId, client =>
+    const entries = await app.connections.runOperation(routerId, client =>
       updateFilterList(client, list, getNextDomains),
     );
     await filterListQueries[list].setData(app, routerId, () => entries);

@@ -22,7 +22,7 @@ export async function changeGuestCredentials(
   routerId: string,
   { ssid, password }: Partial<GuestCredentials>,
 ): Promise<void> {
-  const instance = await app.connections.run(routerId, findGuestInstance);
+  const instance = await app.connections.runOperation(routerId, findGuestInstance);
   if (password !== undefined) {
     await runVerifiedWrite(app, routerId, {
       write: client => writeGuestPassword(client, instance, password),

@@ -12,5 +12,5 @@ export const hostsQuery = defineRouterQuery({
 
 /** `mac` has the form that `parseMacAddress` returns. */
 export function wakeDevice(app: AppContext, routerId: string, mac: string): Promise<void> {
-  return app.connections.run(routerId, client => wakeHost(client, mac));
+  return app.connections.runOperation(routerId, client => wakeHost(client, mac));
 }

@@ -42,7 +42,7 @@ function changePhonebook(
       throw new AppError('phonebookChanged', `phonebookId ${id} now refers to another book`);
     }
     try {
-      const entries = await app.connections.run(routerId, async client => {
+      const entries = await app.connections.runOperation(routerId, async client => {
         await assertSamePhonebook(client, phonebook);
         return write(client, phonebook);
       });

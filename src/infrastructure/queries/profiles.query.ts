@@ -38,7 +38,9 @@ export async function addProfile(
   routerId: string,
   settings: ProfileSettings,
 ): Promise<ProfileSummary> {
-  const profile = await app.connections.run(routerId, client => createProfile(client, settings));
+  const profile = await app.connections.runOperation(routerId, client =>
+    createProfile(client, settings),
+  );
   await profilesQuery.setData(app, routerId, profiles => [
     ...profiles.filter(({ id }) => id !== profile.id),
     profile,
@@ -51,7 +53,7 @@ export async function saveProfileChanges(
   routerId: string,
   { profileId, changes }: { profileId: string; changes: ProfileChanges },
 ): Promise<void> {
-  const settings = await app.connections.run(routerId, client =>
+  const settings = await app.connections.runOperation(routerId, client =>
     updateProfile(client, profileId, changes),
   );
   await createProfileSettingsQuery(profileId).setData(app, routerId, () => settings);
@@ -71,7 +73,7 @@ export async function removeProfile(
   routerId: string,
   profileId: string,
 ): Promise<void> {
-  await app.connections.run(routerId, client => deleteProfile(client, profileId));
+  await app.connections.runOperation(routerId, client => deleteProfile(client, profileId));
   await profilesQuery.setData(app, routerId, profiles =>
     profiles.filter(({ id }) => id !== profileId),
   );

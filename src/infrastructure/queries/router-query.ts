@@ -49,7 +49,9 @@ export function defineRouterQuery<T>({
     return queryOptions<T>({
       queryKey: getQueryKey(routerId),
       async queryFn({ signal }) {
-        const fetchedData = await app.connections.run(routerId, client => fetchData(client, app));
+        const fetchedData = await app.connections.runOperation(routerId, client =>
+          fetchData(client, app),
+        );
         const data = cacheRecord ? toStoredForm(fetchedData) : fetchedData;
         if (!signal.aborted) {
           storeData(app, routerId, data);

@@ -71,7 +71,9 @@ export async function sendDeviceCommand(
 ): Promise<void> {
   const command = normalizeCommand(input);
   const device = await getControllableDevice(app, routerId, command.ain);
-  await app.connections.run(routerId, client => writeDeviceCommand(client, device, command));
+  await app.connections.runOperation(routerId, client =>
+    writeDeviceCommand(client, device, command),
+  );
   getAcceptedCommands(app, routerId).set(command.ain, { command, acceptedAt: Date.now() });
   await smartDevicesQuery.setData(app, routerId, devices =>
     devices.map(cached => (cached.ain === command.ain ? applyCommand(cached, command) : cached)),

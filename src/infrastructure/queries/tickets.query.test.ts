@@ -23,7 +23,7 @@ describe.each(['7590', '5690', '7490'] as const)('on a %s', profile => {
   test('lists a redeemed ticket as used', async () => {
     const { app, routerId, family } = await startTestFamily({ profile });
     await issueTicket(app, routerId);
-    family.tickets.redeem((await issueTicket(app, routerId)).code);
+    family.tickets.redeemTicket((await issueTicket(app, routerId)).code);
 
     expect((await ticketsQuery.fetch(app, routerId)).tickets).toMatchObject([
       { code: '482913', used: false },

@@ -92,7 +92,9 @@ export function issueTicket(app: AppContext, routerId: string): Promise<Ticket> 
     const ownTickets = await readOwnTickets(app, routerId);
     const issuedCodes = ownTickets.map(({ code }) => code);
     const ticket: Ticket = {
-      code: await app.connections.run(routerId, client => reserveTicketCode(client, issuedCodes)),
+      code: await app.connections.runOperation(routerId, client =>
+        reserveTicketCode(client, issuedCodes),
+      ),
       routerId,
       createdAt: Date.now(),
       used: false,
@@ -109,7 +111,7 @@ export function issueTicket(app: AppContext, routerId: string): Promise<Ticket> 
 /** Replaces all codes, so that the issued ones stop working. */
 export async function renewTickets(app: AppContext, routerId: string): Promise<void> {
   await runExclusively(app, routerId, async () => {
-    await app.connections.run(routerId, replaceTicketPool);
+    await app.connections.runOperation(routerId, replaceTicketPool);
     await writeOwnTickets(app, routerId, []);
     await ticketsQuery.setData(app, routerId, overview => ({ ...overview, tickets: [] }));
   });

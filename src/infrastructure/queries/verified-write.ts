@@ -18,11 +18,11 @@ export async function runVerifiedWrite(
   { write, checkApplied }: VerifiedWrite,
 ): Promise<void> {
   try {
-    await app.connections.run(routerId, write);
+    await app.connections.runOperation(routerId, write);
   } catch (error) {
     if (!hasErrorCode(error, 'outcomeUnknown')) {
       throw error;
     }
-    await readBack(app.connections.run(routerId, checkApplied), isApplied => isApplied);
+    await readBack(app.connections.runOperation(routerId, checkApplied), isApplied => isApplied);
   }
 }

@@ -76,7 +76,9 @@ export async function setMachineEnabled(
   routerId: string,
   { index, enabled }: { index: number; enabled: boolean },
 ): Promise<void> {
-  await app.connections.run(routerId, client => writeMachineEnabled(client, index, enabled));
+  await app.connections.runOperation(routerId, client =>
+    writeMachineEnabled(client, index, enabled),
+  );
   await voicemailQuery.setData(app, routerId, mailbox => ({
     ...mailbox,
     machines: mailbox.machines.map(machine =>
@@ -91,7 +93,7 @@ export function setVoicemailsHeard(
   { messages, heard }: { messages: Voicemail[]; heard: boolean },
 ): Promise<void> {
   return runExclusively(app, routerId, () =>
-    app.connections.run(routerId, async client => {
+    app.connections.runOperation(routerId, async client => {
       for (const current of await revalidateMessages(client, app, messages)) {
         await markMessage(client, current, heard);
         await voicemailQuery.setData(app, routerId, mailbox => ({
@@ -111,7 +113,7 @@ export function deleteVoicemail(
   message: Voicemail,
 ): Promise<void> {
   return runExclusively(app, routerId, () =>
-    app.connections.run(routerId, async client => {
+    app.connections.runOperation(routerId, async client => {
       const [current] = await revalidateMessages(client, app, [message]);
       if (current) {
         await deleteMessage(client, current);
@@ -130,7 +132,7 @@ export async function loadRecording(
   const { files } = app.platform;
   const path = getRecordingPath(routerId, message);
   if (!(await files.exists(path))) {
-    const content = await app.connections.run(routerId, async client => {
+    const content = await app.connections.runOperation(routerId, async client => {
       const [current] = await revalidateMessages(client, app, [message]);
       if (!current) {
         throw new AppError(

@@ -42,7 +42,7 @@ export async function setGuestEnabled(
   routerId: string,
   enabled: boolean,
 ): Promise<void> {
-  const instance = await app.connections.run(routerId, findGuestInstance);
+  const instance = await app.connections.runOperation(routerId, findGuestInstance);
   await setInstanceEnabled(app, routerId, { instance, enabled });
 }
 

@@ -30,7 +30,7 @@ async function setWpsActive(app: AppContext, routerId: string, isActive: boolean
 
 /** Resolves to `disabled`, without a write, when WPS is turned off in the router's settings. */
 export async function startWps(app: AppContext, routerId: string): Promise<'started' | 'disabled'> {
-  if ((await app.connections.run(routerId, fetchWpsStatus)) === 'disabled') {
+  if ((await app.connections.runOperation(routerId, fetchWpsStatus)) === 'disabled') {
     return 'disabled';
   }
   await setWpsActive(app, routerId, true);
@@ -39,7 +39,7 @@ export async function startWps(app: AppContext, routerId: string): Promise<'star
 
 /** Changes a persistent security setting, so the user must have agreed. */
 export async function enableAndStartWps(app: AppContext, routerId: string): Promise<void> {
-  await app.connections.run(routerId, enableWps);
+  await app.connections.runOperation(routerId, enableWps);
   await setWpsActive(app, routerId, true);
 }
 

@@ -70,7 +70,7 @@ test('over 2,000 calls, polls, relaunches and faults, each call is delivered exa
   // The seed is global. One long sequence reaches more states than many short ones.
   const steps = fc.sample(step, STEP_COUNT);
 
-  const simulation = await CallSimulation.run(steps);
+  const simulation = await CallSimulation.runSteps(steps);
 
   expect(simulation.listStoredCalls()).toEqual(simulation.listExpectedCalls());
   expect(simulation.listRaisedNotifications()).toEqual(simulation.listExpectedNotifications());

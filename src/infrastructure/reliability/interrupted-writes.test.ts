@@ -34,7 +34,7 @@ async function readInstallation({ app, platform }: Pick<SimulatedApp, 'app' | 'p
     .getState()
     .map(
       async ({ id, name, username }) =>
-        `${name} as ${username}: ${await toResult(app.connections.run(id, fetchDiversions))}`,
+        `${name} as ${username}: ${await toResult(app.connections.runOperation(id, fetchDiversions))}`,
     );
   return {
     logins: await Promise.all(logins),
@@ -65,12 +65,12 @@ async function startAppWithNewCall(): Promise<SimulatedApp> {
 describe.each(['failure', 'termination'] as const)('after a %s at any write', interruption => {
   test('a router is added completely or not at all', async () => {
     const states = await interruptEachWrite(interruption, {
-      async arrange() {
+      async prepareState() {
         const context = await startUsedApp();
         await context.startSecondRouter();
         return context;
       },
-      act: ({ app }) => addSampleRouter(app, SECOND_ROUTER_SETUP),
+      runChange: ({ app }) => addSampleRouter(app, SECOND_ROUTER_SETUP),
       readState: readInstallation,
     });
 
@@ -86,8 +86,8 @@ describe.each(['failure', 'termination'] as const)('after a %s at any write', in
 
   test('a router is deleted completely or not at all', async () => {
     const states = await interruptEachWrite(interruption, {
-      arrange: startUsedApp,
-      act: ({ app, routerId }) => deleteRouter(app, routerId),
+      prepareState: startUsedApp,
+      runChange: ({ app, routerId }) => deleteRouter(app, routerId),
       readState: readInstallation,
     });
 
@@ -101,12 +101,12 @@ describe.each(['failure', 'termination'] as const)('after a %s at any write', in
     const login = { username: 'jonas', password: 'another-password' };
 
     const states = await interruptEachWrite(interruption, {
-      async arrange() {
+      async prepareState() {
         const context = await startUsedApp();
         context.router.accounts.users.push({ ...login, rights: ['Phone'] });
         return context;
       },
-      act: ({ app, routerId }) => changeLogin(app, routerId, login),
+      runChange: ({ app, routerId }) => changeLogin(app, routerId, login),
       readState: readInstallation,
     });
 
@@ -115,8 +115,8 @@ describe.each(['failure', 'termination'] as const)('after a %s at any write', in
 
   test('the next poll leaves a new call listed once, with one notification', async () => {
     const states = await interruptEachWrite(interruption, {
-      arrange: startAppWithNewCall,
-      act: ({ platform }) => platform.scheduler.runTask(),
+      prepareState: startAppWithNewCall,
+      runChange: ({ platform }) => platform.scheduler.runTask(),
       async readState({ app, platform, routerId }) {
         await platform.scheduler.runTask();
         return {

@@ -43,7 +43,7 @@ describe.each(REPLY_FAULTS)('with the fault %s at any request', (fault, code) =>
     router.faults.injectAfter(skipCount, fault);
 
     const result = await advanceUntilSettled(
-      toResult(app.connections.run(routerId, fetchSmartDevices)),
+      toResult(app.connections.runOperation(routerId, fetchSmartDevices)),
     );
 
     expect([code, 'connectionLost']).toContain(result);
@@ -69,12 +69,12 @@ test.each([
   '20 concurrent requests to %s of a silent router share one timeout',
   async (_name, fetchData) => {
     const { app, router, routerId } = await startSimulatedApp();
-    await app.connections.run(routerId, fetchDiversions);
+    await app.connections.runOperation(routerId, fetchDiversions);
     router.faults.inject('*', 'silence');
     const startedAt = Date.now();
 
     const requests = Array.from({ length: 20 }, () =>
-      app.connections.run<unknown>(routerId, fetchData),
+      app.connections.runOperation<unknown>(routerId, fetchData),
     );
     await advanceUntilSettled(Promise.all(requests.map(toResult)));
 

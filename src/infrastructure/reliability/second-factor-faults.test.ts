@@ -10,13 +10,13 @@ function protectWrite(name: string): RouterOperation {
   const write = ROUTER_WRITES.find(other => other.name === name)!;
   return {
     ...write,
-    prepare(context) {
+    prepareTrigger(context) {
       const { secondFactor } = context.router;
       secondFactor.isRequired = true;
       secondFactor.stop();
       context.app.secondFactor.setState({ hasPresenter: true });
       context.app.secondFactor.subscribe(({ request }) => request && secondFactor.pressButton());
-      return write.prepare(context);
+      return write.prepareTrigger(context);
     },
   };
 }

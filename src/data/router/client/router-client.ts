@@ -66,7 +66,7 @@ export class RouterClient {
 
   /** Sends the cheapest request, because a router can accept connections and never reply. */
   async checkReachable(): Promise<void> {
-    await this.tr064.call(GET_SECURITY_PORT, {});
+    await this.tr064.callAction(GET_SECURITY_PORT, {});
   }
 
   closeIdleSockets(): void {

@@ -17,14 +17,14 @@ async function startClientWithWrite() {
   router.tr064.addAction('X_AVM-DE_TAM:1', 'SetEnable', {
     right: 'Phone',
     isWrite: true,
-    handle: handleWrite,
+    handleAction: handleWrite,
   });
   return {
     router,
     show,
     isAvailable,
     handleWrite,
-    sendWrite: () => client.tr064.call(SET_ENABLE, {}),
+    sendWrite: () => client.tr064.callAction(SET_ENABLE, {}),
   };
 }
 
@@ -32,25 +32,25 @@ describe('digest authentication', () => {
   test('reuses the nonce for later requests', async () => {
     const { router, client } = await startTestClient();
 
-    await client.tr064.call(GET_AREA_CODE, {});
-    await client.tr064.call(GET_AREA_CODE, {});
+    await client.tr064.callAction(GET_AREA_CODE, {});
+    await client.tr064.callAction(GET_AREA_CODE, {});
 
     expect(router.requests.entries.map(request => request.status)).toEqual([401, 200, 200]);
   });
 
   test('answers a new challenge after the nonce expired', async () => {
     const { router, client } = await startTestClient();
-    await client.tr064.call(GET_AREA_CODE, {});
+    await client.tr064.callAction(GET_AREA_CODE, {});
     router.expireSessions();
 
-    expect(await client.tr064.call(GET_AREA_CODE, {})).toEqual(AREA_CODE);
+    expect(await client.tr064.callAction(GET_AREA_CODE, {})).toEqual(AREA_CODE);
   });
 
   test('keeps nonce counts in order for concurrent requests', async () => {
     const { client } = await startTestClient();
 
     const results = await Promise.all(
-      Array.from({ length: 20 }, () => client.tr064.call(GET_AREA_CODE, {})),
+      Array.from({ length: 20 }, () => client.tr064.callAction(GET_AREA_CODE, {})),
     );
 
     expect(results).toEqual(Array(20).fill(AREA_CODE));
@@ -61,7 +61,9 @@ describe('digest authentication', () => {
     router.accounts.owner.password = 'changed';
     await client.checkReachable();
 
-    await Promise.allSettled(Array.from({ length: 5 }, () => client.tr064.call(GET_AREA_CODE, {})));
+    await Promise.allSettled(
+      Array.from({ length: 5 }, () => client.tr064.callAction(GET_AREA_CODE, {})),
+    );
 
     expect(router.accounts.failedLoginCount).toBe(1);
   });
@@ -70,7 +72,9 @@ describe('digest authentication', () => {
     const { router, client } = await startTestClient();
     router.accounts.lockLogins(32);
 
-    await expect(client.tr064.call(GET_AREA_CODE, {})).rejects.toMatchObject({ code: 'lockedOut' });
+    await expect(client.tr064.callAction(GET_AREA_CODE, {})).rejects.toMatchObject({
+      code: 'lockedOut',
+    });
   });
 });
 
@@ -79,19 +83,19 @@ describe('sockets', () => {
     const { network, client } = await startTestClient();
     const connectTls = jest.spyOn(network.sockets, 'connectTls');
 
-    await client.tr064.call(GET_AREA_CODE, {});
-    await client.tr064.call(GET_AREA_CODE, {});
+    await client.tr064.callAction(GET_AREA_CODE, {});
+    await client.tr064.callAction(GET_AREA_CODE, {});
 
     expect(connectTls).toHaveBeenCalledTimes(1);
   });
 
   test('sends nothing on a new socket with another certificate', async () => {
     const { router, client } = await startTestClient();
-    await client.tr064.call(GET_AREA_CODE, {});
+    await client.tr064.callAction(GET_AREA_CODE, {});
     await router.changeCertificate();
     router.requests.clear();
 
-    await expect(client.tr064.call(GET_AREA_CODE, {})).rejects.toMatchObject({
+    await expect(client.tr064.callAction(GET_AREA_CODE, {})).rejects.toMatchObject({
       code: 'certificateMismatch',
     });
     expect(router.requests.entries).toEqual([]);
@@ -101,7 +105,7 @@ describe('sockets', () => {
     const { router, client } = await startTestClient();
     router.faults.inject(GET_AREA_CODE.name, 'reset', 1);
 
-    expect(await client.tr064.call(GET_AREA_CODE, {})).toEqual(AREA_CODE);
+    expect(await client.tr064.callAction(GET_AREA_CODE, {})).toEqual(AREA_CODE);
   });
 
   test('never repeats a write whose reply was lost', async () => {
@@ -134,14 +138,14 @@ describe('faults', () => {
     const { router, client } = await startTestClient();
     router.faults.inject('GetCallList', { soapFault });
 
-    await expect(client.tr064.call(GET_CALL_LIST, {})).rejects.toMatchObject({ code });
+    await expect(client.tr064.callAction(GET_CALL_LIST, {})).rejects.toMatchObject({ code });
   });
 
   test('reports disabled app access when every action has fault 401', async () => {
     const { router, client } = await startTestClient();
     router.tr064.isAppAccessEnabled = false;
 
-    await expect(client.tr064.call(GET_CALL_LIST, {})).rejects.toMatchObject({
+    await expect(client.tr064.callAction(GET_CALL_LIST, {})).rejects.toMatchObject({
       code: 'appAccessDisabled',
     });
   });

@@ -62,16 +62,19 @@ export class Tr064Client {
   }
 
   /** Calls an action. When the router demands the second factor, asks for it and calls once more. */
-  async call<Input extends string, Output extends string>(
+  async callAction<Input extends string, Output extends string>(
     action: SoapAction<Input, Output>,
     args: SoapArguments<NoInfer<Input>>,
     instance = 1,
   ): Promise<Record<Output, string>> {
     try {
-      return await this.post(action, args, { instance });
+      return await this.postEnvelope(action, args, { instance });
     } catch (error) {
       if (hasFaultCode(error, 866) && this.options.secondFactorPrompt.isAvailable()) {
-        return this.post(action, args, { instance, token: await this.obtainSecondFactorToken() });
+        return this.postEnvelope(action, args, {
+          instance,
+          token: await this.obtainSecondFactorToken(),
+        });
       }
       if (hasFaultCode(error, 401) && (await this.isAppAccessDisabled())) {
         throw new AppError('appAccessDisabled', 'Router answers every action with fault 401');
@@ -105,7 +108,7 @@ export class Tr064Client {
     return path.startsWith(`${TR064_PATH_PREFIX}/`) ? path : this.options.pathPrefix + path;
   }
 
-  private async post<Output extends string>(
+  private async postEnvelope<Output extends string>(
     action: SoapAction<string, Output>,
     args: SoapArguments<string>,
     { instance = 1, token }: { instance?: number; token?: string } = {},
@@ -144,14 +147,14 @@ export class Tr064Client {
 
   /** Every firmware has `GetSecurityPort`, so fault 401 for it cannot mean a missing feature. */
   private isAppAccessDisabled(): Promise<boolean> {
-    return this.post(GET_SECURITY_PORT, {}).then(
+    return this.postEnvelope(GET_SECURITY_PORT, {}).then(
       () => false,
       error => hasFaultCode(error, 401),
     );
   }
 
   private async obtainSecondFactorToken(): Promise<string> {
-    const started = await this.post(SET_SECOND_FACTOR_CONFIG, { NewAction: 'start' }).catch(
+    const started = await this.postEnvelope(SET_SECOND_FACTOR_CONFIG, { NewAction: 'start' }).catch(
       rethrowAsNotStarted,
     );
     const token = started.NewToken;
@@ -159,8 +162,10 @@ export class Tr064Client {
       await waitForConfirmation(this.options.secondFactorPrompt, {
         methods: parseMethods(started.NewMethods),
         checkConfirmed: async () =>
-          isConfirmedState((await this.post(GET_SECOND_FACTOR_STATE, {}, { token })).NewState),
-        abort: () => this.post(SET_SECOND_FACTOR_CONFIG, { NewAction: 'stop' }, { token }),
+          isConfirmedState(
+            (await this.postEnvelope(GET_SECOND_FACTOR_STATE, {}, { token })).NewState,
+          ),
+        abort: () => this.postEnvelope(SET_SECOND_FACTOR_CONFIG, { NewAction: 'stop' }, { token }),
       });
     }
     return token;

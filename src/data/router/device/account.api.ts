@@ -12,7 +12,7 @@ import { findChildren, getText, parseXml } from '../client/xml';
 
 /** Lists the router's users, the last one to log in first. Empty on firmware before 2020. */
 export async function fetchUsernames(tr064: Tr064Client): Promise<string[]> {
-  const xml = (await ignoreRefusal(tr064.call(GET_USER_LIST, {})))?.['NewX_AVM-DE_UserList'];
+  const xml = (await ignoreRefusal(tr064.callAction(GET_USER_LIST, {})))?.['NewX_AVM-DE_UserList'];
   const users = xml ? findChildren(parseXml(xml, 'List'), 'Username') : [];
   const lastUsers = users.filter(user => user.attributes.last_user === '1');
   return [...new Set([...lastUsers, ...users])].map(user => getText(user));
@@ -21,13 +21,13 @@ export async function fetchUsernames(tr064: Tr064Client): Promise<string[]> {
 /** Rejects unless the router accepts the client's credentials. */
 export async function verifyCredentials(tr064: Tr064Client): Promise<void> {
   try {
-    await tr064.call(GET_CURRENT_USER, {});
+    await tr064.callAction(GET_CURRENT_USER, {});
   } catch (error) {
     if (!hasErrorCode(error, 'featureUnavailable')) {
       throw error;
     }
     // On firmware before 2012, a missing right for GetInfo still proves the password.
-    await ignoreRefusal(tr064.call(GET_DEVICE_INFO, {}));
+    await ignoreRefusal(tr064.callAction(GET_DEVICE_INFO, {}));
   }
 }
 
@@ -38,9 +38,11 @@ export interface RemoteAccess {
 }
 
 export async function fetchRemoteAccess(tr064: Tr064Client): Promise<RemoteAccess> {
-  const access = await ignoreRefusal(tr064.call(GET_REMOTE_ACCESS_INFO, {}));
+  const access = await ignoreRefusal(tr064.callAction(GET_REMOTE_ACCESS_INFO, {}));
   const myFritz =
-    access?.NewEnabled === '1' ? await ignoreRefusal(tr064.call(GET_MYFRITZ_INFO, {})) : undefined;
+    access?.NewEnabled === '1'
+      ? await ignoreRefusal(tr064.callAction(GET_MYFRITZ_INFO, {}))
+      : undefined;
   return {
     host: myFritz?.NewEnabled === '1' ? parseHostAddress(myFritz.NewDynDNSName)?.host : undefined,
     httpsPort: access && parsePort(access.NewPort),

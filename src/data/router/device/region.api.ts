@@ -11,9 +11,9 @@ function parseUtcOffsetMinutes(isoDateTime: string): number | undefined {
 /** The result has no key for a setting that the router refuses to tell. */
 export async function fetchRegion({ tr064 }: RouterClient): Promise<Region> {
   // In sequence on one socket: each further socket would cost a handshake and a digest challenge.
-  const country = await ignoreRefusal(tr064.call(GET_COUNTRY_CODE, {}));
-  const area = await ignoreRefusal(tr064.call(GET_AREA_CODE, {}));
-  const time = await ignoreRefusal(tr064.call(GET_TIME_INFO, {}));
+  const country = await ignoreRefusal(tr064.callAction(GET_COUNTRY_CODE, {}));
+  const area = await ignoreRefusal(tr064.callAction(GET_AREA_CODE, {}));
+  const time = await ignoreRefusal(tr064.callAction(GET_TIME_INFO, {}));
   return {
     ...(country && { countryCode: country['NewX_AVM-DE_LKZ'] || undefined }),
     ...(area && {

@@ -23,9 +23,9 @@ export async function fetchGuestAccess(
   instance: number,
 ): Promise<GuestAccess> {
   const [info, keys, beacon] = await Promise.all([
-    tr064.call(GET_WLAN_INFO, {}, instance),
-    tr064.call(GET_SECURITY_KEYS, {}, instance),
-    ignoreRefusal(tr064.call(GET_BEACON_ADVERTISEMENT, {}, instance)),
+    tr064.callAction(GET_WLAN_INFO, {}, instance),
+    tr064.callAction(GET_SECURITY_KEYS, {}, instance),
+    ignoreRefusal(tr064.callAction(GET_BEACON_ADVERTISEMENT, {}, instance)),
   ]);
   return {
     ssid: info.NewSSID,
@@ -40,7 +40,7 @@ export async function writeGuestSsid(
   instance: number,
   ssid: string,
 ): Promise<void> {
-  await tr064.call(SET_SSID, { NewSSID: ssid }, instance);
+  await tr064.callAction(SET_SSID, { NewSSID: ssid }, instance);
 }
 
 /** `SetSecurityKeys` requires all six keys, so the other five are sent back unchanged. */
@@ -49,6 +49,6 @@ export async function writeGuestPassword(
   instance: number,
   password: string,
 ): Promise<void> {
-  const keys = await tr064.call(GET_SECURITY_KEYS, {}, instance);
-  await tr064.call(SET_SECURITY_KEYS, { ...keys, NewKeyPassphrase: password }, instance);
+  const keys = await tr064.callAction(GET_SECURITY_KEYS, {}, instance);
+  await tr064.callAction(SET_SECURITY_KEYS, { ...keys, NewKeyPassphrase: password }, instance);
 }

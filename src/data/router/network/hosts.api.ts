@@ -82,7 +82,7 @@ export function parseHostList(xml: string, routerId: string): NetDevice[] {
 }
 
 async function fetchHostList({ tr064, routerId }: RouterClient): Promise<NetDevice[]> {
-  const { 'NewX_AVM-DE_HostListPath': path } = await tr064.call(GET_HOST_LIST_PATH, {});
+  const { 'NewX_AVM-DE_HostListPath': path } = await tr064.callAction(GET_HOST_LIST_PATH, {});
   if (!path) {
     throw new AppError('unexpectedReply', 'NewX_AVM-DE_HostListPath is empty');
   }
@@ -90,10 +90,10 @@ async function fetchHostList({ tr064, routerId }: RouterClient): Promise<NetDevi
 }
 
 async function fetchHostEntries({ tr064, routerId }: RouterClient): Promise<NetDevice[]> {
-  const { NewHostNumberOfEntries } = await tr064.call(GET_HOST_COUNT, {});
+  const { NewHostNumberOfEntries } = await tr064.callAction(GET_HOST_COUNT, {});
   const entries: HostFields[] = [];
   while (entries.length < Number(NewHostNumberOfEntries)) {
-    const entry = await tr064.call(GET_HOST_ENTRY, { NewIndex: entries.length });
+    const entry = await tr064.callAction(GET_HOST_ENTRY, { NewIndex: entries.length });
     entries.push({
       IPAddress: entry.NewIPAddress,
       MACAddress: entry.NewMACAddress,
@@ -119,5 +119,5 @@ export async function fetchHosts(client: RouterClient): Promise<NetDevice[]> {
 
 /** Success means that the router sent the packet, not that the host woke. */
 export async function wakeHost({ tr064 }: RouterClient, mac: string): Promise<void> {
-  await tr064.call(WAKE_ON_LAN, { NewMACAddress: mac });
+  await tr064.callAction(WAKE_ON_LAN, { NewMACAddress: mac });
 }

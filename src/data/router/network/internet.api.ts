@@ -24,7 +24,10 @@ const LINE_TYPE_BY_ACCESS_TYPE = new Map<string, InternetStatus['lineType']>([
 
 /** Every model lists both connection services, so the router is asked which one is active. */
 async function fetchConnectionService({ tr064 }: RouterClient): Promise<string> {
-  const { NewDefaultConnectionService } = await tr064.call(GET_DEFAULT_CONNECTION_SERVICE, {});
+  const { NewDefaultConnectionService } = await tr064.callAction(
+    GET_DEFAULT_CONNECTION_SERVICE,
+    {},
+  );
   const service = /WAN(PPP|IP)Connection/.exec(NewDefaultConnectionService)?.[0];
   if (!service) {
     throw new AppError('featureUnavailable', 'NewDefaultConnectionService names no WAN service');
@@ -35,9 +38,9 @@ async function fetchConnectionService({ tr064 }: RouterClient): Promise<string> 
 export async function fetchInternetStatus(client: RouterClient): Promise<InternetStatus> {
   const service = await fetchConnectionService(client);
   const [status, { NewExternalIPAddress: address }, link] = await Promise.all([
-    client.tr064.call({ ...GET_CONNECTION_STATUS, service }, {}),
-    client.tr064.call({ ...GET_EXTERNAL_ADDRESS, service }, {}),
-    client.tr064.call(GET_COMMON_LINK_PROPERTIES, {}),
+    client.tr064.callAction({ ...GET_CONNECTION_STATUS, service }, {}),
+    client.tr064.callAction({ ...GET_EXTERNAL_ADDRESS, service }, {}),
+    client.tr064.callAction(GET_COMMON_LINK_PROPERTIES, {}),
   ]);
   const isOnline = status.NewConnectionStatus === 'Connected';
   return {
@@ -54,7 +57,7 @@ export async function fetchInternetStatus(client: RouterClient): Promise<Interne
 export async function terminateConnection(client: RouterClient): Promise<void> {
   const service = await fetchConnectionService(client);
   try {
-    await client.tr064.call({ ...FORCE_TERMINATION, service }, {});
+    await client.tr064.callAction({ ...FORCE_TERMINATION, service }, {});
   } catch (error) {
     if (!hasFaultCode(error, FAULT_DISCONNECT_IN_PROGRESS, FAULT_ALREADY_DISCONNECTED)) {
       throw error;
@@ -63,5 +66,5 @@ export async function terminateConnection(client: RouterClient): Promise<void> {
 }
 
 export async function rebootRouter({ tr064 }: RouterClient): Promise<void> {
-  await tr064.call(REBOOT, {});
+  await tr064.callAction(REBOOT, {});
 }

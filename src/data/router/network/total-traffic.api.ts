@@ -69,7 +69,7 @@ async function fetchOnlineMonitor({ tr064 }: RouterClient): Promise<TrafficHisto
   const groups: TrafficHistory[] = [];
   let groupCount = 1;
   while (groups.length < groupCount) {
-    const reply = await tr064.call(GET_ONLINE_MONITOR, { NewSyncGroupIndex: groups.length });
+    const reply = await tr064.callAction(GET_ONLINE_MONITOR, { NewSyncGroupIndex: groups.length });
     groupCount = Number(reply.NewTotalNumberSyncGroups);
     groups.push({
       downKbps: parseSampleList(reply.Newds_current_bps),

@@ -23,7 +23,9 @@ function listInstances({ tr064 }: RouterClient): number[] {
 
 async function isGuestInstance({ tr064 }: RouterClient, instance: number): Promise<boolean> {
   try {
-    return (await tr064.call(GET_WLAN_EXT_INFO, {}, instance))['NewX_AVM-DE_APType'] === 'guest';
+    return (
+      (await tr064.callAction(GET_WLAN_EXT_INFO, {}, instance))['NewX_AVM-DE_APType'] === 'guest'
+    );
   } catch (error) {
     if (hasErrorCode(error, 'featureUnavailable')) {
       return false;
@@ -44,7 +46,7 @@ export async function findGuestInstance(client: RouterClient): Promise<number> {
 
 export async function fetchWifiBand(client: RouterClient, instance: number): Promise<WifiBand> {
   const [info, isGuest] = await Promise.all([
-    client.tr064.call(GET_WLAN_INFO, {}, instance),
+    client.tr064.callAction(GET_WLAN_INFO, {}, instance),
     isGuestInstance(client, instance),
   ]);
   const channel = Number(info.NewChannel) || 0;
@@ -72,12 +74,12 @@ export async function writeWifiEnabled(
   instance: number,
   isEnabled: boolean,
 ): Promise<void> {
-  await tr064.call(SET_WLAN_ENABLE, { NewEnable: isEnabled }, instance);
+  await tr064.callAction(SET_WLAN_ENABLE, { NewEnable: isEnabled }, instance);
 }
 
 /** Every instance returns the same list, which holds the clients of all radios. */
 export async function fetchWifiClients({ tr064 }: RouterClient): Promise<WifiClient[]> {
-  const reply = await tr064.call(GET_WLAN_DEVICE_LIST_PATH, {});
+  const reply = await tr064.callAction(GET_WLAN_DEVICE_LIST_PATH, {});
   const xml = await tr064.fetchDocument(reply['NewX_AVM-DE_WLANDeviceListPath']);
   return findChildren(parseXml(xml, 'List'), 'Item').flatMap(item => {
     const fields = getFields(item);

@@ -17,7 +17,7 @@ const STATUS_BY_ROUTER_STATUS = new Map<string, WpsStatus>([
 ]);
 
 export async function fetchWpsStatus({ tr064 }: RouterClient): Promise<WpsStatus> {
-  const { 'NewX_AVM-DE_WPSStatus': status } = await tr064.call(GET_WPS_INFO, {});
+  const { 'NewX_AVM-DE_WPSStatus': status } = await tr064.callAction(GET_WPS_INFO, {});
   return STATUS_BY_ROUTER_STATUS.get(status) ?? (status.startsWith('err_') ? 'failed' : 'ended');
 }
 
@@ -25,20 +25,20 @@ export async function fetchWpsStatus({ tr064 }: RouterClient): Promise<WpsStatus
 export async function writeWpsActive({ tr064 }: RouterClient, isActive: boolean): Promise<void> {
   const args = { 'NewX_AVM-DE_WPSMode': isActive ? 'pbc' : 'stop' };
   try {
-    await tr064.call(SET_WPS_CONFIG, args);
+    await tr064.callAction(SET_WPS_CONFIG, args);
   } catch (error) {
     // Fault 402 rejects the argument list, so the first request had no effect.
     if (!hasFaultCode(error, 402)) {
       throw error;
     }
-    await tr064.call(SET_WPS_CONFIG_WITH_PIN, { ...args, 'NewX_AVM-DE_WPSClientPIN': '' });
+    await tr064.callAction(SET_WPS_CONFIG_WITH_PIN, { ...args, 'NewX_AVM-DE_WPSClientPIN': '' });
   }
 }
 
 /** Turns on the router's persistent WPS setting. */
 export async function enableWps({ tr064 }: RouterClient): Promise<void> {
   try {
-    await tr064.call(SET_WPS_ENABLE, { 'NewX_AVM-DE_WPSEnable': true });
+    await tr064.callAction(SET_WPS_ENABLE, { 'NewX_AVM-DE_WPSEnable': true });
   } catch (error) {
     // FRITZ!OS 7.12 lacks the action. The status after the start then shows whether WPS works.
     if (!hasFaultCode(error, 401)) {

@@ -81,7 +81,7 @@ export async function writeBlockState(
     return blockInDeviceTable(client, device.mac, isBlocked);
   }
   await client.tr064
-    .call(DISALLOW_WAN_ACCESS, { ...getAddressArgument(device), NewDisallow: isBlocked })
+    .callAction(DISALLOW_WAN_ACCESS, { ...getAddressArgument(device), NewDisallow: isBlocked })
     .catch(rethrowHostFault);
 }
 
@@ -91,7 +91,7 @@ export async function writeDeviceProfile(
   profileId: string,
 ): Promise<void> {
   await client.tr064
-    .call(ADD_HOST_TO_FILTER_PROFILE, {
+    .callAction(ADD_HOST_TO_FILTER_PROFILE, {
       ...getAddressArgument(device),
       NewFilterProfileID: profileId,
     })
@@ -104,7 +104,7 @@ export async function writeDeviceProfile(
 
 /** Adds the time of one ticket. The router has no action that takes it back. */
 export async function addTicketTime({ tr064 }: RouterClient, device: NetDevice): Promise<void> {
-  await tr064.call(ADD_TICKET_TIME, getAddressArgument(device)).catch(error => {
+  await tr064.callAction(ADD_TICKET_TIME, getAddressArgument(device)).catch(error => {
     if (hasFaultCode(error, 820) || hasErrorCode(error, 'featureUnavailable')) {
       throw new AppError('extraTimeUnavailable', 'Router adds no ticket time to this host');
     }
@@ -121,7 +121,9 @@ export async function fetchTimeUsage(
   if (!device.ip || device.isExtraTimeAvailable === undefined) {
     return undefined;
   }
-  const entry = await ignoreRefusal(tr064.call(GET_HOST_FILTER_ENTRY, getAddressArgument(device)));
+  const entry = await ignoreRefusal(
+    tr064.callAction(GET_HOST_FILTER_ENTRY, getAddressArgument(device)),
+  );
   return (
     entry && {
       mac: device.mac,

@@ -56,7 +56,7 @@ export async function fetchProfileTable(client: RouterClient): Promise<ProfileSu
 
 export async function fetchProfileSummaries(client: RouterClient): Promise<ProfileSummary[]> {
   try {
-    const { NewFilterProfileList } = await client.tr064.call(GET_FILTER_PROFILES, {});
+    const { NewFilterProfileList } = await client.tr064.callAction(GET_FILTER_PROFILES, {});
     return parseProfileList(NewFilterProfileList, client.routerId);
   } catch (error) {
     if (hasErrorCode(error, 'featureUnavailable')) {

@@ -56,7 +56,7 @@ export async function checkTicketUsed(
     return poolTicket !== undefined;
   }
   try {
-    const { NewTicketIDStatus } = await tr064.call(GET_TICKET_STATUS, { NewTicketID: code });
+    const { NewTicketIDStatus } = await tr064.callAction(GET_TICKET_STATUS, { NewTicketID: code });
     return NewTicketIDStatus === 'invalid';
   } catch (error) {
     // Fault 402 is the answer for a code that has left the pool.
@@ -73,7 +73,7 @@ function throwNoTicketLeft(): never {
 
 async function markTicket({ tr064 }: RouterClient): Promise<string> {
   const { NewTicketID } = await tr064
-    .call(MARK_TICKET, {})
+    .callAction(MARK_TICKET, {})
     .catch((error: unknown) =>
       hasFaultCode(error, 714) ? throwNoTicketLeft() : Promise.reject(error),
     );
@@ -106,7 +106,7 @@ export async function reserveTicketCode(
 /** Replaces every code, including the issued ones. */
 export async function replaceTicketPool(client: RouterClient): Promise<void> {
   if (client.tr064.hasService(HOST_FILTER_SERVICE)) {
-    await client.tr064.call(DISCARD_ALL_TICKETS, {});
+    await client.tr064.callAction(DISCARD_ALL_TICKETS, {});
     return;
   }
   const oldCodes = (await fetchTicketPool(client)).map(({ code }) => code);

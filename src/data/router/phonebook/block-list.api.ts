@@ -26,7 +26,7 @@ export function parseBlockList(xml: string, routerId: string): BlockRule[] {
 }
 
 export async function fetchBlockList({ tr064, routerId }: RouterClient): Promise<BlockRule[]> {
-  const { NewPhonebookURL } = await tr064.call(GET_BARRING_LIST, {});
+  const { NewPhonebookURL } = await tr064.callAction(GET_BARRING_LIST, {});
   if (!NewPhonebookURL) {
     throw new AppError('unexpectedReply', 'NewPhonebookURL is empty');
   }
@@ -38,15 +38,17 @@ export async function addBlockRule(
   { number, reason = number }: BlockRuleFields,
 ): Promise<void> {
   const xml = encodeNewContact({ name: reason, numbers: [{ number, type: 'home' }], isVip: false });
-  await tr064.call(SET_BARRING_ENTRY, { NewPhonebookEntryData: xml });
+  await tr064.callAction(SET_BARRING_ENTRY, { NewPhonebookEntryData: xml });
 }
 
 /** Removes `number` from an entry that has several, so that the others stay blocked. */
 async function removeNumberFromEntry({ tr064 }: RouterClient, number: string): Promise<void> {
-  const { NewPhonebookEntryData: xml } = await tr064.call(GET_BARRING_ENTRY, { NewNumber: number });
+  const { NewPhonebookEntryData: xml } = await tr064.callAction(GET_BARRING_ENTRY, {
+    NewNumber: number,
+  });
   const entry = parseContact(parseXml(xml, 'contact'));
   const numbers = toContactFormValues(entry).numbers.filter(row => row.number !== number);
-  await tr064.call(SET_BARRING_ENTRY, {
+  await tr064.callAction(SET_BARRING_ENTRY, {
     NewPhonebookEntryData: encodeEditedContact(xml, entry, { ...entry, numbers }),
   });
 }
@@ -64,7 +66,7 @@ export async function removeBlockRules(
     removedRules.map(rule => rule.uniqueId).filter(id => !keptIds.has(id)),
   );
   for (const uniqueId of deletedIds) {
-    await client.tr064.call(DELETE_BARRING_ENTRY, { NewPhonebookEntryUniqueID: uniqueId });
+    await client.tr064.callAction(DELETE_BARRING_ENTRY, { NewPhonebookEntryUniqueID: uniqueId });
   }
   for (const { number } of removedRules.filter(rule => keptIds.has(rule.uniqueId))) {
     await removeNumberFromEntry(client, number);

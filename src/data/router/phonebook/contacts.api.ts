@@ -41,7 +41,7 @@ async function fetchEntryByIndex(client: RouterClient, address: EntryAddress) {
     throw createMissingError(address);
   }
   const args = { NewPhonebookID: address.phonebookId, NewPhonebookEntryID: index };
-  const { NewPhonebookEntryData: xml } = await client.tr064.call(GET_ENTRY_BY_INDEX, args);
+  const { NewPhonebookEntryData: xml } = await client.tr064.callAction(GET_ENTRY_BY_INDEX, args);
   if (parseContact(parseXml(xml, 'contact')).uniqueId !== address.uniqueId) {
     throw new AppError('featureUnavailable', `Entry at index ${index} has another uniqueId`);
   }
@@ -54,7 +54,7 @@ function toUidArguments({ phonebookId, uniqueId }: EntryAddress) {
 
 async function fetchEntryXml(client: RouterClient, address: EntryAddress): Promise<string> {
   try {
-    const reply = await client.tr064.call(GET_ENTRY_BY_UID, toUidArguments(address));
+    const reply = await client.tr064.callAction(GET_ENTRY_BY_UID, toUidArguments(address));
     return reply.NewPhonebookEntryData;
   } catch (error) {
     if (hasFaultCode(error, UNKNOWN_ACTION)) {
@@ -72,11 +72,11 @@ async function writeEntryXml(
 ): Promise<string | undefined> {
   const args = { NewPhonebookID: phonebookId, NewPhonebookEntryData: xml };
   try {
-    return (await tr064.call(SET_ENTRY_BY_UID, args)).NewPhonebookEntryUniqueID;
+    return (await tr064.callAction(SET_ENTRY_BY_UID, args)).NewPhonebookEntryUniqueID;
   } catch (error) {
     if (hasFaultCode(error, UNKNOWN_ACTION)) {
       // With an empty index, the `uniqueid` inside the entry decides between adding and changing.
-      await tr064.call(SET_ENTRY_BY_INDEX, {
+      await tr064.callAction(SET_ENTRY_BY_INDEX, {
         NewPhonebookID: phonebookId,
         NewPhonebookEntryID: '',
         NewPhonebookEntryData: xml,
@@ -120,12 +120,12 @@ export async function writeContact(
 
 export async function removeContact(client: RouterClient, address: EntryAddress): Promise<void> {
   try {
-    await client.tr064.call(DELETE_ENTRY_BY_UID, toUidArguments(address));
+    await client.tr064.callAction(DELETE_ENTRY_BY_UID, toUidArguments(address));
   } catch (error) {
     if (!hasFaultCode(error, UNKNOWN_ACTION)) {
       throw hasFaultCode(error, INVALID_ENTRY) ? createMissingError(address) : error;
     }
     const { args } = await fetchEntryByIndex(client, address);
-    await client.tr064.call(DELETE_ENTRY_BY_INDEX, args);
+    await client.tr064.callAction(DELETE_ENTRY_BY_INDEX, args);
   }
 }

@@ -20,11 +20,13 @@ export function toPhonebookEntry(
 
 /** Online accounts are indexed from 1, and only their name links them to a phone book. */
 async function fetchOnlinePhonebookNames({ tr064 }: RouterClient): Promise<string[]> {
-  const countReply = await ignoreRefusal(tr064.call(GET_ONLINE_PHONEBOOK_COUNT, {}));
+  const countReply = await ignoreRefusal(tr064.callAction(GET_ONLINE_PHONEBOOK_COUNT, {}));
   const accountCount = Number(countReply?.NewOnTelNumberOfEntries ?? 0);
   const names: string[] = [];
   for (let index = 1; index <= accountCount; index++) {
-    const account = await ignoreRefusal(tr064.call(GET_ONLINE_PHONEBOOK, { NewIndex: index }));
+    const account = await ignoreRefusal(
+      tr064.callAction(GET_ONLINE_PHONEBOOK, { NewIndex: index }),
+    );
     if (account) {
       names.push(account.NewName);
     }
@@ -36,7 +38,7 @@ export async function fetchPhonebook(
   { tr064, routerId }: RouterClient,
   phonebookId: number,
 ): Promise<Omit<Phonebook, 'isOnline'>> {
-  const reply = await tr064.call(GET_PHONEBOOK, { NewPhonebookID: phonebookId });
+  const reply = await tr064.callAction(GET_PHONEBOOK, { NewPhonebookID: phonebookId });
   const xml = await tr064.fetchDocument(reply.NewPhonebookURL, ALL_CONTACTS_PARAMS);
   const entries = parseContactList(xml).map((contact, index) =>
     toPhonebookEntry(contact, { routerId, phonebookId }, index),
@@ -45,7 +47,7 @@ export async function fetchPhonebook(
 }
 
 export async function fetchPhonebooks(client: RouterClient): Promise<Phonebook[]> {
-  const { NewPhonebookList } = await client.tr064.call(GET_PHONEBOOK_LIST, {});
+  const { NewPhonebookList } = await client.tr064.callAction(GET_PHONEBOOK_LIST, {});
   const ids = NewPhonebookList.match(/\d+/g);
   if (!ids) {
     throw new AppError('unexpectedReply', 'NewPhonebookList has no id');
@@ -66,7 +68,7 @@ export async function assertSamePhonebook(
   { tr064 }: RouterClient,
   { id, name }: Phonebook,
 ): Promise<void> {
-  const reply = await tr064.call(GET_PHONEBOOK, { NewPhonebookID: id }).catch(error => {
+  const reply = await tr064.callAction(GET_PHONEBOOK, { NewPhonebookID: id }).catch(error => {
     if (!hasFaultCode(error, 713)) {
       throw error;
     }

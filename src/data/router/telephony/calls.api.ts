@@ -85,7 +85,7 @@ export function parseCallList(xml: string, routerId: string): CallEntry[] {
 
 /** The URL holds a session id, and serves any number of `fetchCallList` calls right after. */
 export async function fetchCallListUrl({ tr064 }: RouterClient): Promise<string> {
-  const { NewCallListURL } = await tr064.call(GET_CALL_LIST, {}).catch(error => {
+  const { NewCallListURL } = await tr064.callAction(GET_CALL_LIST, {}).catch(error => {
     throw hasFaultCode(error, 820)
       ? new AppError('featureUnavailable', 'Router has no call list')
       : error;

@@ -27,7 +27,9 @@ function parseHomePhone(portName: string): HomePhone {
 /** Returns an empty string past the last port. */
 async function fetchPortName({ tr064 }: RouterClient, portNumber: number): Promise<string> {
   try {
-    return (await tr064.call(GET_PHONE_PORT, { NewIndex: portNumber }))['NewX_AVM-DE_PhoneName'];
+    return (await tr064.callAction(GET_PHONE_PORT, { NewIndex: portNumber }))[
+      'NewX_AVM-DE_PhoneName'
+    ];
   } catch (error) {
     if (hasFaultCode(error, 402, 713)) {
       return '';
@@ -50,7 +52,7 @@ async function fetchHomePhones(client: RouterClient): Promise<HomePhone[]> {
 }
 
 async function fetchSelectedPhoneId({ tr064 }: RouterClient): Promise<string | undefined> {
-  const portName = (await tr064.call(GET_DIAL_CONFIG, {}))['NewX_AVM-DE_PhoneName'];
+  const portName = (await tr064.callAction(GET_DIAL_CONFIG, {}))['NewX_AVM-DE_PhoneName'];
   return portName === 'unconfigured' ? undefined : portName;
 }
 
@@ -64,15 +66,15 @@ export async function fetchDialHelper(client: RouterClient): Promise<DialHelper>
 /** Writes only a change, because the router demands the second factor for every write of this setting. */
 export async function selectHomePhone(client: RouterClient, phoneId: string): Promise<void> {
   if ((await fetchSelectedPhoneId(client)) !== phoneId) {
-    await client.tr064.call(SET_DIAL_CONFIG, { 'NewX_AVM-DE_PhoneName': phoneId });
+    await client.tr064.callAction(SET_DIAL_CONFIG, { 'NewX_AVM-DE_PhoneName': phoneId });
   }
 }
 
 export async function dialNumber({ tr064 }: RouterClient, number: string): Promise<void> {
-  await tr064.call(DIAL_NUMBER, { 'NewX_AVM-DE_PhoneNumber': number });
+  await tr064.callAction(DIAL_NUMBER, { 'NewX_AVM-DE_PhoneNumber': number });
 }
 
 /** Does not end a call that is already connected. */
 export async function stopDialing({ tr064 }: RouterClient): Promise<void> {
-  await tr064.call(DIAL_HANGUP, {});
+  await tr064.callAction(DIAL_HANGUP, {});
 }

@@ -67,7 +67,7 @@ export function parseDiversions(xml: string, routerId: string): Diversion[] {
 }
 
 export async function fetchDiversions({ tr064, routerId }: RouterClient): Promise<Diversion[]> {
-  const { NewDeflectionList } = await tr064.call(GET_DEFLECTIONS, {});
+  const { NewDeflectionList } = await tr064.callAction(GET_DEFLECTIONS, {});
   return NewDeflectionList.trim() === '' ? [] : parseDiversions(NewDeflectionList, routerId);
 }
 
@@ -76,5 +76,8 @@ export async function writeDiversionEnabled(
   diversionId: number,
   enabled: boolean,
 ): Promise<void> {
-  await tr064.call(SET_DEFLECTION_ENABLE, { NewDeflectionId: diversionId, NewEnable: enabled });
+  await tr064.callAction(SET_DEFLECTION_ENABLE, {
+    NewDeflectionId: diversionId,
+    NewEnable: enabled,
+  });
 }

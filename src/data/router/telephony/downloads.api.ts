@@ -11,7 +11,7 @@ export function parseDownloadPath(text: string): string {
 
 /** Fetches the recording or fax at the `Path` of a list entry. The caller checks the file format. */
 export async function fetchDownload({ tr064 }: RouterClient, path: string): Promise<Uint8Array> {
-  const reply = await tr064.call(CREATE_URL_SID, {});
+  const reply = await tr064.callAction(CREATE_URL_SID, {});
   const sid = /sid=(\w+)/.exec(reply['NewX_AVM-DE_UrlSID'])?.[1];
   if (!sid) {
     throw new AppError('unexpectedReply', 'NewX_AVM-DE_UrlSID has no sid parameter');

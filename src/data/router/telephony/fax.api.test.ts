@@ -94,7 +94,7 @@ describe('upload', () => {
     const { client, router } = await startTestClient();
     router.web.addRoute(UPLOAD_PATH, {
       right: 'Phone',
-      handle() {
+      handleRequest() {
         router.fax.line.start({ destination: '', source: '', sff: SFF });
         return createReply('text/html', '<p>Bitte warten (ca. 1 Minute)</p>');
       },
@@ -138,7 +138,7 @@ describe('line status', () => {
     [{ status: -1, reason: 0 }, false, 'faxTransmissionFailed'],
   ])('%j has isBusy %s and the failure %s', async (reply, expectedIsBusy, expectedCode) => {
     const { client, router } = await startTestClient();
-    router.web.addRoute(FAX_PAGE, { right: 'Phone', handle: () => createJsonReply(reply) });
+    router.web.addRoute(FAX_PAGE, { right: 'Phone', handleRequest: () => createJsonReply(reply) });
 
     const { isBusy, failure } = await fetchFaxLineStatus(client);
 

@@ -42,7 +42,7 @@ function parseMachineList(xml: string, routerId: string): MachineList {
 async function fetchMachinesByIndex({ tr064, routerId }: RouterClient): Promise<MachineList> {
   const list: MachineList = { machines: [], isStorageFull: false };
   for (const index of MACHINE_INDEXES) {
-    const info = await tr064.call(GET_MACHINE_INFO, { NewIndex: index });
+    const info = await tr064.callAction(GET_MACHINE_INFO, { NewIndex: index });
     const enabled = info.NewEnable === '1';
     if (enabled || info.NewName) {
       list.machines.push({ index, routerId, name: info.NewName, enabled });
@@ -54,7 +54,7 @@ async function fetchMachinesByIndex({ tr064, routerId }: RouterClient): Promise<
 
 async function fetchMachineList(client: RouterClient): Promise<MachineList> {
   try {
-    const { NewTAMList } = await client.tr064.call(GET_MACHINE_LIST, {});
+    const { NewTAMList } = await client.tr064.callAction(GET_MACHINE_LIST, {});
     return parseMachineList(NewTAMList, client.routerId);
   } catch (error) {
     // GetList exists since 2016.
@@ -98,7 +98,7 @@ export async function fetchMessages(
   { tr064 }: RouterClient,
   machineIndex: number,
 ): Promise<Voicemail[]> {
-  const { NewURL } = await tr064.call(GET_MESSAGE_LIST, { NewIndex: machineIndex });
+  const { NewURL } = await tr064.callAction(GET_MESSAGE_LIST, { NewIndex: machineIndex });
   return NewURL ? parseMessageList(await tr064.fetchDocument(NewURL), machineIndex) : [];
 }
 
@@ -136,7 +136,7 @@ export async function writeMachineEnabled(
   machineIndex: number,
   enabled: boolean,
 ): Promise<void> {
-  await tr064.call(SET_MACHINE_ENABLE, { NewIndex: machineIndex, NewEnable: enabled });
+  await tr064.callAction(SET_MACHINE_ENABLE, { NewIndex: machineIndex, NewEnable: enabled });
 }
 
 export async function markMessage(
@@ -144,7 +144,7 @@ export async function markMessage(
   { machineIndex, messageIndex }: Voicemail,
   heard: boolean,
 ): Promise<void> {
-  await tr064.call(MARK_MESSAGE, {
+  await tr064.callAction(MARK_MESSAGE, {
     NewIndex: machineIndex,
     NewMessageIndex: messageIndex,
     NewMarkedAsRead: heard,
@@ -155,5 +155,5 @@ export async function deleteMessage(
   { tr064 }: RouterClient,
   { machineIndex, messageIndex }: Voicemail,
 ): Promise<void> {
-  await tr064.call(DELETE_MESSAGE, { NewIndex: machineIndex, NewMessageIndex: messageIndex });
+  await tr064.callAction(DELETE_MESSAGE, { NewIndex: machineIndex, NewMessageIndex: messageIndex });
 }

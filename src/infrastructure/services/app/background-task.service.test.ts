@@ -135,7 +135,7 @@ describe('exactly once', () => {
     const { app, monitor, platform, router, routerId } = await startMonitoringApp();
     router.faults.latencyMs = 20;
 
-    router.callMonitor.hangUp(router.callMonitor.ring(arne));
+    router.callMonitor.hangUp(router.callMonitor.startIncomingCall(arne));
     await Promise.all([
       waitUntil(() => monitor.state.getState().feed.length === 2),
       callsQuery.fetch(app, routerId),

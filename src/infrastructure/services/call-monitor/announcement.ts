@@ -23,6 +23,6 @@ export async function announceCaller(
   const { voiceAnnounce, language } = app.preferences.getState();
   if (voiceAnnounce) {
     const text = getAnnouncementText(app.i18n.t, number, caller);
-    await speech.speak(text, resolveLanguage(language, device.locale));
+    await speech.speakText(text, resolveLanguage(language, device.locale));
   }
 }

@@ -35,7 +35,7 @@ describe('speech', () => {
   ])('announces %s', async (_description, number, expectedText) => {
     const context = await startMonitoringApp(VOICE_ON);
 
-    context.router.callMonitor.ring({ number });
+    context.router.callMonitor.startIncomingCall({ number });
 
     expect(await waitForActivities(context, 'speech')).toEqual([expectedText]);
   });
@@ -43,7 +43,7 @@ describe('speech', () => {
   test('speaks in the language of the app', async () => {
     const context = await startMonitoringApp({ settings: { voiceAnnounce: true, language: 'de' } });
 
-    context.router.callMonitor.ring(anna);
+    context.router.callMonitor.startIncomingCall(anna);
 
     expect(await waitForActivities(context, 'speech')).toEqual(['de: Anruf von Anna Weber']);
   });
@@ -53,7 +53,7 @@ describe('speech', () => {
       settings: { voiceAnnounce: true, lookupEnabled: false },
     });
 
-    context.router.callMonitor.ring(anna);
+    context.router.callMonitor.startIncomingCall(anna);
 
     expect(await waitForActivities(context, 'speech')).toEqual(['en: Call from Anna Weber']);
   });
@@ -61,7 +61,7 @@ describe('speech', () => {
   test('is silent by default', async () => {
     const { app, platform, router } = await startMonitoringApp();
 
-    router.callMonitor.ring(anna);
+    router.callMonitor.startIncomingCall(anna);
     await waitUntil(() => getCallAlertStore(app).getState().length > 0);
 
     expect(platform.activity.listTexts('speech')).toEqual([]);
@@ -69,10 +69,10 @@ describe('speech', () => {
 
   test('stops when the call is answered', async () => {
     const context = await startMonitoringApp(VOICE_ON);
-    context.router.callMonitor.ring(anna);
+    context.router.callMonitor.startIncomingCall(anna);
     await waitForActivities(context, 'speech');
 
-    context.router.callMonitor.answer();
+    context.router.callMonitor.answerCall();
 
     expect(await waitForActivities(context, 'speech control')).toEqual(['stop']);
   });
@@ -96,7 +96,7 @@ describe('blocked callers', () => {
     await blockListQuery.fetch(context.app, context.routerId);
     const alerts = recordAlerts(context);
 
-    context.router.callMonitor.ring({ number: UNKNOWN_NUMBERS.advertiser });
+    context.router.callMonitor.startIncomingCall({ number: UNKNOWN_NUMBERS.advertiser });
     await waitUntil(() => context.monitor.state.getState().calls.length === 1);
 
     expect(alerts).toEqual([]);
@@ -105,7 +105,7 @@ describe('blocked callers', () => {
   test('does not announce a number that the fetched block list contains', async () => {
     const context = await startMonitoringApp(VOICE_ON);
 
-    context.router.callMonitor.ring({ number: UNKNOWN_NUMBERS.advertiser });
+    context.router.callMonitor.startIncomingCall({ number: UNKNOWN_NUMBERS.advertiser });
     await waitForActivities(context, 'speech control');
 
     expect(context.platform.activity.listTexts('speech')).toEqual([]);
@@ -118,7 +118,7 @@ test('alerts for a router that is not the active one', async () => {
   const second = await addSecondRouter(context);
   await waitForMonitorStatus({ ...context, ...second }, 'connected');
 
-  second.router.callMonitor.ring(anna);
+  second.router.callMonitor.startIncomingCall(anna);
   await waitUntil(() => alerts.length > 0);
 
   expect(alerts[0]?.routerId).toBe(second.routerId);
@@ -130,7 +130,7 @@ describe('background monitor', () => {
   async function ringInBackground() {
     const context = await startMonitoringApp(SERVICE_ON);
     context.platform.lifecycle.setForeground(false);
-    context.router.callMonitor.ring(anna);
+    context.router.callMonitor.startIncomingCall(anna);
     await waitForActivities(context, 'notification');
     return context;
   }

@@ -130,9 +130,9 @@ describe('reconnecting', () => {
 
   test('keeps a call that is still in progress after a reconnection', async () => {
     const { monitor, platform, router } = await startMonitoringApp();
-    const endedCall = router.callMonitor.dial(KNOWN_PARTIES.grandma);
-    router.callMonitor.answer(endedCall);
-    router.callMonitor.answer(router.callMonitor.ring(anna));
+    const endedCall = router.callMonitor.startOutgoingCall(KNOWN_PARTIES.grandma);
+    router.callMonitor.answerCall(endedCall);
+    router.callMonitor.answerCall(router.callMonitor.startIncomingCall(anna));
     await waitUntil(() => monitor.state.getState().feed.length === 4);
 
     platform.lifecycle.setForeground(false);
@@ -147,7 +147,9 @@ describe('reconnecting', () => {
 test('refreshes the call list when a call ends', async () => {
   const context = await startMonitoringApp();
 
-  context.router.callMonitor.hangUp(context.router.callMonitor.ring({ number: '03023125177' }));
+  context.router.callMonitor.hangUp(
+    context.router.callMonitor.startIncomingCall({ number: '03023125177' }),
+  );
   await waitUntil(() => getNewestCall(context)?.number === '03023125177');
 
   expect(getNewestCall(context)?.type).toBe('missed');

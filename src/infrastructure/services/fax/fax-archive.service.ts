@@ -24,7 +24,7 @@ async function downloadFax(app: AppContext, fax: Fax): Promise<void> {
   if (!downloadPath) {
     throw new AppError('faxMissing', 'Fax has neither a file nor a downloadPath');
   }
-  const content = await app.connections.run(routerId, client =>
+  const content = await app.connections.runOperation(routerId, client =>
     fetchFaxDocument(client, downloadPath),
   );
   const path = getFaxPdfPath(fax);

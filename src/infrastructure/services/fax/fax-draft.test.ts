@@ -92,7 +92,7 @@ test('discarding removes every file', async () => {
   const { draft, platform } = await startDraft([FAKE_PICTURE]);
   await draft.addPages('camera');
 
-  await draft.discard();
+  await draft.removeFiles();
 
   expect(platform.files.contents.size).toBe(0);
 });

@@ -95,7 +95,7 @@ export class FaxDraft {
   }
 
   /** Removes the draft's files, after a running conversion has ended. */
-  discard(): Promise<void> {
+  removeFiles(): Promise<void> {
     return this.runExclusively(async () =>
       this.app.platform.files.remove(await this.getDirectory()),
     );

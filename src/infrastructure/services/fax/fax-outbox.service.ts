@@ -38,10 +38,10 @@ async function transmitFax(app: AppContext, fax: Fax): Promise<Outcome> {
 
   showProgress();
   const sff = await app.platform.files.read(getFaxSffPath(fax));
-  await app.connections.run(routerId, client => authorizeRecipient(client, fax));
+  await app.connections.runOperation(routerId, client => authorizeRecipient(client, fax));
   await updateFax(app, fax, UNKNOWN);
   try {
-    await app.connections.run(routerId, client => uploadFax(client, fax, sff));
+    await app.connections.runOperation(routerId, client => uploadFax(client, fax, sff));
   } catch (error) {
     return hasErrorCode(error, 'routerRefused', 'permissionDenied')
       ? toFailedOutcome(error)

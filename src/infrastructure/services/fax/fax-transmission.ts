@@ -14,11 +14,14 @@ export async function waitForIdleLine(
   routerId: string,
   isCancelled: () => boolean,
 ): Promise<void> {
-  if ((await app.connections.run(routerId, fetchSendingNumbers)).length === 0) {
+  if ((await app.connections.runOperation(routerId, fetchSendingNumbers)).length === 0) {
     throw new AppError('faxNotSetUp', 'Router lists no sending number');
   }
   const deadline = Date.now() + TRANSMISSION_TIMEOUT_MS;
-  while (!isCancelled() && (await app.connections.run(routerId, fetchFaxLineStatus)).isBusy) {
+  while (
+    !isCancelled() &&
+    (await app.connections.runOperation(routerId, fetchFaxLineStatus)).isBusy
+  ) {
     if (Date.now() > deadline) {
       throw new AppError('faxRouterBusy', `Fax line stayed busy for ${TRANSMISSION_TIMEOUT_MS} ms`);
     }
@@ -39,7 +42,10 @@ export async function waitForResult(
   // The status has no job id. Until the line was seen busy, it shows the previous fax's result.
   let hasStarted = false;
   while (Date.now() - uploadedAt < (hasStarted ? TRANSMISSION_TIMEOUT_MS : START_TIMEOUT_MS)) {
-    const { isBusy, progress, failure } = await app.connections.run(routerId, fetchFaxLineStatus);
+    const { isBusy, progress, failure } = await app.connections.runOperation(
+      routerId,
+      fetchFaxLineStatus,
+    );
     if (hasStarted && !isBusy) {
       return failure;
     }

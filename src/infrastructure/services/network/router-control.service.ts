@@ -28,13 +28,13 @@ const getRunningCommands = defineRouterSingleton<{
 
 function isRouterDown(app: AppContext, routerId: string): Promise<boolean> {
   return app.connections
-    .run(routerId, client => client.checkReachable())
+    .runOperation(routerId, client => client.checkReachable())
     .then(() => false, isNetworkError);
 }
 
 async function runRestart(app: AppContext, routerId: string): Promise<void> {
   try {
-    await app.connections.run(routerId, rebootRouter);
+    await app.connections.runOperation(routerId, rebootRouter);
   } catch (error) {
     // The router can shut down before its reply has left.
     if (!hasErrorCode(error, 'outcomeUnknown') || !(await isRouterDown(app, routerId))) {
@@ -81,7 +81,7 @@ async function runReconnect(app: AppContext, routerId: string): Promise<Reconnec
   const { externalAddress: previousAddress } = await internetQuery.fetch(app, routerId);
   const requestedAt = Date.now();
   try {
-    await app.connections.run(routerId, terminateConnection);
+    await app.connections.runOperation(routerId, terminateConnection);
   } catch (error) {
     // Over remote access, the reply is lost together with the connection.
     if (!hasErrorCode(error, 'outcomeUnknown')) {

@@ -63,7 +63,9 @@ async function writeEach(
 
 /** Sets or lifts a lasting block. Either ends the device's pause. */
 async function writeBlock(app: AppContext, device: FamilyDevice, isBlocked: boolean) {
-  await app.connections.run(device.routerId, client => writeBlockState(client, device, isBlocked));
+  await app.connections.runOperation(device.routerId, client =>
+    writeBlockState(client, device, isBlocked),
+  );
   // The router has the change, so a storage failure must not report it as failed.
   await ignoreFailure(
     removePauses(getPausedDevicesStore(app.storage, device.routerId), [device.mac]),
@@ -76,7 +78,9 @@ async function writePause(app: AppContext, device: FamilyDevice): Promise<void> 
   // Stored first, so that a block whose reply is lost can still be resumed.
   await pauseStore.update(pauses => ({ ...pauses, [device.mac]: Date.now() }));
   try {
-    await app.connections.run(device.routerId, client => writeBlockState(client, device, true));
+    await app.connections.runOperation(device.routerId, client =>
+      writeBlockState(client, device, true),
+    );
   } catch (error) {
     if (!hasErrorCode(error, 'outcomeUnknown')) {
       await removePauses(pauseStore, [device.mac]);
@@ -131,7 +135,7 @@ export function resumeDevices(
 
 /** Returns the budget and extra time in seconds that `device` shares with others, or 0. */
 async function fetchSharedAllowanceSec(app: AppContext, device: FamilyDevice): Promise<number> {
-  const usage = await app.connections.run(device.routerId, client =>
+  const usage = await app.connections.runOperation(device.routerId, client =>
     fetchTimeUsage(client, device),
   );
   return usage?.isShared ? (usage.limitSec ?? 0) + usage.extraSec : 0;
@@ -149,7 +153,7 @@ async function writeExtraTime(app: AppContext, devices: FamilyDevice[]): Promise
     // With a shared budget, the time added to an earlier device may already apply to this one.
     const previousAllowanceSec = allowancesSec[devices.indexOf(device)] ?? 0;
     if ((await fetchSharedAllowanceSec(app, device)) <= previousAllowanceSec) {
-      await app.connections.run(device.routerId, client => addTicketTime(client, device));
+      await app.connections.runOperation(device.routerId, client => addTicketTime(client, device));
     }
     await recordDeviceWrite(app, device, {});
   });
@@ -177,7 +181,9 @@ export async function assignProfile(
 ): Promise<void> {
   await runWithCurrentDevices(app, routerId, [device], currentDevices =>
     writeEach(currentDevices, async current => {
-      await app.connections.run(routerId, client => writeDeviceProfile(client, current, profileId));
+      await app.connections.runOperation(routerId, client =>
+        writeDeviceProfile(client, current, profileId),
+      );
       await recordDeviceWrite(app, current, { filterProfileId: profileId });
     }),
   );

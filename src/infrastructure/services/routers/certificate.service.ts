@@ -33,12 +33,12 @@ function replacePin(
   { endpoint, approved }: CertificateChange,
   pin: CertificatePin,
 ): Router['pins'] {
-  const replace = <T extends CertificatePin | undefined>(current: T) =>
+  const updatePin = <T extends CertificatePin | undefined>(current: T) =>
     current && current.fingerprint === approved?.fingerprint ? pin : current;
   return {
-    tr064: replace(pins.tr064),
-    web: replace(pins.web),
-    remote: replace(pins.remote),
+    tr064: updatePin(pins.tr064),
+    web: updatePin(pins.web),
+    remote: updatePin(pins.remote),
     [endpoint]: pin,
   };
 }

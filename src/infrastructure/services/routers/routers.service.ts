@@ -53,7 +53,7 @@ export async function refreshStaleDescription(app: AppContext, routerId: string)
   if (Date.now() - app.routers.getRouter(routerId).describedAt < DESCRIPTION_MAX_AGE_MS) {
     return;
   }
-  const { model, firmware, controlUrls } = await app.connections.run(routerId, client =>
+  const { model, firmware, controlUrls } = await app.connections.runOperation(routerId, client =>
     client.fetchDescription(),
   );
   await app.routers.updateRouter(routerId, router => ({

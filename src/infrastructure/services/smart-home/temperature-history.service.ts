@@ -25,7 +25,7 @@ async function fetchTemperatures(
   ain: string,
 ): Promise<StatSeries | undefined> {
   try {
-    const statistics = await app.connections.run(routerId, client =>
+    const statistics = await app.connections.runOperation(routerId, client =>
       ignoreRefusal(fetchDeviceStatistics(client, ain)),
     );
     return statistics?.temperature;

@@ -73,9 +73,9 @@ describe('states', () => {
 describe('calls', () => {
   test('keeps the first of two overlapping calls when the second ends', async () => {
     const { callMonitor } = (await renderConnectedScreen()).router;
-    callMonitor.answer(callMonitor.ring(anna));
+    callMonitor.answerCall(callMonitor.startIncomingCall(anna));
 
-    callMonitor.hangUp(callMonitor.dial(grandma));
+    callMonitor.hangUp(callMonitor.startOutgoingCall(grandma));
     await screen.findByText('No answer');
 
     expect(await screen.findByText('Talking · Kitchen')).toBeOnTheScreen();
@@ -84,14 +84,14 @@ describe('calls', () => {
   test('counts the duration of a connected call', async () => {
     const { callMonitor } = (await renderConnectedScreen()).router;
 
-    callMonitor.answer(callMonitor.ring(anna));
+    callMonitor.answerCall(callMonitor.startIncomingCall(anna));
 
     expect(await screen.findByRole('timer', { name: /^0:(?!00)\d\d$/ })).toBeOnTheScreen();
   });
 
   test('keeps a ringing call on the screen after its banner is dismissed', async () => {
     const { router } = await renderConnectedScreen();
-    router.callMonitor.ring(anna);
+    router.callMonitor.startIncomingCall(anna);
 
     await pressButton('Dismiss');
     await waitForRemoval('Ringing at home');
@@ -102,7 +102,7 @@ describe('calls', () => {
   test('stops the announcement from the banner', async () => {
     const { app, platform, router } = await renderConnectedScreen();
     await updateSettings(app, { voiceAnnounce: true });
-    router.callMonitor.ring(anna);
+    router.callMonitor.startIncomingCall(anna);
 
     await pressButton('Stop announcing callers');
     await screen.findByRole('switch', { name: 'Announce callers', checked: false });

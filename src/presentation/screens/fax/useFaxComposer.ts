@@ -22,7 +22,7 @@ function useFaxDraft(): FaxDraft {
   const app = useApp();
   const routerId = useRouterId();
   const [draft] = useState(() => new FaxDraft(app, routerId));
-  useEffect(() => () => void Promise.allSettled([draft.discard()]), [draft]);
+  useEffect(() => () => void Promise.allSettled([draft.removeFiles()]), [draft]);
   return draft;
 }
 

@@ -23,12 +23,12 @@ interface MessagePlayerProps {
 /** The controls of the open message. */
 export function MessagePlayer({ message, canDelete, onCallBack, onDelete }: MessagePlayerProps) {
   const { t } = useTranslation();
-  const { positionSec, durationSec, error, pause, seek } = usePlayback();
+  const { positionSec, durationSec, error, pausePlayback, seekTo } = usePlayback();
   const sharing = useRouterMutation(shareVoicemail);
   const isLoaded = durationSec !== undefined;
 
   const pauseBefore = (action: () => void) => () => {
-    pause();
+    pausePlayback();
     action();
   };
 
@@ -58,7 +58,7 @@ export function MessagePlayer({ message, canDelete, onCallBack, onDelete }: Mess
           label={t('voicemail.player.rewind')}
           color="secondaryText"
           isDisabled={!isLoaded}
-          onPress={() => seek(Math.max(positionSec - REWIND_SEC, 0))}
+          onPress={() => seekTo(Math.max(positionSec - REWIND_SEC, 0))}
         />
         <PlayButton isDisabled={!message.audioPath} />
         <IconButton

@@ -10,7 +10,7 @@ export function PlayButton({ isDisabled }: { isDisabled: boolean }) {
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const { isPaused, durationSec, play, pause } = usePlayback();
+  const { isPaused, durationSec, startPlayback, pausePlayback } = usePlayback();
   const isPlaying = !isPaused && !isDisabled;
   const isLoading = isPlaying && durationSec === undefined;
 
@@ -19,7 +19,7 @@ export function PlayButton({ isDisabled }: { isDisabled: boolean }) {
       aria-label={t(isPlaying ? 'voicemail.player.pause' : 'voicemail.player.play')}
       aria-busy={isLoading}
       isDisabled={isDisabled}
-      onPress={isPlaying ? pause : play}
+      onPress={isPlaying ? pausePlayback : startPlayback}
       style={styles.button}
     >
       {isLoading ? (

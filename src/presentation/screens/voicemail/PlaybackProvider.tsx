@@ -32,9 +32,9 @@ interface PlaybackState {
 
 interface Playback extends PlaybackState {
   /** Also retries after an error, and starts over at the end. */
-  play: () => void;
-  pause: () => void;
-  seek: (positionSec: number) => void;
+  startPlayback: () => void;
+  pausePlayback: () => void;
+  seekTo: (positionSec: number) => void;
 }
 
 const PlaybackContext = createContext<Playback | undefined>(undefined);
@@ -90,32 +90,39 @@ export function PlaybackProvider({
     (changes: Partial<PlaybackState>) => setState(current => ({ ...current, ...changes })),
     [],
   );
-  const pause = useCallback(() => updateState({ isPaused: true }), [updateState]);
+  const pausePlayback = useCallback(() => updateState({ isPaused: true }), [updateState]);
 
-  function seek(positionSec: number) {
-    playerRef.current?.seek(positionSec);
+  function seekTo(positionSec: number) {
+    playerRef.current?.seekTo(positionSec);
     updateState({ positionSec, hasEnded: positionSec === state.durationSec });
   }
 
-  function play() {
+  function startPlayback() {
     if (recording.isError) {
       void recording.refetch();
     }
     if (state.hasEnded) {
-      seek(0);
+      seekTo(0);
     }
     updateState({ isPaused: false, error: undefined });
   }
 
   useMarkHeardOnPlay(message, !state.isPaused && state.durationSec !== undefined);
   // Playback stops when another screen or app comes to the front, and does not resume by itself.
-  useFocusEffect(useCallback(() => pause, [pause]));
-  useEffect(() => platform.lifecycle.subscribe(pause), [platform, pause]);
+  useFocusEffect(useCallback(() => pausePlayback, [pausePlayback]));
+  useEffect(() => platform.lifecycle.subscribe(pausePlayback), [platform, pausePlayback]);
 
   const error = recording.error ?? state.error;
   return (
     <PlaybackContext
-      value={{ ...state, error, isPaused: state.isPaused || Boolean(error), play, pause, seek }}
+      value={{
+        ...state,
+        error,
+        isPaused: state.isPaused || Boolean(error),
+        startPlayback,
+        pausePlayback,
+        seekTo,
+      }}
     >
       {children}
       {recording.data && !error ? (
@@ -128,7 +135,7 @@ export function PlaybackProvider({
           onLoad={durationSec => updateState({ durationSec })}
           onProgress={positionSec => updateState({ positionSec })}
           onEnd={() => updateState({ isPaused: true, hasEnded: true })}
-          onInterrupt={pause}
+          onInterrupt={pausePlayback}
           onError={() =>
             setState({
               ...initialState,

@@ -35,7 +35,7 @@ function OutputButton() {
 /** The seek bar, with the times and the output switch under it. */
 export function PlaybackTimeline() {
   const { t } = useTranslation();
-  const { positionSec, durationSec, seek } = usePlayback();
+  const { positionSec, durationSec, seekTo } = usePlayback();
   // While the thumb is held, the player's progress must not move it.
   const [draggedSec, setDraggedSec] = useState<number>();
   const shownSec = draggedSec ?? positionSec;
@@ -49,10 +49,10 @@ export function PlaybackTimeline() {
         isDisabled={durationSec === undefined}
         onSlidingStart={setDraggedSec}
         // A screen reader changes the value without sliding.
-        onValueChange={draggedSec === undefined ? seek : setDraggedSec}
+        onValueChange={draggedSec === undefined ? seekTo : setDraggedSec}
         onSlidingComplete={targetSec => {
           setDraggedSec(undefined);
-          seek(targetSec);
+          seekTo(targetSec);
         }}
       />
       <View style={styles.times}>
