@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { RADIUS, SPACING } from '../constants/theme';
@@ -27,8 +27,6 @@ export function SheetFrame({
 }: SheetFrameProps) {
   const styles = useStyles();
   const sheetRef = useRef<ActionSheetRef>(null);
-  // After a rotation, the library positions the sheet correctly only if it is laid out once more.
-  const [width, setWidth] = useState<number>();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -57,7 +55,6 @@ export function SheetFrame({
       aria-modal={isTopmost}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={onClose}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
     >
       <ActionSheet
@@ -67,7 +64,7 @@ export function SheetFrame({
         closeOnPressBack={false}
         defaultOverlayOpacity={0.5}
         backdropProps={{ accessible: false, tabIndex: -1 }}
-        containerStyle={[styles.container, { width }]}
+        containerStyle={styles.container}
         indicatorStyle={styles.handle}
         onBeforeClose={isClosing ? undefined : onClose}
         onClose={onHidden}
@@ -90,5 +87,10 @@ const useStyles = createThemedStyles(theme => ({
   },
   handle: { width: 40, height: 4, marginTop: 10, backgroundColor: theme.border },
   content: { padding: SPACING.md, paddingTop: SPACING.gap, gap: SPACING.gap },
-  footer: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  footer: {
+    padding: SPACING.md,
+    paddingTop: SPACING.gap,
+    borderTopWidth: 1,
+    borderTopColor: theme.border,
+  },
 }));
