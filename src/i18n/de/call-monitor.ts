@@ -3,7 +3,7 @@ export const callMonitor = {
   activity: 'Verlauf',
   connected: 'Live',
   disconnected: 'Pausiert',
-  connecting: 'Verbinde mit deinem Router …',
+  connecting: 'Verbinde mit deinem Router\u00A0…',
   idle: { title: 'Warte auf Anrufe', message: 'Anrufe erscheinen hier, sobald sie beginnen.' },
   emptyFeed: {
     title: 'Noch nichts passiert',

@@ -11,7 +11,7 @@ export const computers = {
   editComputer: 'Computer bearbeiten',
   state: {
     online: 'Online',
-    waking: 'Wacht auf …',
+    waking: 'Wacht auf\u00A0…',
     wakeTimedOut: 'Nicht wach',
     offline: 'Standby oder aus',
     unknown: 'Unbekannt',
@@ -59,7 +59,7 @@ export const computers = {
     },
   },
   agent: {
-    connecting: 'Verbinde mit dem Agenten …',
+    connecting: 'Verbinde mit dem Agenten\u00A0…',
     asleep: 'Die anderen Aktionen stehen bereit, sobald der Computer wach ist.',
     setup: {
       title: 'Fernsteuerung einrichten',
@@ -88,7 +88,7 @@ export const computers = {
     startStep: 'Kopiere den Boxline-Agenten auf {{name}} und starte ihn mit Node.js:',
     compareStep: 'Prüfe, ob er den Fingerabdruck unten zeigt. Kopple sonst nicht.',
     codeStep: 'Gib seinen Kopplungscode ein.',
-    searching: 'Suche den Agenten unter {{ip}}, Port {{port}} …',
+    searching: 'Suche den Agenten unter {{ip}}, Port {{port}}\u00A0…',
     fingerprint: 'Fingerabdruck',
     code: 'Kopplungscode',
     codeHint: 'Der Agent zeigt den Code beim ersten Start. So siehst du ihn erneut:',
@@ -97,7 +97,7 @@ export const computers = {
   },
   actions: {
     title: 'Aktionen',
-    pending: 'Warte auf {{name}} …',
+    pending: 'Warte auf {{name}}\u00A0…',
     unsupported: 'Auf diesem Computer nicht möglich: {{actions}}',
     screenshot: { label: 'Screenshot' },
     lock: { label: 'Sperren', done: '{{name}} wird gesperrt' },
@@ -139,7 +139,7 @@ export const computers = {
     },
   },
   screenshot: {
-    capturing: 'Screenshot wird aufgenommen …',
+    capturing: 'Screenshot wird aufgenommen\u00A0…',
     failed: 'Kein Screenshot',
     image: 'Bildschirm von {{name}}',
     retake: 'Neuen Screenshot aufnehmen',
@@ -166,7 +166,7 @@ export const computers = {
       message: 'Führe den Befehl aus, um hier seine Ausgabe zu sehen.',
     },
     outcome: {
-      running: 'Läuft …',
+      running: 'Läuft\u00A0…',
       succeeded: 'Fertig',
       failed: 'Fehlgeschlagen',
       timedOut: 'Abgebrochen',

@@ -39,6 +39,6 @@ export const connection = {
     totp: 'Code aus deiner Authenticator-App',
     submitTotp: 'Code bestätigen',
     wrongTotp: 'Der Router hat diesen Code nicht angenommen.',
-    waiting: 'Warte auf den Router …',
+    waiting: 'Warte auf den Router\u00A0…',
   },
 };

@@ -30,7 +30,7 @@ export const family = {
   },
   usage: {
     title: 'Onlinezeit heute',
-    loading: 'Zeit von heute wird geladen …',
+    loading: 'Zeit von heute wird geladen\u00A0…',
     ofLimit: '{{used}} von {{limit}}',
     withoutLimit: 'Heute {{used}} online',
     remaining: 'Noch {{time}}',

@@ -37,7 +37,7 @@ export const fax = {
     done: 'Fax von diesem Handy entfernt',
   },
   viewer: {
-    loading: 'Fax wird geladen …',
+    loading: 'Fax wird geladen\u00A0…',
     position: 'Seite {{pageNumber}} von {{pageCount}}',
   },
   compose: {

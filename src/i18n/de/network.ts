@@ -6,7 +6,7 @@ export const network = {
     offline: 'Kein Internet',
     lastOnline: 'Zuletzt online',
     lastOffline: 'Zuletzt ohne Internet',
-    checking: 'Verbindung wird geprüft …',
+    checking: 'Verbindung wird geprüft\u00A0…',
     failed: 'Kein aktueller Internetstatus',
     address: 'Externe Adresse {{address}}',
     noAddress: 'Keine externe IPv4-Adresse',
@@ -98,8 +98,8 @@ export const network = {
     start: 'WPS starten',
     cancel: 'WPS abbrechen',
     timeLeft: 'Verbleibende Zeit',
-    waitingForDevice: 'Warte auf ein Gerät …',
-    waitingForResult: 'Warte auf das Ergebnis des Routers …',
+    waitingForDevice: 'Warte auf ein Gerät\u00A0…',
+    waitingForResult: 'Warte auf das Ergebnis des Routers\u00A0…',
     enable: {
       title: 'WPS einschalten?',
       message:
@@ -137,7 +137,7 @@ export const network = {
     message:
       'Internet und Telefonate werden kurz unterbrochen. Der Router erhält meist eine neue externe Adresse.',
     confirm: 'Jetzt neu verbinden',
-    running: 'Internet wird neu verbunden …',
+    running: 'Internet wird neu verbunden\u00A0…',
     done: 'Wieder online',
     newAddress: 'Neue externe Adresse: {{address}}',
     sameAddress: 'Dein Anbieter hat wieder dieselbe Adresse vergeben: {{address}}',
@@ -148,7 +148,7 @@ export const network = {
     message:
       'Internet, WLAN und Festnetz, auch Notrufe, sind etwa drei Minuten lang nicht verfügbar.',
     confirm: 'Jetzt neu starten',
-    running: 'Neustart wird angefordert …',
+    running: 'Neustart wird angefordert\u00A0…',
   },
   devices: {
     title: 'Geräte',

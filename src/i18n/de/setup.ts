@@ -4,7 +4,7 @@ export const setup = {
     welcome: 'Willkommen bei Boxline',
     title: 'Router finden',
     message: 'Verbinde dieses Handy mit dem WLAN deiner FRITZ!Box und wähle den Router aus.',
-    searching: 'WLAN wird durchsucht …',
+    searching: 'WLAN wird durchsucht\u00A0…',
     noneTitle: 'Kein Router gefunden',
     noneMessage:
       'Prüfe, ob dieses Handy im WLAN des Routers ist, oder gib unten seine Adresse ein.',

@@ -17,7 +17,7 @@ export const widgets = {
   missedCalls: 'Verpasst in 24 Std.',
   voicemails: 'Neue Nachrichten',
   dateTimePattern: 'd.M. H:mm',
-  pending: 'Moment …',
+  pending: 'Moment\u00A0…',
   problems: {
     offline: 'Offline',
     needsUser: 'Öffne die App',

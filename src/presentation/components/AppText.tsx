@@ -42,6 +42,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,
-  centered: { textAlign: 'center' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
   monospace: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 });

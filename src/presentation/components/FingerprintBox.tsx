@@ -1,20 +1,24 @@
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
-// 16 of the 32 bytes, with their colons.
-const LINE_LENGTH = 47;
+function wrapFingerprint(fingerprint: string, bytesPerLine: number): string {
+  const lineLength = bytesPerLine * 'FF:'.length - 1;
+  return fingerprint.replace(new RegExp(`(.{${lineLength}}):`, 'g'), '$1\n');
+}
 
 export function FingerprintBox({ label, fingerprint }: { label: string; fingerprint: string }) {
   const styles = useStyles();
+  const bytesPerLine = useHasLargeText() ? 4 : 16;
   return (
     <View style={styles.box}>
       <AppText variant="detail" color="secondaryText">
         {label}
       </AppText>
       <AppText selectable isMonospace style={styles.fingerprint}>
-        {`${fingerprint.slice(0, LINE_LENGTH)}\n${fingerprint.slice(LINE_LENGTH + 1)}`}
+        {wrapFingerprint(fingerprint, bytesPerLine)}
       </AppText>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { Tone } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { IconName } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { SettingsRow } from './SettingsRow';
@@ -11,12 +12,13 @@ interface SwitchRowProps
   tone?: Tone;
 }
 
-/** A row with a switch that is named after its title. */
+/** A row with a switch that is named after its title. Large text takes the room of `icon`. */
 export function SwitchRow({ icon, tone, isOn, isDisabled, onChange, ...rowProps }: SwitchRowProps) {
+  const hasLargeText = useHasLargeText();
   const control = (
     <ToggleSwitch label={rowProps.title} isOn={isOn} isDisabled={isDisabled} onChange={onChange} />
   );
-  return icon ? (
+  return icon && !hasLargeText ? (
     <SettingsRow {...rowProps} icon={icon} tone={tone} control={control} />
   ) : (
     <ListRow {...rowProps} control={control} />

@@ -12,7 +12,7 @@ export interface TabHeaderProps {
   actions?: ReactNode;
   /** Adds a button that opens a search field under the title. */
   search?: SearchFieldProps;
-  /** `FilterTabs` with `isInset`. */
+  /** `FilterTabs` with `isInHeader`. */
   filters?: ReactNode;
 }
 

@@ -117,7 +117,7 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
       }
       filters={
         <FilterTabs
-          isInset
+          isInHeader
           values={CALL_TYPE_FILTERS}
           selectedValue={filter.type}
           getLabel={type => t(`calls.filters.${type}`)}

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { joinDetails } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppNavigation } from '../../navigation/routes';
 import { DeviceIcon } from './DeviceIcon';
 import { useNetworkFormat } from './useNetworkFormat';
@@ -15,6 +16,7 @@ function DeviceRowView({ device }: { device: MonitoredDevice }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatConnection, formatRate } = useNetworkFormat();
+  const hasLargeText = useHasLargeText();
   const { name, active, downKbps, upKbps = 0 } = device;
   const isBlocked = device.wanAccess === 'denied';
   const rates =
@@ -48,13 +50,9 @@ function DeviceRowView({ device }: { device: MonitoredDevice }) {
         <>
           {isBlocked && <StatusBadge label={t('network.devices.blocked')} tone="error" />}
           {rates && (
-            <View style={styles.rates}>
-              <AppText variant="label" maxFontSizeMultiplier={1.3}>{`↓ ${rates.down}`}</AppText>
-              <AppText
-                variant="detail"
-                color="secondaryText"
-                maxFontSizeMultiplier={1.3}
-              >{`↑ ${rates.up}`}</AppText>
+            <View style={!hasLargeText && styles.rates}>
+              <AppText variant="label">{`↓ ${rates.down}`}</AppText>
+              <AppText variant="detail" color="secondaryText">{`↑ ${rates.up}`}</AppText>
             </View>
           )}
         </>

@@ -5,6 +5,7 @@ import type { TrafficHistory } from '../../../domain/network/traffic';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { TrafficChart } from './TrafficChart';
 import { useNetworkFormat } from './useNetworkFormat';
@@ -24,12 +25,13 @@ function RateFigure({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { splitRate } = useNetworkFormat();
   const [value, unit] = kbps === undefined ? ['–', ''] : splitRate(kbps);
   const label = t(`network.traffic.${direction}`);
   return (
     <View accessible role="group" aria-label={`${label} ${value} ${unit}`} style={styles.figure}>
-      <View style={styles.rate}>
+      <View style={!hasLargeText && styles.rate}>
         <AppText variant="display" color="onHero" maxFontSizeMultiplier={1.4}>
           {value}
         </AppText>

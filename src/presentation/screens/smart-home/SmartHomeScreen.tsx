@@ -90,7 +90,7 @@ export function SmartHomeScreen() {
       filters={
         kindFilters.length > 1 && (
           <FilterTabs
-            isInset
+            isInHeader
             values={kindFilters}
             selectedValue={filter.kind}
             getLabel={kind => t(`smartHome.filters.${kind}`)}

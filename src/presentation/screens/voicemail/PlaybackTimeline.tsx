@@ -9,6 +9,7 @@ import { ValueSlider } from '../../components/ValueSlider';
 import { useApp } from '../../hooks/useApp';
 import { useAppMutation } from '../../hooks/useAppMutation';
 import { formatClock } from '../../hooks/useFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { usePlayback } from './PlaybackProvider';
 
 function OutputButton() {
@@ -27,7 +28,6 @@ function OutputButton() {
       label={label}
       accessibilityLabel={t('voicemail.player.output', { output: label })}
       onPress={toggle.mutate}
-      style={styles.output}
     />
   );
 }
@@ -36,6 +36,7 @@ function OutputButton() {
 export function PlaybackTimeline() {
   const { t } = useTranslation();
   const { positionSec, durationSec, seekTo } = usePlayback();
+  const hasLargeText = useHasLargeText();
   // While the thumb is held, the player's progress must not move it.
   const [draggedSec, setDraggedSec] = useState<number>();
   const shownSec = draggedSec ?? positionSec;
@@ -59,11 +60,12 @@ export function PlaybackTimeline() {
         <AppText variant="detail" color="secondaryText" style={styles.time}>
           {formatClock(shownSec)}
         </AppText>
-        <OutputButton />
+        {!hasLargeText && <OutputButton />}
         <AppText variant="detail" color="secondaryText" style={styles.time}>
           {durationSec === undefined ? '–:––' : formatClock(durationSec)}
         </AppText>
       </View>
+      {hasLargeText && <OutputButton />}
     </View>
   );
 }
@@ -71,5 +73,4 @@ export function PlaybackTimeline() {
 const styles = StyleSheet.create({
   times: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   time: { fontVariant: ['tabular-nums'] },
-  output: { flexShrink: 1 },
 });

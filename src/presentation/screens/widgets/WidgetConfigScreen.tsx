@@ -103,7 +103,7 @@ export function WidgetConfigScreen({ widget, onClose }: WidgetConfigScreenProps)
   }
   const routerTabs = routers.length > 1 && (
     <FilterTabs
-      isInset
+      isInHeader
       values={routers.map(({ id }) => id)}
       selectedValue={router.id}
       getLabel={id => app.routers.getRouter(id).name}
