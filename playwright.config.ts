@@ -8,8 +8,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   retries: process.env.CI ? 1 : 0,
-  // A percentage would also count the cores that this process may not use.
-  workers: availableParallelism(),
+  // The extra worker runs while other tests wait for a poll or a countdown.
+  workers: availableParallelism() + 1,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
