@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/node/find-chromium';
+import { getLaunchOptions } from './dev/node/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -8,8 +8,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   retries: process.env.CI ? 1 : 0,
-  // The extra worker runs while other tests wait for a poll or a countdown.
-  workers: availableParallelism() + 1,
+  // A percentage would also count the cores that this process may not use.
+  workers: availableParallelism(),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -18,7 +18,7 @@ export default defineConfig({
     locale: 'en-GB',
     viewport: { width: 390, height: 844 },
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },

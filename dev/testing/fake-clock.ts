@@ -12,17 +12,21 @@ export function installFakeClock(): void {
   addCleanup(() => jest.useRealTimers());
 }
 
-/** Settles like `promise`, and jumps to the next timer whenever nothing else can make progress. */
-export async function advanceUntilSettled<T>(promise: Promise<T>): Promise<T> {
-  let isSettled = false;
-  void Promise.allSettled([promise]).then(() => (isSettled = true));
+/** Jumps to the next timer whenever nothing else can make progress. */
+export async function advanceUntil(isSatisfied: () => boolean): Promise<void> {
   await runMicrotasks();
-  for (let timerCount = 0; !isSettled; timerCount++) {
+  for (let timerCount = 0; !isSatisfied(); timerCount++) {
     if (timerCount === MAX_TIMER_COUNT) {
-      throw new Error(`Promise is still pending after ${MAX_TIMER_COUNT} timers`);
+      throw new Error(`Condition is not satisfied after ${MAX_TIMER_COUNT} timers`);
     }
     jest.advanceTimersToNextTimer();
     await runMicrotasks();
   }
+}
+
+export async function advanceUntilSettled<T>(promise: Promise<T>): Promise<T> {
+  let isSettled = false;
+  void Promise.allSettled([promise]).then(() => (isSettled = true));
+  await advanceUntil(() => isSettled);
   return promise;
 }

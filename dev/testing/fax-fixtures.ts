@@ -9,7 +9,6 @@ import { createLetterPdf } from '../fake-router/fax/letter-pdf';
 import { OWN_NUMBERS } from '../fake-router/sample-household';
 import { FAKE_PICTURE } from '../fakes/fake-fax-platform';
 import type { TestApp } from './test-app';
-import { waitUntil } from './wait-until';
 
 type AppWithRouter = Pick<TestApp, 'app' | 'routerId'>;
 
@@ -38,6 +37,6 @@ export async function queueFax(context: TestApp, number?: string): Promise<void>
   await sendDraft(context.app, await composeFax(context, number));
 }
 
-export function waitForFaxJobs({ app, routerId }: AppWithRouter): Promise<void> {
-  return waitUntil(() => Object.keys(getFaxJobsStore(app, routerId).getState()).length === 0);
+export function isOutboxEmpty({ app, routerId }: AppWithRouter): boolean {
+  return Object.keys(getFaxJobsStore(app, routerId).getState()).length === 0;
 }

@@ -33,6 +33,7 @@ export async function startSimulatedApp(profile: keyof typeof ROUTER_PROFILES = 
   };
   const { app, platform } = await launchApp(phone);
   const routerId = await addSampleRouter(app);
+  router.requests.clear();
   const startSecondRouter = () => startRouter(SECOND_ROUTER);
   return { network, router, phone, app, platform, routerId, startSecondRouter };
 }

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { chromium, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { findChromium } from '../../dev/node/find-chromium';
+import { getLaunchOptions } from '../../dev/node/chromium';
 import { APP_MARK } from '../../src/presentation/constants/app-mark';
 import { runScript } from '../run-script';
 import { renderSvg, renderVectorDrawable, type SvgOptions } from './render-mark';
@@ -61,7 +61,7 @@ async function writeIosIcons(page: Page): Promise<void> {
 }
 
 runScript(async () => {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage();
     await writeAndroidIcons(page);

@@ -1,14 +1,15 @@
 import { inflateSync } from 'node:zlib';
 import type { Fault } from '../../../../dev/fake-router/core/faults';
+import { advanceUntil } from '../../../../dev/testing/fake-clock';
 import { decodeSff } from '../../../../dev/testing/fax-bitmaps';
 import {
   composeFax,
   listAppFaxes,
   queueFax,
-  waitForFaxJobs,
+  isOutboxEmpty,
 } from '../../../../dev/testing/fax-fixtures';
-import { launchApp, startTestApp, type TestApp } from '../../../../dev/testing/test-app';
-import { waitUntil } from '../../../../dev/testing/wait-until';
+import { startSimulatedApp } from '../../../../dev/testing/simulated-app';
+import { launchApp, type TestApp } from '../../../../dev/testing/test-app';
 import { getFaxPdfPath } from '../../../domain/fax/fax';
 import { removeFax, saveFax } from './fax-archive.service';
 import { sendDraft } from './fax-compose.service';
@@ -17,14 +18,14 @@ import { enqueueFax } from './fax-outbox.service';
 const UPLOAD_PATH = '/cgi-bin/firmwarecfg';
 
 async function startWithFastLine() {
-  const context = await startTestApp();
+  const context = await startSimulatedApp();
   context.router.fax.line.progressSteps = [];
   return context;
 }
 
 async function sendFax(context: TestApp) {
   await queueFax(context);
-  await waitForFaxJobs(context);
+  await advanceUntil(() => isOutboxEmpty(context));
   return listAppFaxes(context)[0]!;
 }
 
@@ -33,7 +34,7 @@ async function startWithSendingFax() {
   const context = await startWithFastLine();
   context.router.fax.line.isPaused = true;
   await queueFax(context);
-  await waitUntil(() => context.router.fax.line.isBusy);
+  await advanceUntil(() => context.router.fax.line.isBusy);
   return context;
 }
 
@@ -48,20 +49,20 @@ async function startWithQueuedFax() {
 
 function releaseLine(context: TestApp): Promise<void> {
   context.router.fax.line.isPaused = false;
-  return waitForFaxJobs(context);
+  return advanceUntil(() => isOutboxEmpty(context));
 }
 
 const listDestinations = ({ router }: TestApp) =>
   router.fax.line.uploads.map(upload => upload.destination);
 
 test('shows the router’s progress, and then the fax as sent', async () => {
-  const context = await startTestApp();
+  const context = await startSimulatedApp();
   context.router.fax.line.progressSteps = [29];
 
   await queueFax(context);
 
-  await waitUntil(() => listAppFaxes(context)[0]?.progress === 29);
-  await waitForFaxJobs(context);
+  await advanceUntil(() => listAppFaxes(context)[0]?.progress === 29);
+  await advanceUntil(() => isOutboxEmpty(context));
   expect(listAppFaxes(context)).toMatchObject([{ status: 'sent', pages: 1, isRead: true }]);
 });
 
@@ -122,7 +123,7 @@ test('two retries at once send a failed fax once', async () => {
 
   await Promise.all([enqueueFax(context.app, fax), enqueueFax(context.app, fax)]);
 
-  await waitForFaxJobs(context);
+  await advanceUntil(() => isOutboxEmpty(context));
   expect(listAppFaxes(context)).toMatchObject([{ status: 'sent' }]);
   expect(listDestinations(context)).toEqual(['03023125199']);
 });
@@ -159,7 +160,7 @@ test('a connection lost during the transmission leaves the outcome unknown', asy
 
   context.network.moveTo('away');
 
-  await waitForFaxJobs(context);
+  await advanceUntil(() => isOutboxEmpty(context));
   expect(listAppFaxes(context)).toMatchObject([{ status: 'unknown', isRead: false }]);
 });
 
@@ -189,6 +190,6 @@ test('a fax that cannot be recorded is not sent', async () => {
 
   await expect(queueFax(context)).rejects.toMatchObject({ code: 'storageFailed' });
 
-  await waitForFaxJobs(context);
+  await advanceUntil(() => isOutboxEmpty(context));
   expect(context.router.requests.entries).toEqual([]);
 });

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_PICTURE } from '../../../../dev/fakes/fake-fax-platform';
-import { createPdfFile, queueFax, waitForFaxJobs } from '../../../../dev/testing/fax-fixtures';
+import { createPdfFile, queueFax, isOutboxEmpty } from '../../../../dev/testing/fax-fixtures';
 import { fillField, pressButton, renderApp } from '../../../../dev/testing/render-app';
 import { startTestApp, type TestApp } from '../../../../dev/testing/test-app';
+import { waitUntil } from '../../../../dev/testing/wait-until';
 import { callsQuery } from '../../../infrastructure/queries/calls.query';
 
 async function startWithoutFaxes() {
@@ -71,7 +72,7 @@ describe('list', () => {
     const context = await startWithoutFaxes();
     context.router.fax.settings.sendingNumbers = [];
     await queueFax(context);
-    await waitForFaxJobs(context);
+    await waitUntil(() => isOutboxEmpty(context));
 
     await openList(context);
 
