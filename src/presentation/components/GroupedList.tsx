@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import {
+  createContext,
   useCallback,
   useEffect,
   useMemo,
@@ -14,6 +15,9 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { groupListItems, type ListEntry } from './group-list-items';
 import { RowGroupSegment } from './RowGroup';
 import { SectionTitle } from './SectionTitle';
+
+/** True once the surrounding list has painted its first rows. */
+export const ListLayoutContext = createContext(true);
 
 interface GroupedListProps<T> {
   items: T[];
@@ -94,28 +98,32 @@ export function GroupedList<T>({
     [formatSection, hasSeparateCards, renderRow],
   );
 
+  const refreshControl = useRefreshControl(onRefresh);
+
   return (
-    <FlashList
-      ref={listRef}
-      data={entries}
-      renderItem={renderEntry}
-      keyExtractor={entry => entry.key}
-      getItemType={entry => entry.kind}
-      // New items at the top must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      refreshControl={useRefreshControl(onRefresh)}
-      onLoad={() => setIsLaidOut(true)}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          {/* An empty last child adds the gap only after a header that has content. */}
-          <View />
-        </View>
-      }
-      ListEmptyComponent={placeholder}
-    />
+    <ListLayoutContext value={isLaidOut}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={entry => entry.key}
+        getItemType={entry => entry.kind}
+        // New items at the top must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        refreshControl={refreshControl}
+        onLoad={() => setIsLaidOut(true)}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {/* An empty last child adds the gap only after a header that has content. */}
+            <View />
+          </View>
+        }
+        ListEmptyComponent={placeholder}
+      />
+    </ListLayoutContext>
   );
 }
 

@@ -1,23 +1,8 @@
-import { createContext, useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useContext, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { createThemedStyles } from '../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-
-const BUTTON_WIDTH = 88;
-/** A released row counts as if it kept its velocity for this long. */
-const MOMENTUM_SEC = 0.05;
-const SNAP_TIMING = { duration: 150 };
+import type { AccessibilityProps } from 'react-native';
+import { ListLayoutContext } from './GroupedList';
+import { SwipeGesture, type SwipeToDeleteProps } from './SwipeGesture';
 
 interface SwipeState {
   /** A swiped row ignores presses, also the one that became the swipe. */
@@ -28,100 +13,26 @@ interface SwipeState {
 
 export const SwipeContext = createContext<SwipeState>({ isSwiped: false });
 
-interface SwipeToDeleteProps {
-  /** Resets the swipe when a virtualised list reuses the row for another item. */
-  itemId: string;
-  isDisabled: boolean;
-  onDelete: () => void;
-}
-
-/**
- * Reveals a delete button behind the `ListRow` that it wraps. gesture-handler's `Swipeable` is not
- * used, because it mounts more components than the rest of a row.
- */
-export function SwipeToDelete({
-  itemId,
-  isDisabled,
-  onDelete,
-  children,
-}: PropsWithChildren<SwipeToDeleteProps>) {
+/** Reveals a delete button behind the `ListRow` of a `GroupedList`. */
+export function SwipeToDelete({ children, ...props }: PropsWithChildren<SwipeToDeleteProps>) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isSwiped, setIsSwiped] = useState(false);
-  const offset = useSharedValue(0);
-  const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-
-  function closeRow() {
-    'worklet';
-    offset.set(
-      withTiming(0, SNAP_TIMING, isFinished => isFinished && scheduleOnRN(setIsSwiped, false)),
-    );
-  }
-
-  const pan = usePanGesture({
-    enabled: !isDisabled,
-    // A swipe to the right on a closed row is left to the navigator's back gesture.
-    activeOffsetX: isSwiped ? [-10, 10] : -10,
-    onActivate: () => {
-      scheduleOnRN(setIsSwiped, true);
-    },
-    onUpdate: event => {
-      offset.set(clamp(offset.get() + event.changeX, -BUTTON_WIDTH, 0));
-    },
-    onDeactivate: event => {
-      if (offset.get() + event.velocityX * MOMENTUM_SEC < -BUTTON_WIDTH / 2) {
-        offset.set(withTiming(-BUTTON_WIDTH, SNAP_TIMING));
-      } else {
-        closeRow();
-      }
-    },
-  });
-
-  useLayoutEffect(() => {
-    offset.set(0);
-    setIsSwiped(false);
-  }, [itemId, isDisabled, offset]);
-
-  const label = t('common.delete');
+  // Gestures are slow to mount, so the first rows are painted without them.
+  const isListLaidOut = useContext(ListLayoutContext);
   const accessibilityProps = {
-    accessibilityActions: [{ name: 'delete', label }],
-    onAccessibilityAction: () => onDelete(),
+    accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+    onAccessibilityAction: () => props.onDelete(),
   };
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false}>
-        {isSwiped && (
-          <Touchable aria-label={label} onPress={onDelete} style={styles.button}>
-            <Icon name="delete" color="onTone" />
-            <AppText variant="caption" color="onTone">
-              {label}
-            </AppText>
-          </Touchable>
-        )}
-        <Animated.View style={[styles.row, position]}>
-          <SwipeContext value={{ isSwiped, ...(!isDisabled && { accessibilityProps }) }}>
-            {children}
-          </SwipeContext>
-          {isSwiped && (
-            <Pressable accessible={false} onPress={closeRow} style={StyleSheet.absoluteFill} />
-          )}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <SwipeContext value={{ isSwiped, ...(!props.isDisabled && { accessibilityProps }) }}>
+      {isListLaidOut ? (
+        <SwipeGesture {...props} isSwiped={isSwiped} setIsSwiped={setIsSwiped}>
+          {children}
+        </SwipeGesture>
+      ) : (
+        children
+      )}
+    </SwipeContext>
   );
 }
-
-const useStyles = createThemedStyles(theme => ({
-  row: { backgroundColor: theme.surface },
-  button: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: BUTTON_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: theme.error,
-  },
-}));
