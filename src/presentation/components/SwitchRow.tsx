@@ -1,5 +1,4 @@
 import type { Tone } from '../constants/theme';
-import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { IconName } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { SettingsRow } from './SettingsRow';
@@ -12,13 +11,12 @@ interface SwitchRowProps
   tone?: Tone;
 }
 
-/** A row with a switch that is named after its title. Large text takes the room of `icon`. */
+/** A row with a switch that is named after its title. */
 export function SwitchRow({ icon, tone, isOn, isDisabled, onChange, ...rowProps }: SwitchRowProps) {
-  const hasLargeText = useHasLargeText();
   const control = (
     <ToggleSwitch label={rowProps.title} isOn={isOn} isDisabled={isDisabled} onChange={onChange} />
   );
-  return icon && !hasLargeText ? (
+  return icon ? (
     <SettingsRow {...rowProps} icon={icon} tone={tone} control={control} />
   ) : (
     <ListRow {...rowProps} control={control} />
